@@ -1,0 +1,74 @@
+import { addMonths, countDaysBetween } from './days.js';
+
+/** The sum of a plan's installments. */
+export const getInstallmentTotal = (terms) => terms.totalPayable - terms.advance;
+
+/** An installment's id is derived, so that the offline book can name one without storing it. */
+export const buildInstallmentId = (planId, seq) => `${planId}_${seq}`;
+
+/** Returns `{ planId, seq }`, or null if `id` is not an installment id. */
+export function parseInstallmentId(id) {
+  const match = /^([\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12})_([1-9]\d?)$/.exec(id);
+  return match ? { planId: match[1], seq: Number(match[2]) } : null;
+}
+
+/** Returns `[{ seq, dueDate, amount }]`. The last installment takes the remainder. */
+export function buildSchedule(terms) {
+  const { months, installmentAmount, firstDueDate, dueDay } = terms;
+  const installmentTotal = getInstallmentTotal(terms);
+  if (installmentTotal === 0) return [];
+  return Array.from({ length: months }, (_, index) => ({
+    seq: index + 1,
+    dueDate: index === 0 ? firstDueDate : addMonths(firstDueDate, index, dueDay),
+    amount: index < months - 1 ? installmentAmount : installmentTotal - installmentAmount * index,
+  }));
+}
+
+export function getInstallmentStatus({ amount, paid, dueDate }, today) {
+  if (paid >= amount) return 'paid';
+  if (dueDate < today) return 'overdue';
+  return paid > 0 ? 'partial' : 'pending';
+}
+
+/**
+ * Returns a plan's installments on `today`. Payments fill the oldest installment first, so the
+ * terms and `plan.paidAmount` (opening amount plus undeleted payments) determine them all.
+ */
+export function describeInstallments(plan, today) {
+  let unallocated = plan.paidAmount;
+  return buildSchedule(plan).map(({ seq, dueDate, amount }) => {
+    const paid = Math.min(amount, unallocated);
+    unallocated -= paid;
+    const status = getInstallmentStatus({ amount, paid, dueDate }, today);
+    return {
+      id: buildInstallmentId(plan.id, seq),
+      planId: plan.id,
+      seq,
+      dueDate,
+      amount,
+      paid,
+      outstanding: amount - paid,
+      status,
+      daysLate: status === 'overdue' ? countDaysBetween(dueDate, today) : 0,
+    };
+  });
+}
+
+/**
+ * Totals a plan's installments. `arrears` is overdue, `amountDue` adds what falls due today, and
+ * `nextDueDate` and `nextDueAmount` describe the oldest installment that is still owed.
+ */
+export function summarizeInstallments(installments, today) {
+  const summary = { balance: 0, arrears: 0, amountDue: 0, nextDueDate: null, nextDueAmount: 0 };
+  for (const { outstanding, dueDate } of installments) {
+    if (outstanding === 0) continue;
+    summary.balance += outstanding;
+    if (dueDate < today) summary.arrears += outstanding;
+    if (dueDate <= today) summary.amountDue += outstanding;
+    if (summary.nextDueDate === null) {
+      summary.nextDueDate = dueDate;
+      summary.nextDueAmount = outstanding;
+    }
+  }
+  return summary;
+}
