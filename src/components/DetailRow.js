@@ -1,0 +1,40 @@
+import { isValidElement } from 'react';
+import { View } from 'react-native';
+import { twMerge } from 'tailwind-merge';
+import { Text } from './Text.js';
+
+export function DetailRow({
+  label,
+  value,
+  isTotal = false,
+  tone = isTotal ? 'primary' : undefined,
+  className,
+}) {
+  return (
+    <View
+      className={twMerge(
+        'flex-row justify-between gap-4',
+        isTotal && 'items-center border-t border-line pt-3',
+        className,
+      )}
+    >
+      <Text variant={isTotal ? 'strong' : 'caption'} className="max-w-[60%]">
+        {label}
+      </Text>
+      <View className="flex-1 items-end">
+        {isValidElement(value) ? (
+          value
+        ) : (
+          <Text
+            selectable
+            variant="label"
+            tone={tone}
+            className={twMerge('max-w-full text-right', isTotal && 'font-bold text-lg')}
+          >
+            {value}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}

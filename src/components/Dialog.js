@@ -1,0 +1,30 @@
+import { ScrollView, View } from 'react-native';
+import { Avatar } from './Avatar.js';
+import { Overlay } from './Overlay.js';
+import { Text } from './Text.js';
+
+/** A centred dialog. A tap outside does not close it, so that typed text is not lost. */
+export function Dialog({ isOpen, onClose, title, message, icon, tone = 'primary', children }) {
+  if (!isOpen) return null;
+  return (
+    <Overlay label={title} onClose={onClose} className="justify-center p-5">
+      <View className="w-full max-w-dialog shrink overflow-hidden rounded-dialog bg-card">
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 p-6">
+          <View className="mb-2 items-center gap-2">
+            {icon && <Avatar icon={icon} tone={tone} size={60} className="mb-2" />}
+            <Text
+              role="heading"
+              aria-level={2}
+              variant="heading"
+              className="max-w-full text-center font-bold"
+            >
+              {title}
+            </Text>
+            {message ? <Text className="max-w-full text-center text-muted">{message}</Text> : null}
+          </View>
+          {children}
+        </ScrollView>
+      </View>
+    </Overlay>
+  );
+}

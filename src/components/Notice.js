@@ -1,0 +1,40 @@
+import { View } from 'react-native';
+import { twMerge } from 'tailwind-merge';
+import { TONES } from '../styles/tones.js';
+import { Icon } from './Icon.js';
+import { Text } from './Text.js';
+
+export const TONE_ICONS = {
+  neutral: 'information-circle',
+  primary: 'information-circle',
+  success: 'checkmark-circle',
+  warning: 'warning',
+  danger: 'alert-circle',
+};
+
+export function Notice({ tone = 'primary', icon, title, message, className, children }) {
+  return (
+    <View
+      role={tone === 'danger' ? 'alert' : 'status'}
+      aria-live="polite"
+      className={twMerge('gap-3 rounded-xl p-3', TONES[tone].tint, className)}
+    >
+      <View className="flex-row gap-2.5">
+        <Icon name={icon ?? TONE_ICONS[tone]} tone={tone} />
+        <View className="flex-1 gap-0.5">
+          {title ? (
+            <Text variant="label" tone={tone} className="font-semibold">
+              {title}
+            </Text>
+          ) : null}
+          {message ? (
+            <Text variant="caption" tone={tone}>
+              {message}
+            </Text>
+          ) : null}
+        </View>
+      </View>
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,47 @@
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
+import { twMerge } from 'tailwind-merge';
+import { SlideIn } from './SlideIn.js';
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  panel: { zIndex: 1, flexShrink: 1, alignItems: 'center', pointerEvents: 'box-none' },
+});
+
+/**
+ * The modal layer under Dialog and Sheet. Escape and Android's Back call `onClose`. A Modal is a
+ * separate Android window, so it measures its own safe area and avoids the keyboard itself.
+ */
+export function Overlay({ label, onClose, onBackdropPress, className, children }) {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={() => onClose()}
+    >
+      <SafeAreaProvider>
+        <View className="flex-1 bg-scrim">
+          <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+            <SafeAreaView edges={['top']} style={styles.fill}>
+              <View className={twMerge('flex-1', className)}>
+                <SlideIn offsetY={16} style={styles.panel}>
+                  {children}
+                </SlideIn>
+                {onBackdropPress && (
+                  <Pressable
+                    aria-hidden
+                    tabIndex={-1}
+                    onPress={() => onBackdropPress()}
+                    className="absolute inset-0"
+                  />
+                )}
+              </View>
+            </SafeAreaView>
+          </KeyboardAvoidingView>
+        </View>
+      </SafeAreaProvider>
+    </Modal>
+  );
+}

@@ -1,0 +1,55 @@
+import { FlashList } from '@shopify/flash-list';
+import { ActivityIndicator, View } from 'react-native';
+import { twMerge } from 'tailwind-merge';
+import { colors } from '../styles/theme.js';
+import { COLUMN_CLASSES } from '../styles/widths.js';
+import { QueryView } from './QueryView.js';
+
+// FlashList anchors the first visible row by default, which hides a row added at the top.
+const SCROLL_ANCHORING = { disabled: true };
+
+const getItemId = (item) => item.id;
+
+/** A virtualized list of a `usePagedQuery` result, with its loading, error and empty states. */
+export function PagedList({
+  query,
+  renderItem,
+  empty,
+  header,
+  keyExtractor = getItemId,
+  width = 'content',
+  ...listProps
+}) {
+  const columnClasses = twMerge('px-5', COLUMN_CLASSES[width]);
+  return (
+    <FlashList
+      data={query.items}
+      keyExtractor={keyExtractor}
+      renderItem={({ item, index }) => (
+        <View className={twMerge('pb-3', columnClasses)}>{renderItem(item, index)}</View>
+      )}
+      ListHeaderComponent={
+        <View className={twMerge('gap-3 pt-5', header && 'pb-3', columnClasses)}>{header}</View>
+      }
+      ListEmptyComponent={
+        <View className={columnClasses}>
+          <QueryView query={query}>{() => empty}</QueryView>
+        </View>
+      }
+      ListFooterComponent={
+        <View className="pb-2">
+          {query.hasMore && (
+            <ActivityIndicator aria-label="Loading more" color={colors.primary.DEFAULT} />
+          )}
+        </View>
+      }
+      onEndReached={query.hasMore ? query.loadMore : undefined}
+      onEndReachedThreshold={1}
+      onRefresh={query.refresh}
+      refreshing={query.isRefreshing}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      {...listProps}
+    />
+  );
+}

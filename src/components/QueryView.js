@@ -1,0 +1,40 @@
+import { View } from 'react-native';
+import { twMerge } from 'tailwind-merge';
+import { EmptyState } from './EmptyState.js';
+import { getErrorMessage } from './getErrorMessage.js';
+import { Skeleton } from './Skeleton.js';
+
+function describeError(error) {
+  if (error.isOffline) {
+    return {
+      icon: 'cloud-offline-outline',
+      tone: 'neutral',
+      title: 'No connection',
+      message: 'Connect to the internet to see this.',
+    };
+  }
+  if (error.status === 404) {
+    return { icon: 'search-outline', tone: 'neutral', title: 'Not found', message: error.message };
+  }
+  return {
+    icon: 'alert-circle-outline',
+    tone: 'danger',
+    title: 'Could not load this',
+    message: getErrorMessage(error),
+  };
+}
+
+/** Renders `children(data)`, or else the query's loading or error state, styled by `className`. */
+export function QueryView({ query, skeletonRowCount, className, children }) {
+  const isRemoved = query.error?.status === 404;
+  if (query.data && !isRemoved) return children(query.data);
+  return (
+    <View className={twMerge('grow', className)}>
+      {query.error ? (
+        <EmptyState {...describeError(query.error)} actionLabel="Retry" onAction={query.refresh} />
+      ) : (
+        <Skeleton rowCount={skeletonRowCount} />
+      )}
+    </View>
+  );
+}

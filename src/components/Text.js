@@ -1,0 +1,48 @@
+import { Children, createContext, useContext } from 'react';
+import { Text as NativeText } from 'react-native';
+import { twMerge } from 'tailwind-merge';
+import { TONES } from '../styles/tones.js';
+import { isolateText } from './bidiText.js';
+
+const MAX_FONT_SCALE = 1.6;
+const BASE_CLASSES = 'text-left font-normal text-base text-ink';
+const VARIANT_CLASSES = {
+  display: 'font-bold text-3xl',
+  title: 'font-bold text-2xl',
+  heading: 'font-semibold text-lg',
+  strong: 'font-semibold text-base',
+  body: 'font-normal text-base',
+  label: 'font-medium text-sm',
+  caption: 'text-sm text-muted',
+  small: 'text-xs text-muted',
+};
+
+const IsNestedContext = createContext(false);
+
+function isolateChildren(children) {
+  if (!Array.isArray(children)) return children;
+  return Children.map(children, (child) =>
+    typeof child === 'string' ? isolateText(child) : child,
+  );
+}
+
+/** Text in Inter. A nested Text inherits the styles that it does not set. */
+export function Text({ variant, tone, className, children, ...textProps }) {
+  const isNested = useContext(IsNestedContext);
+  return (
+    <IsNestedContext value>
+      <NativeText
+        className={twMerge(
+          !isNested && BASE_CLASSES,
+          VARIANT_CLASSES[variant],
+          TONES[tone]?.text,
+          className,
+        )}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        {...textProps}
+      >
+        {isolateChildren(children)}
+      </NativeText>
+    </IsNestedContext>
+  );
+}

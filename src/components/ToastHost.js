@@ -1,0 +1,45 @@
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors } from '../styles/theme.js';
+import { Icon } from './Icon.js';
+import { TONE_ICONS } from './Notice.js';
+import { hideToast, useToastStore } from './showToast.js';
+import { SlideIn } from './SlideIn.js';
+import { Text } from './Text.js';
+
+const SUCCESS_DURATION_MS = 3000;
+const PROBLEM_DURATION_MS = 6000;
+
+/** Renders the toast that `showToast` requests, at the top, where no keyboard or footer hides it. */
+export function ToastHost() {
+  const toast = useToastStore((state) => state.toast);
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => hideToast, []);
+  useEffect(() => {
+    if (!toast) return undefined;
+    const durationMs = toast.tone === 'success' ? SUCCESS_DURATION_MS : PROBLEM_DURATION_MS;
+    const timer = setTimeout(hideToast, durationMs);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <View
+      aria-live="polite"
+      className="absolute inset-x-5 items-center"
+      style={{ top: insets.top + 10, pointerEvents: 'none' }}
+    >
+      {toast && (
+        <SlideIn key={toast.id} offsetY={-16} style={{ maxWidth: '100%' }}>
+          <View className="max-w-form flex-row items-center gap-2.5 rounded-xl bg-bar px-4 py-3">
+            <Icon name={TONE_ICONS[toast.tone]} color={colors[toast.tone]?.mark ?? colors.white} />
+            <Text variant="label" className="shrink text-white">
+              {toast.message}
+            </Text>
+          </View>
+        </SlideIn>
+      )}
+    </View>
+  );
+}

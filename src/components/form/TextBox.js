@@ -1,0 +1,87 @@
+import { useId, useState } from 'react';
+import { TextInput, View } from 'react-native';
+import { twMerge } from 'tailwind-merge';
+import { colors } from '../../styles/theme.js';
+import { Icon } from '../Icon.js';
+import { Text } from '../Text.js';
+import { FieldFrame, getBoxClasses } from './FieldFrame.js';
+import { preserveCaret } from './preserveCaret';
+
+const keepText = (text) => text;
+
+/** A labelled text input. `formatText(text, previousText)` reformats the text on each change. */
+export function TextBox({
+  label,
+  isOptional,
+  hint,
+  error,
+  icon,
+  prefix,
+  suffix,
+  accessory,
+  value,
+  onChangeText,
+  formatText = keepText,
+  onFocus,
+  onBlur,
+  className,
+  ...inputProps
+}) {
+  const [isFocused, setIsFocused] = useState(false);
+  const messageId = useId();
+  const text = formatText(String(value ?? ''));
+  const hasError = Boolean(error);
+  const ringColor = hasError ? colors.danger.DEFAULT : colors.primary.DEFAULT;
+
+  return (
+    <FieldFrame {...{ label, isOptional, hint, error, messageId, className }}>
+      <View
+        className={twMerge(
+          getBoxClasses({ hasError, isFocused }),
+          accessory && 'pr-0.5',
+          inputProps.editable === false && 'bg-page',
+        )}
+        style={{ outlineWidth: isFocused ? 1 : 0, outlineStyle: 'solid', outlineColor: ringColor }}
+      >
+        {icon && <Icon name={icon} color={colors.muted.DEFAULT} />}
+        {prefix ? (
+          <Text tone="neutral" className="font-medium">
+            {prefix}
+          </Text>
+        ) : null}
+        <TextInput
+          aria-label={label}
+          aria-invalid={hasError}
+          aria-describedby={error || hint ? messageId : undefined}
+          value={text}
+          onChange={(event) =>
+            preserveCaret(event.target, formatText(event.nativeEvent.text, text))
+          }
+          onChangeText={(typedText) => onChangeText(formatText(typedText, text))}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          placeholderTextColor={colors.muted.DEFAULT}
+          cursorColor={colors.primary.DEFAULT}
+          textAlignVertical={inputProps.multiline ? 'top' : 'center'}
+          className={twMerge(
+            'min-w-0 flex-1 self-stretch px-0 py-2.5 font-normal text-base text-ink',
+            inputProps.multiline && 'min-h-20',
+          )}
+          {...inputProps}
+        />
+        {suffix ? (
+          <Text tone="neutral" className="font-medium">
+            {suffix}
+          </Text>
+        ) : null}
+        {accessory}
+      </View>
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,2 @@
+/** Android has no page to reload or close. */
+export function useUnloadWarning() {}

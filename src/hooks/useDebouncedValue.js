@@ -1,0 +1,15 @@
+import { useEffect, useState } from 'react';
+
+const DEFAULT_DELAY_MS = 200;
+
+/** Returns `value` once it has been unchanged for `delayMs`. */
+export function useDebouncedValue(value, delayMs = DEFAULT_DELAY_MS) {
+  const [debouncedValue, setDebouncedValue] = useState(value);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setDebouncedValue(value), delayMs);
+    return () => clearTimeout(timer);
+  }, [value, delayMs]);
+
+  return debouncedValue;
+}

@@ -1,0 +1,29 @@
+const mapValues = require('lodash/mapValues');
+const nativewindPreset = require('nativewind/preset');
+const { colors, fontFamilies } = require('./src/styles/tokens.json');
+
+module.exports = {
+  content: { relative: true, files: ['./App.js', './src/**/*.js'] },
+  presets: [nativewindPreset],
+  darkMode: 'class',
+  // Android loads each weight of a bundled font as its own family, so `font-bold` sets the family.
+  corePlugins: { fontWeight: false },
+  theme: {
+    colors,
+    fontFamily: mapValues(fontFamilies, (family) => [family, 'system-ui', 'sans-serif']),
+    fontSize: {
+      xs: ['12px', '16px'],
+      sm: ['14px', '20px'],
+      base: ['16px', '24px'],
+      lg: ['18px', '26px'],
+      xl: ['20px', '28px'],
+      '2xl': ['24px', '32px'],
+      '3xl': ['32px', '40px'],
+    },
+    extend: {
+      borderRadius: { dialog: '20px' },
+      maxWidth: { dialog: '400px', form: '560px', content: '760px', wide: '1120px' },
+      width: { panel: '380px' },
+    },
+  },
+};
