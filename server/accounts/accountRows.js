@@ -1,0 +1,46 @@
+import { normalizeIdentifier } from '@qistwar/core/search.js';
+import pick from 'lodash/pick.js';
+import { PLAN_FIELDS } from './accountQuery.js';
+
+// Each function maps the result of a core replay to the columns that store it.
+
+export function getAccountFigures({ balance, arrears, riskScore, nextDueDate, reviewOn }) {
+  return { balance, arrears, riskScore, nextDueDate, reviewOn };
+}
+
+export function getPlanFigures({ status, paidAmount, balance, forgivenAmount, closure }) {
+  return {
+    status,
+    paidAmount,
+    balance,
+    forgivenAmount,
+    closureKind: closure?.kind ?? null,
+    closedOn: closure?.date ?? null,
+  };
+}
+
+export function buildAccountRow(businessId, customerId, accountState) {
+  return { businessId, customerId, ...getAccountFigures(accountState) };
+}
+
+export function buildPlanRow(businessId, plan) {
+  return {
+    businessId,
+    ...pick(plan, PLAN_FIELDS),
+    serialKey: normalizeIdentifier(plan.serial ?? '') || null,
+    khataKey: normalizeIdentifier(plan.khataNumber ?? '') || null,
+    ...getPlanFigures(plan),
+  };
+}
+
+export function buildInstallmentRows(businessId, plan) {
+  return plan.installments.map(({ planId, seq, dueDate, amount, paid, outstanding }) => ({
+    businessId,
+    planId,
+    seq,
+    dueDate,
+    amount,
+    paid,
+    outstanding,
+  }));
+}

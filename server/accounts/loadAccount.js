@@ -1,0 +1,40 @@
+import mapValues from 'lodash/mapValues.js';
+import { prepareStatement, queryRow, queryRows } from '../database/query.js';
+import { SELECT_ACCOUNTS } from './accountQuery.js';
+
+// SQL for the customer id behind each kind of selector, whose value is $2.
+const CUSTOMER_ID_BY_SELECTOR = {
+  customerId: '$2',
+  planId: '(SELECT customer_id FROM plans WHERE business_id = $1 AND id = $2)',
+  paymentId: `(SELECT customer_id FROM plans WHERE business_id = $1
+               AND id = (SELECT plan_id FROM payments WHERE business_id = $1 AND id = $2))`,
+};
+
+const LOAD_STATEMENTS = mapValues(CUSTOMER_ID_BY_SELECTOR, (customerId) =>
+  prepareStatement(`${SELECT_ACCOUNTS} AND c.id = ${customerId}`),
+);
+
+const LOCK_STATEMENTS = mapValues(CUSTOMER_ID_BY_SELECTOR, (customerId) =>
+  prepareStatement(
+    `SELECT FROM accounts WHERE business_id = $1 AND customer_id = ${customerId} FOR UPDATE`,
+  ),
+);
+
+/** Returns the account of `{ customerId }`, `{ planId }` or `{ paymentId }`, or undefined. */
+export function loadAccount(db, businessId, selector) {
+  const [[key, id]] = Object.entries(selector);
+  return queryRow(db, LOAD_STATEMENTS[key], [businessId, id]);
+}
+
+/** The load is a statement of its own, so that it sees what the lock's last holder committed. */
+export function lockAccount(db, businessId, selector) {
+  const [[key, id]] = Object.entries(selector);
+  db.defer(db.query({ ...LOCK_STATEMENTS[key], values: [businessId, id] }));
+  return loadAccount(db, businessId, selector);
+}
+
+export function loadAccounts(db, businessId, customerIds) {
+  return queryRows(db, `${SELECT_ACCOUNTS} AND c.id = ANY($2)`, [businessId, customerIds]);
+}
+
+export const findPlan = (account, planId) => account.plans.find((plan) => plan.id === planId);

@@ -1,0 +1,45 @@
+import { RuleError } from '@qistwar/core/errors.js';
+import { createClientIdConflictError, createNotFoundError, HttpError } from './errors.js';
+
+function createKnownCnicError(personKind) {
+  const message = `A ${personKind} with this CNIC already exists.`;
+  return new HttpError(409, 'cnic_exists', message, { cnic: message });
+}
+
+// The database decides these, because a check made beforehand could lose a race.
+const ERROR_FACTORY_BY_CONSTRAINT = {
+  customers_cnic_key: () => createKnownCnicError('customer'),
+  guarantors_cnic_key: () => createKnownCnicError('guarantor'),
+  activity_client_id_key: createClientIdConflictError,
+};
+
+/** Returns the refusal that `error` stands for, or null if it is a fault of the server. */
+export function convertToHttpError(error) {
+  if (error instanceof HttpError) return error;
+  if (error instanceof RuleError)
+    return new HttpError(422, error.code, error.message, error.fields);
+  if (error.constraint in ERROR_FACTORY_BY_CONSTRAINT) {
+    return ERROR_FACTORY_BY_CONSTRAINT[error.constraint]();
+  }
+  if (error.constraint?.endsWith('_file_id_fkey')) return createNotFoundError('photo');
+  // Express and its body parser set `status` on the errors that are the client's.
+  if (error.status === 413) return new HttpError(413, 'too_large', 'This request is too large.');
+  if (error.status >= 400 && error.status < 500) {
+    return new HttpError(400, 'unreadable', 'This request could not be read.');
+  }
+  return null;
+}
+
+export function createErrorHandler(logger) {
+  // Express recognizes an error handler by its four parameters.
+  return (error, request, response, _next) => {
+    const refusal = convertToHttpError(error);
+    // Only the stack is logged: a database error's `detail` holds the row's values.
+    if (!refusal) logger.error({ code: error.code, stack: error.stack }, 'Request failed');
+    // Destroying the socket keeps a half-sent download from looking complete.
+    if (response.headersSent) return response.destroy();
+    const { status, code, message, fields } =
+      refusal ?? new HttpError(500, 'server_error', 'Something went wrong. Please try again.');
+    return response.status(status).type('json').json({ error: { code, message, fields } });
+  };
+}

@@ -1,0 +1,62 @@
+import assert from 'node:assert/strict';
+
+/**
+ * An HTTP client for the API at `apiUrl`. `request` returns `{ status, headers, body }` whatever
+ * the status; `get`, `post`, `patch` and `delete` assert success and return the body. With a
+ * `session`, it refreshes an expired access token, so that tests can move the clock freely.
+ */
+export function createApiClient(apiUrl, session) {
+  async function send(method, path, body) {
+    const isJson = body !== undefined && !(body instanceof FormData);
+    const response = await fetch(apiUrl + path.replace(/^\/api\//, '/'), {
+      method: method.toUpperCase(),
+      headers: {
+        ...(isJson && { 'content-type': 'application/json' }),
+        ...(session && { authorization: `Bearer ${session.accessToken}` }),
+      },
+      body: isJson ? JSON.stringify(body) : body,
+    });
+    const { status, headers } = response;
+    const hasJsonBody = headers.get('content-type')?.includes('json');
+    return {
+      status,
+      headers,
+      body: hasJsonBody ? await response.json() : Buffer.from(await response.arrayBuffer()),
+    };
+  }
+
+  let pendingRefresh = null;
+
+  async function refreshSession() {
+    const response = await send('post', '/auth/refresh', { refreshToken: session.refreshToken });
+    if (response.status === 200) Object.assign(session, response.body);
+    pendingRefresh = null;
+  }
+
+  async function request(method, path, body) {
+    const accessToken = session?.accessToken;
+    const response = await send(method, path, body);
+    if (response.status !== 401 || !session?.refreshToken) return response;
+    if (session.accessToken === accessToken) await (pendingRefresh ??= refreshSession());
+    return send(method, path, body);
+  }
+
+  const createMethod = (method) => async (path, body) => {
+    const response = await request(method, path, body);
+    if (response.status >= 300) {
+      assert.fail(
+        `${method} ${path} returned ${response.status}: ${JSON.stringify(response.body)}`,
+      );
+    }
+    return response.body;
+  };
+
+  return {
+    session,
+    request,
+    get: createMethod('get'),
+    post: createMethod('post'),
+    patch: createMethod('patch'),
+    delete: createMethod('delete'),
+  };
+}

@@ -1,0 +1,17 @@
+import { getBusinessDay } from '@qistwar/core/days.js';
+
+/** A clock that stands still until a test moves it. `setDay` moves it to noon in Pakistan. */
+export function createTestClock(day = '2027-01-15') {
+  let instant;
+  const clock = {
+    now: () => new Date(instant),
+    getToday: () => getBusinessDay(instant),
+    setTime(time) {
+      instant = new Date(time).getTime();
+    },
+    setDay: (nextDay) => clock.setTime(`${nextDay}T12:00:00+05:00`),
+    advance: (durationMs) => clock.setTime(instant + durationMs),
+  };
+  clock.setDay(day);
+  return clock;
+}

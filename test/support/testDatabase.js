@@ -1,0 +1,39 @@
+import { randomBytes } from 'node:crypto';
+import { createPool } from '../../server/database/createPool.js';
+import { migrateDatabase } from '../../server/database/migrateDatabase.js';
+
+function buildDatabaseUrl(databaseName) {
+  const url = new URL(process.env.DATABASE_URL ?? 'postgres://127.0.0.1');
+  url.pathname = databaseName;
+  return url.href;
+}
+
+async function runAdminStatement(statement) {
+  const pool = createPool(buildDatabaseUrl('postgres'));
+  try {
+    await pool.query(statement);
+  } finally {
+    await pool.end();
+  }
+}
+
+/** Creates a migrated database of its own on the server that DATABASE_URL names. */
+export async function createTestDatabase() {
+  const databaseName = `qistwar_test_${randomBytes(6).toString('hex')}`;
+  await runAdminStatement(`CREATE DATABASE ${databaseName}`);
+  const databaseUrl = buildDatabaseUrl(databaseName);
+  const pool = createPool(databaseUrl);
+
+  async function drop() {
+    await pool.end();
+    await runAdminStatement(`DROP DATABASE ${databaseName} WITH (FORCE)`);
+  }
+
+  try {
+    await migrateDatabase(pool);
+  } catch (error) {
+    await drop();
+    throw error;
+  }
+  return { databaseUrl, pool, drop };
+}
