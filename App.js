@@ -1,0 +1,32 @@
+import './src/styles/global.css';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { KitRoot } from './src/components/KitRoot.js';
+import { ErrorBoundary } from './src/components/shell/ErrorBoundary.js';
+import { ServicesContext } from './src/hooks/useServices.js';
+import { AppNavigation } from './src/navigation/AppNavigation.js';
+import { fontAssets } from './src/styles/fontAssets.js';
+
+// StackContainer hides the splash screen once the session is restored.
+SplashScreen.preventAutoHideAsync();
+
+/** The root component. `services` holds the optional `push` and `subscriptions` providers. */
+export function App({ services }) {
+  const [areFontsLoaded, fontError] = useFonts(fontAssets);
+  if (!areFontsLoaded && !fontError) return null;
+
+  return (
+    <ServicesContext value={services}>
+      <SafeAreaProvider>
+        <StatusBar style="dark" />
+        <KitRoot>
+          <ErrorBoundary>
+            <AppNavigation />
+          </ErrorBoundary>
+        </KitRoot>
+      </SafeAreaProvider>
+    </ServicesContext>
+  );
+}

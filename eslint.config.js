@@ -1,0 +1,61 @@
+import expoConfig from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+
+const APP_CODE = ['./index.js', './App.js', './src'];
+const UI_CODE = ['./src/navigation', './src/screens', './src/components', './src/hooks'];
+
+// Code in `target` may not import from `from`.
+const FORBIDDEN_IMPORTS = [
+  {
+    target: [...APP_CODE, './core', './server', './plugins'],
+    from: ['./dev', './test', './bench'],
+  },
+  { target: './core', from: ['./src', './server'] },
+  { target: './server', from: './src' },
+  { target: APP_CODE, from: './server' },
+  { target: './src/services', from: [...UI_CODE, './src/stores'] },
+  { target: './src/stores', from: UI_CODE },
+  { target: ['./src/components', './src/hooks'], from: ['./src/screens', './src/navigation'] },
+  { target: './src/screens', from: './src/navigation' },
+];
+
+export default defineConfig([
+  globalIgnores([
+    'android/',
+    'build/',
+    'dist/',
+    '**/.expo/',
+    'playwright-report/',
+    'test-results/',
+  ]),
+  expoConfig,
+  {
+    languageOptions: { ecmaVersion: 'latest' },
+    rules: {
+      'import/no-restricted-paths': ['error', { zones: FORBIDDEN_IMPORTS }],
+      'max-lines': ['error', 250],
+    },
+  },
+  {
+    files: ['core/**', 'src/**'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        {
+          name: 'Intl',
+          message: 'Its output differs on Hermes. Use core/money.js or core/days.js.',
+        },
+      ],
+    },
+  },
+  {
+    files: ['{server,dev,test,bench}/**', '**/*.cjs', '*.config.js'],
+    languageOptions: { globals: globals.node },
+    // This rule concerns variables that Metro inlines into the app.
+    rules: { 'expo/no-env-var-destructuring': 'off', 'expo/no-dynamic-env-var': 'off' },
+  },
+  { files: ['test/app/**'], languageOptions: { globals: globals.jest } },
+  // Playwright's fixtures call a parameter named `use`, which is not React's.
+  { files: ['test/e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+]);

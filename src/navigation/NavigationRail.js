@@ -1,0 +1,69 @@
+import { ROLE_LABELS } from '@qistwar/core/labels.js';
+import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
+import { View } from 'react-native';
+import { Avatar } from '../components/Avatar.js';
+import { Icon } from '../components/Icon.js';
+import { Logo } from '../components/shell/Logo.js';
+import { Text } from '../components/Text.js';
+import { Touchable } from '../components/Touchable.js';
+import { useSessionStore } from '../stores/sessionStore.js';
+import { colors } from '../styles/theme.js';
+
+function RailTab({ route, isSelected, onPress }) {
+  return (
+    <Touchable
+      role="tab"
+      aria-label={route.title}
+      aria-selected={isSelected}
+      onPress={onPress}
+      className={`min-h-12 flex-row items-center gap-3 rounded-xl px-3 ${isSelected ? 'bg-primary-tint' : ''}`}
+    >
+      <Icon
+        name={isSelected ? route.tabIcon : `${route.tabIcon}-outline`}
+        size={22}
+        color={isSelected ? colors.primary.DEFAULT : colors.muted.DEFAULT}
+      />
+      <Text className={isSelected ? 'font-semibold text-primary' : 'font-medium text-muted-strong'}>
+        {route.title}
+      </Text>
+    </Touchable>
+  );
+}
+
+function MemberSummary() {
+  const member = useSessionStore((session) => session.member);
+  return (
+    <View className="flex-row items-center gap-3 border-t border-line p-4">
+      <Avatar name={member.name} size={36} />
+      <View className="flex-1">
+        <Text variant="label" numberOfLines={1}>
+          {member.name}
+        </Text>
+        <Text variant="small">{ROLE_LABELS[member.role]}</Text>
+      </View>
+    </View>
+  );
+}
+
+/** The tabs of the wide layout. `stackState` and `navigation` belong to the member's stack. */
+export function NavigationRail({ routes, stackState, navigation }) {
+  const selectedName = getFocusedRouteNameFromRoute(stackState.routes[0]) ?? 'Home';
+  return (
+    <View role="navigation" className="w-56 border-r border-line bg-card">
+      <View className="px-5 py-4">
+        <Logo />
+      </View>
+      <View role="tablist" className="flex-1 gap-1 p-3">
+        {routes.map((route) => (
+          <RailTab
+            key={route.name}
+            route={route}
+            isSelected={route.name === selectedName}
+            onPress={() => navigation.popTo('Tabs', { screen: route.name })}
+          />
+        ))}
+      </View>
+      <MemberSummary />
+    </View>
+  );
+}

@@ -1,0 +1,41 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect } from 'react';
+import { colors } from '../styles/theme.js';
+import { LazyScreen } from './LazyScreen.js';
+import { navigationRef } from './navigationRef.js';
+
+export const Stack = createStackNavigator();
+
+const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } };
+const DOCUMENT_TITLE = {
+  formatter: (options) => (options?.title ? `${options.title} · Qistwar` : 'Qistwar'),
+};
+// Without `flex: 1` a card grows with its content on web, and FlashList mounts every row.
+const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
+
+/** A navigation container with a stack of `children` (Stack.Screen elements), then `routes`. */
+export function StackContainer({ routes, layout, children, ...containerProps }) {
+  useEffect(() => {
+    SplashScreen.hide();
+  }, []);
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={THEME}
+      documentTitle={DOCUMENT_TITLE}
+      {...containerProps}
+    >
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS} layout={layout}>
+        {children}
+        {routes.map(({ name, title, loadScreen }) => (
+          <Stack.Screen key={name} name={name} options={{ title }}>
+            {(props) => <LazyScreen loadScreen={loadScreen} {...props} />}
+          </Stack.Screen>
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,18 @@
+const screensByName = new Map();
+
+export function getCachedScreen(name) {
+  return screensByName.get(name);
+}
+
+/** Imports a route's module and returns its `<name>Screen` export. */
+export async function fetchScreen({ name, loadScreen }) {
+  const screen = (await loadScreen())[`${name}Screen`];
+  if (!screen) throw new Error(`The module of route "${name}" does not export ${name}Screen`);
+  screensByName.set(name, screen);
+  return screen;
+}
+
+/** A screen that fails to load here is fetched again when it is opened. */
+export function prefetchScreens(routes) {
+  return Promise.allSettled(routes.map(fetchScreen));
+}
