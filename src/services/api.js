@@ -1,0 +1,11 @@
+import { create as createAxios } from 'axios';
+import { SERVER_URL } from '../config/serverUrl';
+import { createApiClient } from './createApiClient.js';
+import { tokenStorage } from './tokenStorage';
+
+export const httpClient = createAxios({ baseURL: `${SERVER_URL}/api` });
+
+export const apiClient = createApiClient({ http: httpClient, tokenStorage });
+
+/** Takes `{ method, path, params, body, ...axiosOptions }`; returns the body or throws ApiError. */
+export const requestApi = apiClient.request;

@@ -1,0 +1,85 @@
+import uniqBy from 'lodash/uniqBy.js';
+import { createStore } from 'zustand/vanilla';
+import { isRefusal } from '../services/apiError.js';
+
+const MAX_ENTRY_COUNT = 200;
+
+function appendPage(list, page) {
+  // A row whose sort key changed between two requests can be on both pages.
+  const items = uniqBy([...list.items, ...page.items], (item) => item.id ?? item);
+  return { ...list, items, nextCursor: page.nextCursor };
+}
+
+/**
+ * The last response to each GET, in memory. `store` holds `entries` by key and `revision`, which
+ * every change raises. An entry `{ data, error, pageCount, revision, outboxRevision }` is stale when
+ * its `revision` is older; `outboxRevision` is `getOutboxRevision()` when `data` was requested.
+ */
+export function createQueryCache({ request, getOutboxRevision }) {
+  const store = createStore(() => ({ entries: new Map(), revision: 0 }));
+  const loadsByKey = new Map();
+  const observerCountByKey = new Map();
+
+  const getEntry = (key) => store.getState().entries.get(key);
+
+  function setEntry(key, entry) {
+    const entries = new Map(store.getState().entries);
+    entries.delete(key);
+    entries.set(key, entry);
+    if (entries.size > MAX_ENTRY_COUNT) {
+      entries.delete([...entries.keys()].find((oldKey) => !observerCountByKey.has(oldKey)));
+    }
+    store.setState({ entries });
+  }
+
+  async function fetchPages({ key, path, params, pageCount }) {
+    const { revision } = store.getState();
+    let entry = getEntry(key);
+    try {
+      if (entry?.revision !== revision || entry.error) {
+        const outboxRevision = getOutboxRevision();
+        const data = await request({ path, params });
+        entry = { data, error: null, pageCount: 1, revision, outboxRevision };
+      }
+      while (entry.pageCount < pageCount && entry.data.nextCursor) {
+        const page = await request({ path, params: { ...params, cursor: entry.data.nextCursor } });
+        entry = { ...entry, data: appendPage(entry.data, page), pageCount: entry.pageCount + 1 };
+      }
+      setEntry(key, entry);
+    } catch (error) {
+      // After a refusal, the earlier data is deleted or no longer this member's to see.
+      setEntry(key, { ...(!isRefusal(error) && entry), error, revision });
+    }
+  }
+
+  function needsFetch({ key, pageCount }) {
+    const entry = getEntry(key);
+    if (entry?.revision !== store.getState().revision) return true;
+    return !entry.error && entry.pageCount < pageCount && Boolean(entry.data.nextCursor);
+  }
+
+  /** Fetches what `query` (`{ key, path, params, pageCount }`) lacks, one load a key at a time. */
+  async function loadQuery(query) {
+    while (loadsByKey.has(query.key)) await loadsByKey.get(query.key);
+    if (!needsFetch(query)) return;
+    const load = fetchPages(query).finally(() => loadsByKey.delete(query.key));
+    loadsByKey.set(query.key, load);
+    await load;
+  }
+
+  /** Protects the entry from eviction until the returned function is called. */
+  function retainEntry(key) {
+    observerCountByKey.set(key, (observerCountByKey.get(key) ?? 0) + 1);
+    return () => {
+      const observerCount = observerCountByKey.get(key) - 1;
+      if (observerCount === 0) observerCountByKey.delete(key);
+      else observerCountByKey.set(key, observerCount);
+    };
+  }
+
+  function invalidateAll() {
+    store.setState(({ revision }) => ({ revision: revision + 1 }));
+  }
+
+  return { store, loadQuery, retainEntry, invalidateAll };
+}

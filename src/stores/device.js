@@ -1,0 +1,18 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { STORAGE_LIMITS } from '../config/storageLimits';
+import { apiClient } from '../services/api.js';
+import { cacheStorage } from '../services/cacheStorage';
+import { createPhotoPart } from '../services/photoPart';
+import { tokenStorage } from '../services/tokenStorage';
+import { createDevice } from './createDevice.js';
+
+/** The app's one data layer. */
+export const device = createDevice({
+  api: apiClient,
+  tokenStorage,
+  cacheStorage,
+  outboxStorage: AsyncStorage,
+  createPhotoPart,
+  clock: { now: () => new Date() },
+  limits: STORAGE_LIMITS,
+});
