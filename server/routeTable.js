@@ -1,3 +1,10 @@
+import { overdueRoutes } from './overdue/routes.js';
+import { dashboardRoutes } from './dashboard/routes.js';
+import { paymentRoutes } from './payments/routes.js';
+import { planRoutes } from './plans/routes.js';
+import { blacklistRoutes } from './blacklist/routes.js';
+import { guarantorRoutes } from './guarantors/routes.js';
+import { customerRoutes } from './customers/routes.js';
 import { authRoutes } from './auth/routes.js';
 import { businessRoutes } from './business/routes.js';
 import { fileRoutes } from './files/routes.js';
@@ -8,6 +15,13 @@ import { healthRoutes } from './http/healthRoutes.js';
 export const routeTable = [
   // One line for each resource.
   ...healthRoutes,
+  ...overdueRoutes,
+  ...dashboardRoutes,
+  ...paymentRoutes,
+  ...planRoutes,
+  ...blacklistRoutes,
+  ...guarantorRoutes,
+  ...customerRoutes,
   ...authRoutes,
   ...businessRoutes,
   ...teamRoutes,

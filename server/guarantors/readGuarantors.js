@@ -1,0 +1,76 @@
+import { getRiskBand } from '@qistwar/core/risk.js';
+import sumBy from 'lodash/sumBy.js';
+import { GUARANTOR_COLUMNS, loadGuarantorsById } from '../accounts/loadAccountDetails.js';
+import { buildPage, decodeCursor } from '../database/paging.js';
+import { createParameters, queryRows } from '../database/query.js';
+import { buildSearchConditions } from '../database/searchConditions.js';
+import { requireRecord } from '../http/errors.js';
+import { presentGuarantor } from './presentGuarantor.js';
+
+// A guarantor is liable for the plans they stand on; a link to the customer alone stakes nothing.
+const SELECT_GUARANTEED_CUSTOMERS = `
+  WITH links AS (
+    SELECT p.customer_id, l.relation, p.balance FROM plan_guarantors l
+    JOIN plans p ON p.business_id = l.business_id AND p.id = l.plan_id
+    WHERE l.business_id = $1 AND l.guarantor_id = $2
+    UNION ALL
+    SELECT customer_id, relation, 0 FROM customer_guarantors
+    WHERE business_id = $1 AND guarantor_id = $2
+  ), stakes AS (
+    SELECT customer_id, max(relation) AS relation, sum(balance) AS at_stake
+    FROM links GROUP BY customer_id
+  )
+  SELECT c.id, c.name, c.cnic, c.mobile, a.balance, a.risk_score, s.relation, s.at_stake
+  FROM stakes s
+  JOIN customers c ON c.business_id = $1 AND c.id = s.customer_id
+  JOIN accounts a ON a.business_id = $1 AND a.customer_id = s.customer_id
+  ORDER BY s.at_stake DESC, c.sort_name`;
+
+export function listGuaranteedCustomers(db, businessId, guarantorId) {
+  return queryRows(db, SELECT_GUARANTEED_CUSTOMERS, [businessId, guarantorId]);
+}
+
+export async function loadGuarantor(db, businessId, guarantorId) {
+  const guarantorsById = await loadGuarantorsById(db, businessId, [guarantorId]);
+  return requireRecord(guarantorsById[guarantorId], 'guarantor');
+}
+
+export async function readGuarantor(db, { businessId, member }, guarantorId) {
+  const guarantor = await loadGuarantor(db, businessId, guarantorId);
+  const customers = await listGuaranteedCustomers(db, businessId, guarantorId);
+  return {
+    ...presentGuarantor(guarantor, member),
+    customers: customers.map((customer) => ({
+      ...customer,
+      riskBand: getRiskBand(customer.riskScore),
+    })),
+    totalAtStake: sumBy(customers, 'atStake'),
+  };
+}
+
+export async function listGuarantors({ pool, businessId, member, query }) {
+  const { values, bind } = createParameters(businessId);
+  const conditions = [
+    'g.business_id = $1',
+    ...buildSearchConditions('g.search_text', query.q, bind),
+  ];
+  if (query.cursor) {
+    conditions.push(
+      `(g.sort_name, g.id) > (${decodeCursor(query.cursor, ['text', 'uuid']).map(bind)})`,
+    );
+  }
+  const rows = await queryRows(
+    pool,
+    `SELECT ${GUARANTOR_COLUMNS}, g.sort_name, b.reason AS blacklist_reason FROM guarantors g
+     LEFT JOIN blacklist_entries b ON b.business_id = g.business_id AND b.cnic = g.cnic
+     WHERE ${conditions.join(' AND ')}
+     ORDER BY g.sort_name, g.id LIMIT ${bind(query.limit + 1)}`,
+    values,
+  );
+  return buildPage(
+    rows,
+    query.limit,
+    (row) => [row.sortName, row.id],
+    ({ sortName: _sortName, ...guarantor }) => presentGuarantor(guarantor, member),
+  );
+}

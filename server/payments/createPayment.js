@@ -1,0 +1,63 @@
+import { randomUUID } from 'node:crypto';
+import { validatePayment } from '@qistwar/core/allocation.js';
+import { formatRupees } from '@qistwar/core/money.js';
+import { replayPlan } from '@qistwar/core/replay.js';
+import { findPlan } from '../accounts/loadAccount.js';
+import { saveAccount } from '../accounts/saveAccount.js';
+import { insertRow } from '../database/rows.js';
+import { createClientIdConflictError } from '../http/errors.js';
+import { runWrite } from '../writes/runWrite.js';
+import { presentPayment } from './presentPayment.js';
+import { describePayment } from './readPayment.js';
+
+/**
+ * Validates and inserts a payment, and adds it to `plan` in memory. The caller holds the account's
+ * lock and calls saveAccount afterwards. `input.receivedBy` defaults to the acting member.
+ */
+export function addPayment(db, { businessId, member, now, today }, plan, input) {
+  validatePayment(replayPlan(plan, today), input, today);
+  const payment = {
+    id: randomUUID(),
+    clientId: input.clientId,
+    planId: plan.id,
+    amount: input.amount,
+    date: input.date,
+    method: input.method,
+    note: input.note ?? null,
+    reference: input.reference ?? null,
+    receivedBy: input.receivedBy ?? member.id,
+    createdAt: now,
+  };
+  db.defer(insertRow(db, 'payments', { businessId, ...payment }));
+  plan.payments.push({ ...payment, deletedAt: null, deletedBy: null, deleteReason: null });
+  return payment;
+}
+
+/** Returns the payment that a retry repeats. The same clientId with another plan or amount is a 409. */
+export function findRepeatedPayment(account, planId, { clientId, amount }) {
+  const payments = account ? findPlan(account, planId).payments : [];
+  const payment = payments.find((candidate) => candidate.clientId === clientId);
+  if (payment?.amount !== amount) throw createClientIdConflictError();
+  return payment;
+}
+
+export function createPayment(context) {
+  const { body, member } = context;
+  const { planId, clientId } = body;
+  return runWrite(context, {
+    action: 'payment.create',
+    lock: { planId },
+    clientId,
+    repeatActions: ['payment.create', 'plan.close'],
+    repeat: ({ db, account }) =>
+      describePayment(db, context, account, findRepeatedPayment(account, planId, body).id),
+    apply({ db, account }) {
+      addPayment(db, context, findPlan(account, planId), body);
+      const plan = findPlan(saveAccount(db, context, account), planId);
+      return {
+        record: presentPayment(plan.payments.at(-1), plan, { [member.id]: member }),
+        summary: `Received ${formatRupees(body.amount)} from ${account.customer.name}`,
+      };
+    },
+  });
+}

@@ -1,0 +1,53 @@
+import { hasPermission } from '@qistwar/core/roles.js';
+import { PAYMENT_FIELDS } from '../accounts/accountQuery.js';
+import { buildPage, decodeCursor } from '../database/paging.js';
+import { createParameters, queryRows } from '../database/query.js';
+import { selectFields } from '../database/rows.js';
+
+function buildConditions({ member, query }, bind) {
+  const conditions = ['y.business_id = $1'];
+  if (query.planId) conditions.push(`y.plan_id = ${bind(query.planId)}`);
+  if (query.customerId) conditions.push(`p.customer_id = ${bind(query.customerId)}`);
+  if (query.memberId) conditions.push(`y.received_by = ${bind(query.memberId)}`);
+  if (query.method) conditions.push(`y.method = ${bind(query.method)}`);
+  if (query.reference) conditions.push(`lower(y.reference) = lower(${bind(query.reference)})`);
+  if (query.from) conditions.push(`y.date >= ${bind(query.from)}`);
+  if (query.to) conditions.push(`y.date <= ${bind(query.to)}`);
+
+  // Every role sees an account's history, but across accounts the list is a collections report.
+  const isAcrossAccounts = !query.planId && !query.customerId && !query.reference;
+  if (isAcrossAccounts && !hasPermission(member.role, 'viewAllReports')) {
+    conditions.push(`y.received_by = ${bind(member.id)}`);
+  }
+  if (query.cursor) {
+    conditions.push(
+      `(y.date, y.entry_number) < (${decodeCursor(query.cursor, ['day', 'integer']).map(bind)})`,
+    );
+  }
+  return conditions;
+}
+
+/** Lists payments, deleted ones included, newest first. */
+export async function listPayments(context) {
+  const { pool, businessId, query } = context;
+  const { values, bind } = createParameters(businessId);
+  const rows = await queryRows(
+    pool,
+    `SELECT ${selectFields('y', PAYMENT_FIELDS)}, y.entry_number, p.customer_id, p.product_name,
+            c.name AS customer_name, receiver.name AS received_by_name, deleter.name AS deleted_by_name
+     FROM payments y
+     JOIN plans p ON p.business_id = y.business_id AND p.id = y.plan_id
+     JOIN customers c ON c.business_id = p.business_id AND c.id = p.customer_id
+     JOIN members receiver ON receiver.business_id = y.business_id AND receiver.id = y.received_by
+     LEFT JOIN members deleter ON deleter.business_id = y.business_id AND deleter.id = y.deleted_by
+     WHERE ${buildConditions(context, bind).join(' AND ')}
+     ORDER BY y.date DESC, y.entry_number DESC LIMIT ${bind(query.limit + 1)}`,
+    values,
+  );
+  return buildPage(
+    rows,
+    query.limit,
+    (row) => [row.date, row.entryNumber],
+    ({ entryNumber: _entryNumber, ...payment }) => payment,
+  );
+}
