@@ -41,6 +41,15 @@ export const createCustomerSchema = v.object({
 
 export const updateCustomerSchema = v.partial(customerFormSchema);
 
+/** `formSchema` for editing `person`: a field that an imported profile lacks may stay blank. */
+export function createProfileEditSchema(formSchema, person) {
+  const entries = Object.entries(formSchema.entries).map(([name, field]) => [
+    name,
+    person[name] ? field : makeOptional(field),
+  ]);
+  return v.object(Object.fromEntries(entries));
+}
+
 export const customerListQuerySchema = v.object({
   ...pageEntries,
   q: searchField,

@@ -1,0 +1,18 @@
+import { View } from 'react-native';
+import { twMerge } from 'tailwind-merge';
+import { Badge } from '../Badge.js';
+import { RiskBadge } from '../RiskBadge.js';
+
+/** The risk band of a customer, and the marks that a customer or guarantor carries. */
+export function PersonBadges({ person, className }) {
+  const { riskBand, blacklisted, isIncomplete, isPending } = person;
+  if (!riskBand && !blacklisted && !isIncomplete) return null;
+  return (
+    <View className={twMerge('flex-row flex-wrap gap-1.5', className)}>
+      {riskBand && <RiskBadge band={riskBand} />}
+      {blacklisted && <Badge label="Blacklisted" tone="danger" icon="ban" />}
+      {isIncomplete && <Badge label="Incomplete profile" />}
+      {isPending && <Badge label="Pending" tone="warning" icon="cloud-upload-outline" />}
+    </View>
+  );
+}

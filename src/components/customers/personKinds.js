@@ -1,0 +1,20 @@
+import { customerFormSchema } from '@qistwar/core/schemas/customer.js';
+import { guarantorFormSchema } from '@qistwar/core/schemas/guarantor.js';
+
+/** What differs between customers and guarantors in the components that they share. */
+export const PERSON_KINDS = {
+  customer: {
+    path: '/customers',
+    schema: customerFormSchema,
+    detailScreen: 'CustomerDetail',
+    idParam: 'customerId',
+    otherKind: 'guarantor',
+  },
+  guarantor: {
+    path: '/guarantors',
+    schema: guarantorFormSchema,
+    detailScreen: 'GuarantorDetail',
+    idParam: 'guarantorId',
+    otherKind: 'customer',
+  },
+};
