@@ -9,6 +9,10 @@ import { authRoutes } from './auth/routes.js';
 import { businessRoutes } from './business/routes.js';
 import { fileRoutes } from './files/routes.js';
 import { teamRoutes } from './team/routes.js';
+import { recoveryRoutes } from './recovery/routes.js';
+import { reminderRoutes } from './reminders/routes.js';
+import { roundRoutes } from './rounds/routes.js';
+import { visitRoutes } from './visits/routes.js';
 import { healthRoutes } from './http/healthRoutes.js';
 
 /** Every route under /api. A fixed path must come before a parameterized one that would match it. */
@@ -26,4 +30,8 @@ export const routeTable = [
   ...businessRoutes,
   ...teamRoutes,
   ...fileRoutes,
+  ...recoveryRoutes,
+  ...reminderRoutes,
+  ...roundRoutes,
+  ...visitRoutes,
 ];

@@ -20,7 +20,14 @@ export const MESSAGE_KINDS = {
   receipt: {
     label: 'Receipt',
     templateField: 'receiptTemplate',
-    placeholders: [...COMMON_PLACEHOLDERS, 'date'],
+    placeholders: [
+      ...COMMON_PLACEHOLDERS,
+      'date',
+      'reference',
+      'paidFor',
+      'nextDueDate',
+      'nextDueAmount',
+    ],
   },
 };
 

@@ -28,6 +28,9 @@ export const READY_TEMPLATES = {
     receiptTemplate: [
       'Assalam o Alaikum {name},',
       'We received your payment of {amount} on {date}. Your remaining balance is {balance}.',
+      'Receipt no: {reference}',
+      'Paid for: {paidFor}',
+      'Next due: {nextDueAmount} on {nextDueDate}',
       'Thank you,',
       '{business}',
     ].join('\n'),
@@ -54,6 +57,8 @@ export const READY_TEMPLATES = {
     receiptTemplate: [
       'السلام علیکم {name}،',
       'آپ کی رقم {amount} مورخہ {date} کو وصول ہو گئی ہے۔ کل بقایا رقم {balance} ہے۔',
+      'رسید نمبر: {reference}',
+      'اگلی قسط: {nextDueAmount} مورخہ {nextDueDate}',
       'شکریہ،',
       '{business}',
     ].join('\n'),
@@ -80,6 +85,8 @@ export const READY_TEMPLATES = {
     receiptTemplate: [
       'Assalam o Alaikum {name},',
       'Aap ki {amount} ki raqam {date} ko wasool ho gayi hai. Kul baqaya raqam {balance} hai.',
+      'Raseed no: {reference}',
+      'Agli qist: {nextDueAmount}, {nextDueDate} tak',
       'Shukriya,',
       '{business}',
     ].join('\n'),

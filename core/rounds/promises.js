@@ -1,0 +1,36 @@
+import sumBy from 'lodash/sumBy.js';
+import { getBusinessDay } from '../days.js';
+
+export const PROMISE_STATUS_LABELS = {
+  open: 'Promised',
+  kept: 'Promise kept',
+  broken: 'Promise broken',
+};
+
+/**
+ * On the day of the visit, entry order decides: "2,000 now and 8,000 on Friday" is a payment and
+ * then a promise, and that payment is no part of the 8,000.
+ */
+function isPaidAfterVisit(payment, promise) {
+  const visitDay = getBusinessDay(promise.visitedAt);
+  if (payment.date !== visitDay) return payment.date > visitDay;
+  return new Date(payment.createdAt) > new Date(promise.createdAt);
+}
+
+/**
+ * Adds `status` and `remainingAmount` to a promise, from the customer's payments alone. A late
+ * payment lowers `remainingAmount` but leaves the promise broken.
+ */
+export function describePromise(promise, payments, today) {
+  const { promisedDate, promisedAmount } = promise;
+  const counted = payments.filter(
+    (payment) => !payment.deletedAt && isPaidAfterVisit(payment, promise),
+  );
+  const paidInTime = sumBy(counted, ({ date, amount }) => (date <= promisedDate ? amount : 0));
+  const unkeptStatus = promisedDate < today ? 'broken' : 'open';
+  return {
+    ...promise,
+    status: paidInTime >= promisedAmount ? 'kept' : unkeptStatus,
+    remainingAmount: Math.max(0, promisedAmount - sumBy(counted, 'amount')),
+  };
+}

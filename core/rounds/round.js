@@ -1,0 +1,88 @@
+import groupBy from 'lodash/groupBy.js';
+import partition from 'lodash/partition.js';
+import sortBy from 'lodash/sortBy.js';
+import sumBy from 'lodash/sumBy.js';
+import { getBusinessDay } from '../days.js';
+import { getAreaKey } from './areas.js';
+import { buildFollowUpSummary } from './installmentRows.js';
+
+export const MAX_ROUND_ACCOUNTS = 300;
+
+const REASON_ORDER = ['broken_promise', 'promised_today', 'due'];
+
+/** Returns why an account is on the round, or null. A promise for a later day keeps it off. */
+function findReason({ customer, promise }, today) {
+  if (customer.balance === 0) return null;
+  if (promise?.status === 'open') return promise.promisedDate === today ? 'promised_today' : null;
+  if (customer.amountDue === 0) return null;
+  return promise?.status === 'broken' && promise.remainingAmount > 0 ? 'broken_promise' : 'due';
+}
+
+function getAmountToCollect({ customer, promise }, reason) {
+  if (reason === 'promised_today') return Math.min(promise.remainingAmount, customer.balance);
+  return reason ? customer.amountDue : 0;
+}
+
+/** A payment or a visit finishes an account for the day, unless the visit ended in "come back today". */
+function isDoneToday({ paidToday, lastVisit, promise }, reason, today) {
+  const isVisitedToday = Boolean(lastVisit) && getBusinessDay(lastVisit.visitedAt) === today;
+  const needsSecondVisit =
+    isVisitedToday &&
+    lastVisit.outcome === 'promised' &&
+    reason === 'promised_today' &&
+    promise.remainingAmount === promise.promisedAmount;
+  return (paidToday > 0 || isVisitedToday) && !needsSecondVisit;
+}
+
+function buildRoundItem(account, today) {
+  const reason = findReason(account, today);
+  const isDone = isDoneToday(account, reason, today);
+  if (!reason && !isDone) return null;
+  return {
+    id: account.customer.id,
+    ...buildFollowUpSummary(account),
+    reason,
+    isDone,
+    amountToCollect: getAmountToCollect(account, reason),
+    paidToday: account.paidToday,
+  };
+}
+
+const hasBrokenPromise = (item) => item.reason === 'broken_promise';
+
+/** Returns the answer of GET /round for the described accounts that match its filter. */
+export function buildRound(accounts, today) {
+  const allItems = sortBy(
+    accounts.map((account) => buildRoundItem(account, today)).filter(Boolean),
+    [
+      (item) => !hasBrokenPromise(item),
+      (item) => getAreaKey(item.customer.area),
+      (item) => item.isDone,
+      (item) => REASON_ORDER.indexOf(item.reason),
+      (item) => item.customer.nextDueDate,
+      (item) => item.id,
+    ],
+  );
+  const items = allItems.slice(0, MAX_ROUND_ACCOUNTS);
+  const [doneItems, remainingItems] = partition(items, 'isDone');
+  return {
+    date: today,
+    items,
+    doneCount: doneItems.length,
+    collectedAmount: sumBy(items, 'paidToday'),
+    remainingAmount: sumBy(remainingItems, 'amountToCollect'),
+    isTruncated: allItems.length > items.length,
+  };
+}
+
+/** Splits a round's items into `{ key, title, items }`: broken promises, then one group an area. */
+export function groupRoundItems(items) {
+  const itemsByKey = groupBy(items, (item) =>
+    hasBrokenPromise(item) ? 'broken' : `area:${getAreaKey(item.customer.area) ?? ''}`,
+  );
+  return Object.entries(itemsByKey).map(([key, groupItems]) => ({
+    key,
+    title: key === 'broken' ? 'Broken promises' : (groupItems[0].customer.area ?? 'No area'),
+    items: groupItems,
+  }));
+}

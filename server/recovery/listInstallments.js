@@ -1,0 +1,88 @@
+import { replayPlan } from '@qistwar/core/replay.js';
+import { buildInstallmentRow } from '@qistwar/core/rounds/installmentRows.js';
+import { parseInstallmentId } from '@qistwar/core/schedule.js';
+import keyBy from 'lodash/keyBy.js';
+import sortBy from 'lodash/sortBy.js';
+import uniq from 'lodash/uniq.js';
+import { findPlan, loadAccount } from '../accounts/loadAccount.js';
+import { buildPage, decodeCursor } from '../database/paging.js';
+import { createParameters, queryRows } from '../database/query.js';
+import { readSnapshot } from '../database/runTransaction.js';
+import { requireRecord } from '../http/errors.js';
+import { loadRecoveryAccounts } from './loadRecoveryAccounts.js';
+import { buildUnpaidCondition } from './recoveryFilter.js';
+
+const CURSOR_KEY_TYPES = ['day', 'uuid'];
+
+// A plan has at most one installment on a day, so these two keys are unique.
+const getSortKeys = ({ dueDate, planId }) => [dueDate, planId];
+
+function selectUnpaidKeys(db, { businessId, today, query }) {
+  const { values, bind } = createParameters(businessId);
+  const conditions = [buildUnpaidCondition(query, bind)];
+  if (query.dueDate) conditions.push(`i.due_date = ${bind(query.dueDate)}`);
+  if (query.status === 'overdue') conditions.push(`i.due_date < ${bind(today)}`);
+  // Payments fill installments in order, so the oldest unpaid one has all before it covered.
+  if (query.oldestOnly)
+    conditions.push('plan.paid_amount >= (i.seq - 1) * plan.installment_amount');
+  if (query.cursor) {
+    const [dueDate, planId] = decodeCursor(query.cursor, CURSOR_KEY_TYPES);
+    conditions.push(`(i.due_date, i.plan_id) > (${bind(dueDate)}, ${bind(planId)})`);
+  }
+  return queryRows(
+    db,
+    `SELECT i.due_date, i.plan_id, i.seq, plan.customer_id FROM installments i
+     JOIN plans plan ON plan.business_id = $1 AND plan.id = i.plan_id
+     WHERE ${conditions.join(' AND ')}
+     ORDER BY i.due_date, i.plan_id LIMIT ${bind(query.limit + 1)}`,
+    values,
+  );
+}
+
+async function listUnpaidInstallments(db, context) {
+  const keys = await selectUnpaidKeys(db, context);
+  const accounts = await loadRecoveryAccounts(db, context, uniq(keys.map((key) => key.customerId)));
+  const accountsByCustomerId = keyBy(accounts, 'customer.id');
+  return buildPage(keys, context.query.limit, getSortKeys, ({ customerId, planId, seq }) => {
+    const account = accountsByCustomerId[customerId];
+    const plan = findPlan(account, planId);
+    return buildInstallmentRow(account, plan, plan.installments[seq - 1]);
+  });
+}
+
+/** Returns every installment, paid ones too, of a `planId` or else of a `customerId`. */
+async function loadAccountRows(db, context, { planId, customerId }) {
+  const account = await loadAccount(db, context.businessId, planId ? { planId } : { customerId });
+  if (!account) return [];
+  const [recoveryAccount] = await loadRecoveryAccounts(db, context, [account.customer.id]);
+  return (planId ? [findPlan(account, planId)] : account.plans)
+    .map((plan) => replayPlan(plan, context.today))
+    .flatMap((plan) =>
+      plan.installments.map((installment) =>
+        buildInstallmentRow(recoveryAccount, plan, installment),
+      ),
+    );
+}
+
+async function listAccountInstallments(db, context) {
+  const { dueDate, status, cursor, limit } = context.query;
+  const getSortText = (row) => getSortKeys(row).join();
+  const cursorText = cursor ? decodeCursor(cursor, CURSOR_KEY_TYPES).join() : '';
+  const rows = (await loadAccountRows(db, context, context.query))
+    .filter((row) => !dueDate || (row.outstanding > 0 && row.dueDate === dueDate))
+    .filter((row) => !status || (row.outstanding > 0 && row.status === status))
+    .filter((row) => getSortText(row) > cursorText);
+  return buildPage(sortBy(rows, getSortText), limit, getSortKeys);
+}
+
+export function listInstallments(context) {
+  const { planId, customerId } = context.query;
+  const listRows = planId || customerId ? listAccountInstallments : listUnpaidInstallments;
+  return readSnapshot(context.pool, (db) => listRows(db, context));
+}
+
+export async function getInstallment(context) {
+  const key = requireRecord(parseInstallmentId(context.params.installmentKey), 'installment');
+  const rows = await readSnapshot(context.pool, (db) => loadAccountRows(db, context, key));
+  return requireRecord(rows[key.seq - 1], 'installment');
+}
