@@ -1,29 +1,32 @@
 import assert from 'node:assert/strict';
 
+async function sendHttpRequest(apiUrl, { method, path, body, accessToken }) {
+  const isJson = body !== undefined && !(body instanceof FormData);
+  const response = await fetch(apiUrl + path.replace(/^\/api\//, '/'), {
+    method: method.toUpperCase(),
+    headers: {
+      ...(isJson && { 'content-type': 'application/json' }),
+      ...(accessToken && { authorization: `Bearer ${accessToken}` }),
+    },
+    body: isJson ? JSON.stringify(body) : body,
+  });
+  const { status, headers } = response;
+  const hasJsonBody = headers.get('content-type')?.includes('json');
+  return {
+    status,
+    headers,
+    body: hasJsonBody ? await response.json() : Buffer.from(await response.arrayBuffer()),
+  };
+}
+
 /**
- * An HTTP client for the API at `apiUrl`. `request` returns `{ status, headers, body }` whatever
- * the status; `get`, `post`, `patch` and `delete` assert success and return the body. With a
- * `session`, it refreshes an expired access token, so that tests can move the clock freely.
+ * An API client over `sendRequest`. `request` returns `{ status, headers, body }` whatever the
+ * status; `get`, `post`, `patch` and `delete` assert success and return the body. With a `session`,
+ * it refreshes an expired access token, so that tests can move the clock freely.
  */
-export function createApiClient(apiUrl, session) {
-  async function send(method, path, body) {
-    const isJson = body !== undefined && !(body instanceof FormData);
-    const response = await fetch(apiUrl + path.replace(/^\/api\//, '/'), {
-      method: method.toUpperCase(),
-      headers: {
-        ...(isJson && { 'content-type': 'application/json' }),
-        ...(session && { authorization: `Bearer ${session.accessToken}` }),
-      },
-      body: isJson ? JSON.stringify(body) : body,
-    });
-    const { status, headers } = response;
-    const hasJsonBody = headers.get('content-type')?.includes('json');
-    return {
-      status,
-      headers,
-      body: hasJsonBody ? await response.json() : Buffer.from(await response.arrayBuffer()),
-    };
-  }
+function createClient(sendRequest, session) {
+  const send = (method, path, body) =>
+    sendRequest({ method, path, body, accessToken: session?.accessToken });
 
   let pendingRefresh = null;
 
@@ -60,3 +63,12 @@ export function createApiClient(apiUrl, session) {
     delete: createMethod('delete'),
   };
 }
+
+export const createApiClient = (apiUrl, session) =>
+  createClient((request) => sendHttpRequest(apiUrl, request), session);
+
+/** `server` is a running server, which has an `apiUrl`, or the in-memory fake. */
+export const createServerClient = (server, session) =>
+  server.apiUrl
+    ? createApiClient(server.apiUrl, session)
+    : createClient(server.sendRequest, session);

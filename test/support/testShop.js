@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { addMonths, getBusinessDay } from '@qistwar/core/days.js';
-import { createApiClient } from './apiClient.js';
+import { createServerClient } from './apiClient.js';
 import {
   buildCustomerInput,
   buildGuarantorInput,
@@ -11,11 +11,11 @@ import {
 /** Signs up a user with no business. Returns their API client with `email` and `password`. */
 export async function signUpUser(server, name = 'Haji Rafiq') {
   const credentials = { email: `${randomUUID()}@example.test`, password: randomUUID() };
-  const session = await createApiClient(server.apiUrl).post('/auth/signup', {
+  const session = await createServerClient(server).post('/auth/signup', {
     ...credentials,
     name,
   });
-  return { ...createApiClient(server.apiUrl, session), ...credentials };
+  return { ...createServerClient(server, session), ...credentials };
 }
 
 /** Creates a business through the API of `server` (`{ apiUrl, clock }`), with shortcuts to fill it. */

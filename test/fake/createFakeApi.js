@@ -1,0 +1,67 @@
+import mapValues from 'lodash/mapValues.js';
+import { createAxiosAdapter } from './createAxiosAdapter.js';
+import { dispatchRequest } from './dispatchRequest.js';
+import { convertErrorToResponse } from './errors.js';
+import { BUILT_IN_ROUTES } from './routes.js';
+
+const cloneAsJson = (value) => value && JSON.parse(JSON.stringify(value));
+
+function parseRequest({ path: pathAndQuery, params, ...request }) {
+  const [path, queryString] = pathAndQuery.split('?');
+  const query = { ...Object.fromEntries(new URLSearchParams(queryString)), ...params };
+  return { ...request, path, query: mapValues(query, String) };
+}
+
+/**
+ * An in-memory fake of the API's main endpoints, built on core. The app reaches it through
+ * `adapter`, and `createShop(api)` fills it as it fills the real server.
+ * test/server/contract.test.js runs against both.
+ */
+export function createFakeApi({ clock = { now: () => new Date() } } = {}) {
+  const state = {
+    clock,
+    routes: [...BUILT_IN_ROUTES],
+    users: [],
+    usersByAccessToken: new Map(),
+    usersByRefreshToken: new Map(),
+  };
+  const appRequests = [];
+  let isOffline = false;
+
+  async function sendRequest(request) {
+    const response = await dispatchRequest(state, parseRequest(request)).catch(
+      convertErrorToResponse,
+    );
+    return { status: response.status, body: cloneAsJson(response.body) };
+  }
+
+  function sendAppRequest(request) {
+    appRequests.push(parseRequest(request));
+    return sendRequest(request);
+  }
+
+  return {
+    clock,
+    sendRequest,
+    adapter: createAxiosAdapter({ sendRequest: sendAppRequest, isOffline: () => isOffline }),
+
+    /**
+     * Adds or overrides a route such as `/plans/:id/close`. `handle({ params, query, body, member,
+     * today })` returns the response body, or throws a RuleError or an HttpError to refuse.
+     */
+    addHandler(method, path, handle) {
+      state.routes.unshift({ method, path, access: 'public', handle });
+    },
+
+    /** Returns the `{ query, body }` of each request that the app has sent to `path`. */
+    listRequests: (method, path) =>
+      appRequests.filter((request) => request.method === method && request.path === path),
+
+    /** Affects only `adapter`, so a test can still act as another device. */
+    setOffline(nextIsOffline) {
+      isOffline = nextIsOffline;
+    },
+
+    expireAccessTokens: () => state.usersByAccessToken.clear(),
+  };
+}

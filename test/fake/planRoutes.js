@@ -1,0 +1,118 @@
+import { randomUUID } from 'node:crypto';
+import { validateBuyer, validateGuarantor } from '@qistwar/core/saleEligibility.js';
+import {
+  createPlanSchema,
+  planListQuerySchema,
+  productEntries,
+} from '@qistwar/core/schemas/plan.js';
+import { installmentListQuerySchema } from '@qistwar/core/schemas/recovery.js';
+import { resolvePlanTerms } from '@qistwar/core/terms.js';
+import omit from 'lodash/omit.js';
+import sortBy from 'lodash/sortBy.js';
+import { presentCustomer, presentGuarantor, presentPlan, presentPlans } from './presenters.js';
+import { createReadRoutes, filterRecords, isInRange, pickFields } from './records.js';
+
+function buildAgreement({ shop, now, today }, planId) {
+  const id = randomUUID();
+  return {
+    id,
+    planId,
+    number: `AG-${today.slice(0, 4)}-${String(shop.plans.length + 1).padStart(4, '0')}`,
+    pdfUrl: `/api/agreements/${id}/pdf`,
+    signed: false,
+    signedAt: null,
+    signedPhotoUrl: null,
+    generatedAt: now,
+  };
+}
+
+function createPlan(context) {
+  const { shop, member, body, now, today } = context;
+  const customer = presentCustomer(context, body.customerId);
+  validateBuyer(customer);
+  const guarantorLinks = body.guarantorIds.map((guarantorId) => {
+    const guarantor = presentGuarantor(context, guarantorId);
+    validateGuarantor(guarantor, customer);
+    return { guarantorId, relation: body.guarantorRelations?.[guarantorId] ?? guarantor.relation };
+  });
+  const id = randomUUID();
+  const plan = {
+    id,
+    clientId: body.clientId,
+    customerId: customer.id,
+    ...pickFields(body, productEntries),
+    ...omit(resolvePlanTerms(body, today), ['financed', 'installmentTotal']),
+    importId: null,
+    createdBy: member.id,
+    createdByName: member.name,
+    createdAt: now,
+    payments: [],
+    events: [],
+    guarantorLinks,
+    agreement: buildAgreement(context, id),
+  };
+  shop.plans.push(plan);
+  return presentPlan(context, plan);
+}
+
+function listPlans(context) {
+  const { customerId, status, category, open } = context.query;
+  const plans = filterRecords(presentPlans(context), { customerId, status, category })
+    .filter((plan) => isInRange(plan.saleDate, context.query))
+    .filter((plan) => open === undefined || open === plan.balance > 0)
+    .map((plan) => ({
+      ...plan,
+      customerName: plan.customer.name,
+      closureKind: null,
+      closedOn: null,
+    }));
+  return sortBy(plans, 'saleDate').reverse();
+}
+
+/** The plans that the `planId` and `customerId` parameters select. */
+export function selectPlans(context) {
+  const { planId, customerId } = context.query;
+  return filterRecords(presentPlans(context), { id: planId, customerId });
+}
+
+function presentInstallments(plan) {
+  const { productName, months, balance, arrears, customer, guarantors } = plan;
+  const overdueCount = plan.installments.filter(({ status }) => status === 'overdue').length;
+  return plan.installments.map((installment) => ({
+    ...installment,
+    plan: { productName, months, balance, arrears, overdueCount },
+    customer,
+    guarantors,
+  }));
+}
+
+function listInstallments(context) {
+  const { dueDate, status } = context.query;
+  const installments = selectPlans(context).flatMap(presentInstallments);
+  return sortBy(filterRecords(installments, { dueDate, status }), 'dueDate');
+}
+
+export const planRoutes = [
+  {
+    method: 'post',
+    path: '/plans',
+    access: 'editAccounts',
+    status: 201,
+    body: createPlanSchema,
+    findRepeat: (context) =>
+      presentPlans(context).find(({ clientId }) => clientId === context.body.clientId),
+    handle: createPlan,
+  },
+  ...createReadRoutes({ recordName: 'plan', query: planListQuerySchema, listRecords: listPlans }),
+  ...createReadRoutes({
+    recordName: 'installment',
+    query: installmentListQuerySchema,
+    listRecords: listInstallments,
+  }),
+  ...createReadRoutes({
+    recordName: 'agreement',
+    access: 'viewSensitiveData',
+    query: installmentListQuerySchema,
+    listRecords: (context) => selectPlans(context).map((plan) => plan.agreement),
+  }),
+];
