@@ -1,8 +1,16 @@
+import compression from 'compression';
 import express from 'express';
 import { createApiRouter } from './http/createApiRouter.js';
+import { createRequestLogger } from './http/createRequestLogger.js';
 import { createErrorHandler } from './http/handleError.js';
+import { createSecurityMiddleware } from './http/security.js';
+import { createBackgroundTasks } from './jobs/createBackgroundTasks.js';
+import { createPortalRouter } from './portal/createPortalRouter.js';
 import { routeTable } from './routeTable.js';
 import { createChangeFeed } from './sync/changeFeed.js';
+
+// A smaller answer fits a few packets, and compressing it costs more time than it saves.
+const MIN_COMPRESSED_BYTES = 4096;
 
 /**
  * Builds the Express application from what it is handed. `close` releases what the server opened
@@ -10,14 +18,26 @@ import { createChangeFeed } from './sync/changeFeed.js';
  */
 export function createServer({ pool, mailer, clock, config, logger }) {
   const changeFeed = createChangeFeed();
-  const dependencies = { pool, mailer, clock, config, logger, changeFeed };
+  const backgroundTasks = createBackgroundTasks(logger);
+  const dependencies = { pool, mailer, clock, config, logger, backgroundTasks, changeFeed };
 
   const app = express();
   app.set('etag', false);
+  app.set('trust proxy', config.trustProxy);
+  app.use(createRequestLogger(logger));
+  app.use(createSecurityMiddleware(config));
+  app.use(compression({ threshold: MIN_COMPRESSED_BYTES }));
   app.use('/api', createApiRouter(routeTable, dependencies));
+  app.use(createPortalRouter(config));
   app.use(createErrorHandler(logger));
 
-  async function close() {}
+  /** Answers the waiting long polls, so that a shutdown does not have to wait them out. */
+  async function endLongPolls() {}
 
-  return { app, dependencies, close };
+  async function close() {
+    await endLongPolls();
+    await backgroundTasks.waitUntilIdle();
+  }
+
+  return { app, dependencies, endLongPolls, close };
 }

@@ -5,6 +5,8 @@ import { planRoutes } from './plans/routes.js';
 import { blacklistRoutes } from './blacklist/routes.js';
 import { guarantorRoutes } from './guarantors/routes.js';
 import { customerRoutes } from './customers/routes.js';
+import { activityRoutes } from './activity/routes.js';
+import { deletionRoutes } from './deletion/routes.js';
 import { authRoutes } from './auth/routes.js';
 import { businessRoutes } from './business/routes.js';
 import { fileRoutes } from './files/routes.js';
@@ -13,6 +15,8 @@ import { recoveryRoutes } from './recovery/routes.js';
 import { reminderRoutes } from './reminders/routes.js';
 import { roundRoutes } from './rounds/routes.js';
 import { visitRoutes } from './visits/routes.js';
+import { agreementRoutes } from './agreements/routes.js';
+import { documentRoutes } from './documents/routes.js';
 import { healthRoutes } from './http/healthRoutes.js';
 
 /** Every route under /api. A fixed path must come before a parameterized one that would match it. */
@@ -30,6 +34,10 @@ export const routeTable = [
   ...businessRoutes,
   ...teamRoutes,
   ...fileRoutes,
+  ...agreementRoutes,
+  ...documentRoutes,
+  ...activityRoutes,
+  ...deletionRoutes,
   ...recoveryRoutes,
   ...reminderRoutes,
   ...roundRoutes,

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { DELETION_SCOPES } from '../deletion.js';
 import { removeSeparators } from '../digits.js';
 import { createParsedField, createTextField } from './fields.js';
 
@@ -75,4 +76,8 @@ export const changePasswordSchema = v.object({
   newPassword: newPasswordField,
 });
 
-export const deleteRequestSchema = v.object({ password: currentPasswordField });
+export const deleteRequestSchema = v.object({
+  password: currentPasswordField,
+  // What the user was told would be deleted. With it, a repeated request cannot delete more.
+  scope: v.optional(v.picklist(DELETION_SCOPES, 'Choose what to delete.')),
+});

@@ -1,11 +1,9 @@
 import * as v from 'valibot';
 import { createTextField, makeOptional, phoneField, photoField } from './fields.js';
+import { templateEntries } from './message.js';
 import { markupPctField } from './plan.js';
 
 export const MAX_AGREEMENT_TERMS_LENGTH = 8000;
-export const MAX_TEMPLATE_LENGTH = 1000;
-
-const templateField = createTextField('the message', MAX_TEMPLATE_LENGTH, { isMultiline: true });
 
 export const createBusinessSchema = v.object({
   name: createTextField('the business name', 100),
@@ -24,18 +22,11 @@ export const agreementTermsSchema = v.object({
   agreementTerms: createTextField('the terms', MAX_AGREEMENT_TERMS_LENGTH, { isMultiline: true }),
 });
 
-export const messageTemplatesSchema = v.object({
-  reminderTemplate: templateField,
-  overdueTemplate: templateField,
-  guarantorTemplate: templateField,
-  receiptTemplate: templateField,
-});
-
 export const updateBusinessSchema = v.partial(
   v.object({
     ...businessProfileSchema.entries,
     ...defaultMarkupSchema.entries,
     ...agreementTermsSchema.entries,
-    ...messageTemplatesSchema.entries,
+    ...templateEntries,
   }),
 );

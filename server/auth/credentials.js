@@ -1,12 +1,15 @@
 import { randomUUID } from 'node:crypto';
+import { createFieldError } from '@qistwar/core/errors.js';
 import { queryRow } from '../database/query.js';
 import { runTransaction } from '../database/runTransaction.js';
 import { HttpError } from '../http/errors.js';
 import { hashPassword, verifyPassword } from './passwords.js';
+import { clearFailures, limitFailures, limitRequests } from './rateLimits.js';
 import { startSession } from './sessions.js';
 
 export async function signUp(context) {
   const { pool, body, now } = context;
+  await limitRequests(context, 'signUp');
   const passwordHash = await hashPassword(body.password);
   return runTransaction(pool, async (db) => {
     const user = await queryRow(
@@ -23,13 +26,42 @@ export async function signUp(context) {
   });
 }
 
+async function findUserByCredentials(pool, email, password) {
+  const user = await queryRow(pool, 'SELECT id, password_hash FROM users WHERE email = $1', [
+    email,
+  ]);
+  return (await verifyPassword(user?.passwordHash, password)) ? user : null;
+}
+
+function createWrongCredentialsError() {
+  return new HttpError(401, 'wrong_credentials', 'The e-mail or password is wrong.');
+}
+
 export async function signIn(context) {
   const { pool, body } = context;
-  const user = await queryRow(pool, 'SELECT id, password_hash FROM users WHERE email = $1', [
-    body.email,
-  ]);
-  if (!(await verifyPassword(user?.passwordHash, body.password))) {
-    throw new HttpError(401, 'wrong_credentials', 'The e-mail or password is wrong.');
-  }
-  return runTransaction(pool, (db) => startSession(db, context, user.id));
+  const user = await limitFailures(context, 'signIn', () =>
+    findUserByCredentials(pool, body.email, body.password),
+  );
+  if (!user) throw createWrongCredentialsError();
+  await clearFailures(context, 'signIn');
+
+  return runTransaction(pool, async (db) => {
+    // A password change signs other devices out; this keeps a concurrent sign-in from escaping it.
+    const { rowCount } = await db.query(
+      'SELECT FROM users WHERE id = $1 AND password_hash = $2 FOR SHARE',
+      [user.id, user.passwordHash],
+    );
+    if (rowCount === 0) throw createWrongCredentialsError();
+    return startSession(db, context, user.id);
+  });
+}
+
+/** Checks the signed-in user's password in `body[fieldName]`. A 401 would read as an expired token. */
+export async function confirmPassword(context, fieldName) {
+  const { pool, user, body } = context;
+  const confirmedUser = await limitFailures(context, 'confirmPassword', () =>
+    findUserByCredentials(pool, user.email, body[fieldName]),
+  );
+  if (!confirmedUser)
+    throw createFieldError('wrong_password', fieldName, 'This password is wrong.');
 }

@@ -1,4 +1,6 @@
 import { RuleError } from '@qistwar/core/errors.js';
+import { logError } from '../createLogger.js';
+import { isConnectionError } from '../database/isConnectionError.js';
 import { createClientIdConflictError, createNotFoundError, HttpError } from './errors.js';
 
 function createKnownCnicError(personKind) {
@@ -22,6 +24,10 @@ export function convertToHttpError(error) {
     return ERROR_FACTORY_BY_CONSTRAINT[error.constraint]();
   }
   if (error.constraint?.endsWith('_file_id_fkey')) return createNotFoundError('photo');
+  if (isConnectionError(error)) {
+    const message = 'The server cannot reach its records just now. Try again in a moment.';
+    return new HttpError(503, 'database_unavailable', message);
+  }
   // Express and its body parser set `status` on the errors that are the client's.
   if (error.status === 413) return new HttpError(413, 'too_large', 'This request is too large.');
   if (error.status >= 400 && error.status < 500) {
@@ -34,8 +40,7 @@ export function createErrorHandler(logger) {
   // Express recognizes an error handler by its four parameters.
   return (error, request, response, _next) => {
     const refusal = convertToHttpError(error);
-    // Only the stack is logged: a database error's `detail` holds the row's values.
-    if (!refusal) logger.error({ code: error.code, stack: error.stack }, 'Request failed');
+    if (!refusal) logError(logger, error, 'Request failed');
     // Destroying the socket keeps a half-sent download from looking complete.
     if (response.headersSent) return response.destroy();
     const { status, code, message, fields } =

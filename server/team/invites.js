@@ -1,37 +1,12 @@
-import { randomUUID } from 'node:crypto';
 import { ROLE_LABELS } from '@qistwar/core/labels.js';
 import omit from 'lodash/omit.js';
-import { generateCode } from '../auth/secrets.js';
 import { buildPage, decodeCursor } from '../database/paging.js';
 import { queryRow, queryRows } from '../database/query.js';
-import { insertRow } from '../database/rows.js';
-import { addMilliseconds, DAY_MS } from '../durations.js';
 import { requireRecord } from '../http/errors.js';
 import { runWrite } from '../writes/runWrite.js';
 
-const INVITE_LIFETIME_MS = 7 * DAY_MS;
 const INVITE_COLUMNS =
   'id, business_id, code, role, email, expires_at, used_by, created_by, created_at';
-
-export function createInvite(context) {
-  const { businessId, member, body, now } = context;
-  const invite = {
-    id: randomUUID(),
-    businessId,
-    code: generateCode(),
-    role: body.role,
-    email: body.email ?? null,
-    expiresAt: addMilliseconds(now, INVITE_LIFETIME_MS),
-    usedBy: null,
-    createdBy: member.id,
-    createdAt: now,
-  };
-  async function apply({ db }) {
-    await insertRow(db, 'invites', invite);
-    return { record: invite, summary: `Made an invite (${ROLE_LABELS[invite.role]})` };
-  }
-  return runWrite(context, { action: 'invite.create', apply });
-}
 
 /** Lists the invites that can still be used, newest first. */
 export async function listInvites({ pool, businessId, query, now }) {

@@ -7,7 +7,8 @@ import {
 } from '@qistwar/core/schemas/team.js';
 import { acceptInvite } from './acceptInvite.js';
 import { changeMemberRole, removeMember } from './changeMembers.js';
-import { createInvite, listInvites, withdrawInvite } from './invites.js';
+import { createInvite } from './createInvite.js';
+import { listInvites, withdrawInvite } from './invites.js';
 import { listMembers, loadMember } from './memberQueries.js';
 
 const access = 'manageBusiness';

@@ -1,0 +1,33 @@
+import helmet from 'helmet';
+
+const CONTENT_POLICY = {
+  defaultSrc: ["'self'"],
+  scriptSrc: ["'self'"],
+  // react-native-web and the documents, whose iframe inherits this policy, use inline styles.
+  styleSrc: ["'self'", "'unsafe-inline'"],
+  // Photos are fetched with the bearer token or picked locally, so they have no http(s) URL.
+  imgSrc: ["'self'", 'data:', 'blob:'],
+  fontSrc: ["'self'", 'data:', 'blob:'],
+  connectSrc: ["'self'", 'data:', 'blob:'],
+  objectSrc: ["'none'"],
+  baseUri: ["'none'"],
+  formAction: ["'self'"],
+  frameAncestors: ["'none'"],
+};
+
+/** Returns the middleware that sets the security headers and keeps clients on HTTPS. */
+export function createSecurityMiddleware({ publicUrl }) {
+  const isHttps = publicUrl.startsWith('https:');
+
+  function redirectToHttps(request, response, next) {
+    if (request.headers['x-forwarded-proto'] !== 'http') return next();
+    return response.redirect(308, publicUrl + request.originalUrl);
+  }
+
+  const setHeaders = helmet({
+    contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },
+    strictTransportSecurity: isHttps,
+    xFrameOptions: { action: 'deny' },
+  });
+  return isHttps ? [setHeaders, redirectToHttps] : [setHeaders];
+}
