@@ -4,6 +4,7 @@ import { createFieldError, RuleError } from '@qistwar/core/errors.js';
 import { validateGuarantor } from '@qistwar/core/saleEligibility.js';
 import { buildSearchText } from '@qistwar/core/search.js';
 import { buildAccountRow } from '../accounts/accountRows.js';
+import { loadAccount } from '../accounts/loadAccount.js';
 import { loadAccountDetails } from '../accounts/loadAccountDetails.js';
 import { linkBlacklistEntries } from '../blacklist/linkBlacklistEntries.js';
 import { insertRow, updateRow } from '../database/rows.js';
@@ -18,7 +19,12 @@ export function createCustomer(context) {
   return runWrite(context, {
     action: 'customer.create',
     clientId: fields.clientId,
-    repeat: ({ db, recordId }) => readCustomer(db, context, recordId),
+    async repeat({ db, recordId }) {
+      const account = await loadAccount(db, businessId, { customerId: recordId });
+      // A retry that arrives after the customer was deleted succeeds without bringing them back.
+      if (!account) return { ...context.body, id: recordId, isDeleted: true };
+      return describeCustomer(db, context, account);
+    },
     async apply({ db }) {
       const id = randomUUID();
       const state = replayAccount({ plans: [], guarantorLinks: [] }, today);

@@ -14,7 +14,9 @@ async function authorizeRequest(access, request, dependencies) {
   if (access === 'public') return {};
   const identity = await authenticateRequest(request, dependencies);
   if (access === 'user') return identity;
-  if (!identity.member) {
+  // The Outbox names the business, so that a queued change never lands in the user's next one.
+  const expectedBusinessId = request.get('X-Business-Id') ?? identity.member?.businessId;
+  if (!identity.member || identity.member.businessId !== expectedBusinessId) {
     throw new HttpError(403, 'no_business', 'You are not a member of a business.');
   }
   if (!hasPermission(identity.member.role, access)) throw createForbiddenError();
