@@ -23,6 +23,12 @@ function getAmountToCollect({ customer, promise }, reason) {
   return reason ? customer.amountDue : 0;
 }
 
+/** A payment goes to one plan, so the amount offered is what the oldest one can take of the total. */
+function getPaymentAmount({ plan, outstanding, customer }, amountToCollect) {
+  const limit = customer.amountDue > plan.amountDue ? plan.amountDue : plan.balance;
+  return Math.min(amountToCollect, limit) || outstanding;
+}
+
 /** A payment or a visit finishes an account for the day, unless the visit ended in "come back today". */
 function isDoneToday({ paidToday, lastVisit, promise }, reason, today) {
   const isVisitedToday = Boolean(lastVisit) && getBusinessDay(lastVisit.visitedAt) === today;
@@ -38,12 +44,17 @@ function buildRoundItem(account, today) {
   const reason = findReason(account, today);
   const isDone = isDoneToday(account, reason, today);
   if (!reason && !isDone) return null;
+  const summary = buildFollowUpSummary(account);
+  const amountToCollect = getAmountToCollect(account, reason);
   return {
     id: account.customer.id,
-    ...buildFollowUpSummary(account),
+    ...summary,
     reason,
     isDone,
-    amountToCollect: getAmountToCollect(account, reason),
+    amountToCollect,
+    paymentAmount: summary.oldestUnpaid
+      ? getPaymentAmount(summary.oldestUnpaid, amountToCollect)
+      : 0,
     paidToday: account.paidToday,
   };
 }

@@ -1,0 +1,80 @@
+import { getAreaKey } from '@qistwar/core/rounds/areas.js';
+import { customerAssignmentSchema } from '@qistwar/core/schemas/recovery.js';
+import { useWatch } from 'react-hook-form';
+import { saveChange } from '../../stores/saveChange.js';
+import { Button } from '../Button.js';
+import { ChoiceField } from '../form/ChoiceField.js';
+import { FormError } from '../form/FormError.js';
+import { TextField } from '../form/TextField.js';
+import { confirmDiscard } from '../form/useDiscardGuard.js';
+import { useSchemaForm } from '../form/useSchemaForm.js';
+import { PillFilter } from '../PillFilter.js';
+import { Sheet } from '../Sheet.js';
+import { showToast } from '../showToast.js';
+import { listAssigneeOptions } from './memberOptions.js';
+
+const MAX_SUGGESTION_COUNT = 8;
+
+/** Returns the known areas that contain the typed text, or all of them once it names one. */
+function listAreaSuggestions(areas, typedArea) {
+  const searchKey = areas.includes(typedArea) ? '' : (getAreaKey(typedArea) ?? '');
+  return areas
+    .filter((area) => getAreaKey(area).includes(searchKey))
+    .slice(0, MAX_SUGGESTION_COUNT)
+    .map((area) => ({ value: area, label: area }));
+}
+
+export function AssignCustomerSheet({ customer, areas, members, onClose }) {
+  const form = useSchemaForm({
+    schema: customerAssignmentSchema,
+    defaultValues: { area: customer.area ?? '', memberId: customer.assignedMemberId },
+    async onSubmit(body) {
+      await saveChange({ path: `/customers/${customer.id}/assign`, body });
+      showToast('Assignment saved');
+      onClose();
+    },
+  });
+  const typedArea = useWatch({ control: form.control, name: 'area' });
+  const suggestions = listAreaSuggestions(areas, typedArea);
+
+  async function closeUnlessEdited() {
+    if (!form.isDirty || (await confirmDiscard())) onClose();
+  }
+
+  return (
+    <Sheet
+      isOpen
+      title="Area and collector"
+      onClose={closeUnlessEdited}
+      footer={
+        <>
+          <FormError form={form} />
+          <Button title="Save" onPress={form.submit} isLoading={form.isSaving} />
+        </>
+      }
+    >
+      <TextField
+        form={form}
+        name="area"
+        label="Area"
+        icon="location-outline"
+        autoCapitalize="words"
+        isOptional
+      />
+      {suggestions.length > 0 && (
+        <PillFilter
+          label="Suggestions"
+          options={suggestions}
+          value={typedArea}
+          onChange={(area) => form.setValue('area', area, { shouldDirty: true })}
+        />
+      )}
+      <ChoiceField
+        form={form}
+        name="memberId"
+        label="Assigned to"
+        options={listAssigneeOptions(members)}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,58 @@
+import { formatCount } from '@qistwar/core/labels.js';
+import { buildReminder } from '@qistwar/core/messages/reminders.js';
+import { formatRupees } from '@qistwar/core/money.js';
+import { useNavigation } from '@react-navigation/native';
+import { useIsWide } from '../../hooks/useIsWide.js';
+import { useToday } from '../../hooks/useToday.js';
+import { joinDetails } from '../bidiText.js';
+import { Button } from '../Button.js';
+import { AccountCard, describeLateness } from './AccountCard.js';
+import { ContactButtons } from './ContactButtons.js';
+import { FollowUpNotes, NoteLine } from './FollowUpNotes.js';
+import { GuarantorContacts } from './GuarantorContacts.js';
+import { LogVisitButton } from './LogVisitButton.js';
+
+/**
+ * A row of GET /installments with its actions. With `showsArrears`, the card stands for all the
+ * overdue installments of its plan, and lists the guarantors.
+ */
+export function DueAccountCard({ installment, showsArrears = false }) {
+  const navigation = useNavigation();
+  const today = useToday();
+  const isWide = useIsWide();
+  const { customer, plan, planId } = installment;
+  const amount = showsArrears ? plan.arrears : installment.outstanding;
+  const scope = showsArrears
+    ? `${formatCount(plan.overdueCount, 'installment')} overdue`
+    : `Installment ${installment.seq} of ${plan.months}`;
+
+  return (
+    <AccountCard
+      customer={customer}
+      amount={amount}
+      amountTone={installment.daysLate > 0 ? 'danger' : undefined}
+      status={describeLateness(installment, today)}
+      caption={joinDetails([plan.productName, scope, customer.area])}
+      footer={
+        <>
+          <ContactButtons person={customer} message={buildReminder(installment, today)} />
+          <LogVisitButton customer={customer} size="small" isCompact={!isWide} />
+          <Button
+            title="Record payment"
+            size="small"
+            className={isWide ? 'ml-auto' : 'flex-1 px-1'}
+            onPress={() => navigation.navigate('RecordPayment', { planId, amount })}
+          />
+          {showsArrears && <GuarantorContacts installment={installment} today={today} />}
+        </>
+      }
+    >
+      {customer.arrears > 0 && (
+        <NoteLine icon="wallet-outline">
+          Total arrears {formatRupees(customer.arrears)} of {formatRupees(customer.balance)}
+        </NoteLine>
+      )}
+      <FollowUpNotes followUp={installment} today={today} />
+    </AccountCard>
+  );
+}

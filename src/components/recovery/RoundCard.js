@@ -1,0 +1,73 @@
+import { buildReminder } from '@qistwar/core/messages/reminders.js';
+import { formatRupees } from '@qistwar/core/money.js';
+import { VISIT_OUTCOME_LABELS } from '@qistwar/core/rounds/visits.js';
+import { useNavigation } from '@react-navigation/native';
+import { useIsWide } from '../../hooks/useIsWide.js';
+import { joinDetails } from '../bidiText.js';
+import { Button } from '../Button.js';
+import { AccountCard, describeLateness } from './AccountCard.js';
+import { ContactButtons } from './ContactButtons.js';
+import { FollowUpNotes, NoteLine } from './FollowUpNotes.js';
+import { LogVisitButton } from './LogVisitButton.js';
+
+/** Returns the `status`, `amount` and `amountTone` of an item's card. */
+function describeProgress(item, today) {
+  const { customer, paidToday, lastVisit } = item;
+  if (!item.isDone) {
+    const status = describeLateness(item.oldestUnpaid, today);
+    return { status, amount: item.amountToCollect };
+  }
+  if (paidToday > 0) {
+    const status = { label: 'Collected', tone: 'success', icon: 'checkmark' };
+    return { status, amount: paidToday, amountTone: 'success' };
+  }
+  const status = { label: VISIT_OUTCOME_LABELS[lastVisit.outcome], icon: 'checkmark' };
+  return { status, amount: customer.amountDue, amountTone: 'neutral' };
+}
+
+function RoundActions({ item: { customer, oldestUnpaid, paymentAmount }, today }) {
+  const navigation = useNavigation();
+  const isWide = useIsWide();
+  const payment = { planId: oldestUnpaid.planId, amount: paymentAmount };
+  return (
+    <>
+      <ContactButtons person={customer} message={buildReminder(oldestUnpaid, today)} />
+      <LogVisitButton customer={customer} size="small" {...(!isWide && { icon: null })} />
+      <Button
+        title="Collect"
+        aria-label={`Collect from ${customer.name}`}
+        size="small"
+        className={isWide ? 'ml-auto px-6' : 'flex-1'}
+        onPress={() => navigation.navigate('RecordPayment', payment)}
+      />
+    </>
+  );
+}
+
+/** One account of GET /round. */
+export function RoundCard({ item, today }) {
+  const { customer, oldestUnpaid } = item;
+  const progress = describeProgress(item, today);
+  const isOwing = customer.amountDue > 0 || item.amountToCollect > 0;
+  const showsAmountDue =
+    customer.amountDue > 0 && (item.paidToday > 0 || progress.amount !== customer.amountDue);
+  const location = joinDetails([
+    customer.address,
+    item.reason === 'broken_promise' && customer.area,
+  ]);
+
+  return (
+    <AccountCard
+      {...progress}
+      customer={customer}
+      caption={isOwing && oldestUnpaid.plan.productName}
+      footer={isOwing && <RoundActions item={item} today={today} />}
+    >
+      {location ? <NoteLine icon="location-outline">{location}</NoteLine> : null}
+      {showsAmountDue && (
+        <NoteLine icon="wallet-outline">Still due: {formatRupees(customer.amountDue)}</NoteLine>
+      )}
+      <FollowUpNotes followUp={item} today={today} />
+    </AccountCard>
+  );
+}
