@@ -20,10 +20,12 @@ function describeAllocations(allocations) {
     .map(({ seq }) => seq);
   const partialSeq = allocations.find(({ remaining }) => remaining > 0)?.seq;
   if (completedSeqs.length === 0) return `Part of installment ${partialSeq}`;
+  const [firstSeq, ...otherSeqs] = completedSeqs;
+  const connector = otherSeqs.length === 1 ? 'and' : 'to';
   const completed =
-    completedSeqs.length === 1
-      ? `Installment ${completedSeqs[0]}`
-      : `Installments ${completedSeqs[0]} to ${completedSeqs.at(-1)}`;
+    otherSeqs.length === 0
+      ? `Installment ${firstSeq}`
+      : `Installments ${firstSeq} ${connector} ${otherSeqs.at(-1)}`;
   return partialSeq ? `${completed}, part of ${partialSeq}` : completed;
 }
 

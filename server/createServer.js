@@ -1,5 +1,6 @@
 import compression from 'compression';
 import express from 'express';
+import { createPdfRenderer } from './documents/createPdfRenderer.js';
 import { createApiRouter } from './http/createApiRouter.js';
 import { createRequestLogger } from './http/createRequestLogger.js';
 import { createErrorHandler } from './http/handleError.js';
@@ -19,7 +20,17 @@ const MIN_COMPRESSED_BYTES = 4096;
 export function createServer({ pool, mailer, clock, config, logger }) {
   const changeFeed = createChangeFeed();
   const backgroundTasks = createBackgroundTasks(logger);
-  const dependencies = { pool, mailer, clock, config, logger, backgroundTasks, changeFeed };
+  const pdfRenderer = createPdfRenderer({ chromiumPath: config.chromiumPath, logger });
+  const dependencies = {
+    pool,
+    mailer,
+    clock,
+    config,
+    logger,
+    backgroundTasks,
+    changeFeed,
+    pdfRenderer,
+  };
 
   const app = express();
   app.set('etag', false);
@@ -37,6 +48,7 @@ export function createServer({ pool, mailer, clock, config, logger }) {
   async function close() {
     await endLongPolls();
     await backgroundTasks.waitUntilIdle();
+    await pdfRenderer.close();
   }
 
   return { app, dependencies, endLongPolls, close };

@@ -8,7 +8,6 @@ const CONTENT_SECURITY_POLICY =
 
 /** Returns a whole HTML document as text. embedAssets adds its fonts and logo when it is shown. */
 export function renderDocument({ title, styles, body }) {
-  const styleSheet = [html`<style>`, BASE_STYLES, styles, html`</style>`];
   const document = html`<!doctype html>
     <html lang="en">
       <head>
@@ -16,7 +15,9 @@ export function renderDocument({ title, styles, body }) {
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <meta http-equiv="Content-Security-Policy" content="${CONTENT_SECURITY_POLICY}" />
         <title>${title}</title>
-        ${styleSheet}
+        <style>
+          ${[BASE_STYLES, styles]}
+        </style>
       </head>
       <body>
         <article class="sheet">${body}</article>

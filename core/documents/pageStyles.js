@@ -29,6 +29,10 @@ export const BASE_STYLES = css`
   [lang='ur'] {
     line-height: 2.1;
   }
+  /* The first line of a page: anything above its box is cut off. */
+  .brand-name [lang='ur'] {
+    line-height: 2.7;
+  }
 `;
 
 export const A4_STYLES = css`

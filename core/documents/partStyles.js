@@ -29,6 +29,10 @@ export const PART_STYLES = css`
   dd {
     overflow-wrap: anywhere;
   }
+  /* As a block, a wrapped Urdu address starts each of its lines at the right. */
+  dd [lang='ur'] {
+    display: inline-block;
+  }
   .fields {
     display: grid;
     grid-template-columns: auto 1fr;
