@@ -12,16 +12,23 @@ export function parseInstallmentId(id) {
   return match ? { planId: match[1], seq: Number(match[2]) } : null;
 }
 
-/** Returns `[{ seq, dueDate, amount }]`. The last installment takes the remainder. */
-export function buildSchedule(terms) {
+function buildInstallment(terms, index) {
   const { months, installmentAmount, firstDueDate, dueDay } = terms;
-  const installmentTotal = getInstallmentTotal(terms);
-  if (installmentTotal === 0) return [];
-  return Array.from({ length: months }, (_, index) => ({
+  const isLast = index === months - 1;
+  return {
     seq: index + 1,
     dueDate: index === 0 ? firstDueDate : addMonths(firstDueDate, index, dueDay),
-    amount: index < months - 1 ? installmentAmount : installmentTotal - installmentAmount * index,
-  }));
+    amount: isLast ? getInstallmentTotal(terms) - installmentAmount * index : installmentAmount,
+  };
+}
+
+const countInstallments = (terms) => (getInstallmentTotal(terms) === 0 ? 0 : terms.months);
+
+/** Returns `[{ seq, dueDate, amount }]`. The last installment takes the remainder. */
+export function buildSchedule(terms) {
+  return Array.from({ length: countInstallments(terms) }, (_, index) =>
+    buildInstallment(terms, index),
+  );
 }
 
 export function getInstallmentStatus({ amount, paid, dueDate }, today) {
@@ -31,27 +38,30 @@ export function getInstallmentStatus({ amount, paid, dueDate }, today) {
 }
 
 /**
- * Returns a plan's installments on `today`. Payments fill the oldest installment first, so the
- * terms and `plan.paidAmount` (opening amount plus undeleted payments) determine them all.
+ * Returns a plan's installment at `index` on `today`. Payments fill the oldest installment first, so
+ * the terms and `plan.paidAmount` (opening amount plus undeleted payments) determine it.
  */
+export function describeInstallment(plan, index, today) {
+  const { seq, dueDate, amount } = buildInstallment(plan, index);
+  const paid = Math.min(amount, Math.max(0, plan.paidAmount - plan.installmentAmount * index));
+  const status = getInstallmentStatus({ amount, paid, dueDate }, today);
+  return {
+    id: buildInstallmentId(plan.id, seq),
+    planId: plan.id,
+    seq,
+    dueDate,
+    amount,
+    paid,
+    outstanding: amount - paid,
+    status,
+    daysLate: status === 'overdue' ? countDaysBetween(dueDate, today) : 0,
+  };
+}
+
 export function describeInstallments(plan, today) {
-  let unallocated = plan.paidAmount;
-  return buildSchedule(plan).map(({ seq, dueDate, amount }) => {
-    const paid = Math.min(amount, unallocated);
-    unallocated -= paid;
-    const status = getInstallmentStatus({ amount, paid, dueDate }, today);
-    return {
-      id: buildInstallmentId(plan.id, seq),
-      planId: plan.id,
-      seq,
-      dueDate,
-      amount,
-      paid,
-      outstanding: amount - paid,
-      status,
-      daysLate: status === 'overdue' ? countDaysBetween(dueDate, today) : 0,
-    };
-  });
+  return Array.from({ length: countInstallments(plan) }, (_, index) =>
+    describeInstallment(plan, index, today),
+  );
 }
 
 /**

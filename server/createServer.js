@@ -18,7 +18,7 @@ const MIN_COMPRESSED_BYTES = 4096;
  * itself; the caller still owns `pool` and the listening socket.
  */
 export function createServer({ pool, mailer, clock, config, logger }) {
-  const changeFeed = createChangeFeed();
+  const changeFeed = createChangeFeed({ pool, logger });
   const backgroundTasks = createBackgroundTasks(logger);
   const pdfRenderer = createPdfRenderer({ chromiumPath: config.chromiumPath, logger });
   const dependencies = {
@@ -43,7 +43,7 @@ export function createServer({ pool, mailer, clock, config, logger }) {
   app.use(createErrorHandler(logger));
 
   /** Answers the waiting long polls, so that a shutdown does not have to wait them out. */
-  async function endLongPolls() {}
+  const endLongPolls = changeFeed.close;
 
   async function close() {
     await endLongPolls();

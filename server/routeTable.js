@@ -17,6 +17,8 @@ import { roundRoutes } from './rounds/routes.js';
 import { visitRoutes } from './visits/routes.js';
 import { agreementRoutes } from './agreements/routes.js';
 import { documentRoutes } from './documents/routes.js';
+import { heldPaymentRoutes } from './heldPayments/routes.js';
+import { syncRoutes } from './sync/routes.js';
 import { healthRoutes } from './http/healthRoutes.js';
 
 /** Every route under /api. A fixed path must come before a parameterized one that would match it. */
@@ -42,4 +44,6 @@ export const routeTable = [
   ...reminderRoutes,
   ...roundRoutes,
   ...visitRoutes,
+  ...syncRoutes,
+  ...heldPaymentRoutes,
 ];

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { replayAccount } from '@qistwar/core/account.js';
 import { createFieldError, RuleError } from '@qistwar/core/errors.js';
 import { validateGuarantor } from '@qistwar/core/saleEligibility.js';
@@ -26,7 +25,8 @@ export function createCustomer(context) {
       return describeCustomer(db, context, account);
     },
     async apply({ db }) {
-      const id = randomUUID();
+      // A customer added offline is shown under the clientId, and keeps that id once sent.
+      const id = fields.clientId;
       const state = replayAccount({ plans: [], guarantorLinks: [] }, today);
       const audit = { createdBy: member.id, createdAt: now, updatedAt: now };
       db.defer(

@@ -10,7 +10,7 @@ import { createForbiddenError, createNotFoundError, HttpError } from './errors.j
 const MAX_JSON_BODY_BYTES = 100 * 1024;
 const ACCESS_RULES = ['public', 'user', ...Object.keys(PERMISSIONS)];
 
-async function authorizeRequest(access, request, dependencies) {
+export async function authorizeRequest(access, request, dependencies) {
   if (access === 'public') return {};
   const identity = await authenticateRequest(request, dependencies);
   if (access === 'user') return identity;

@@ -1,0 +1,74 @@
+import unionBy from 'lodash/unionBy.js';
+import uniqBy from 'lodash/uniqBy.js';
+import { describeInstallments, summarizeInstallments } from '../schedule.js';
+import { presentBookCustomer } from './customerList.js';
+
+// `cached` is the server's last response for the same record, if the device has one. It supplies
+// what the book leaves out, such as the history. The book's figures are newer and take precedence.
+
+const OMITTED_PLAN_FIELDS = { events: [], agreement: null };
+
+export function findAccountOfPlan(book, planId) {
+  for (const account of book.accounts.values()) {
+    if (account.plans.some((plan) => plan.id === planId)) return account;
+  }
+  return undefined;
+}
+
+/** Returns an open plan with the figures that follow from its terms and `paidAmount`. */
+export function describeBookPlan({ localPayments = [], ...plan }, today, cached) {
+  const installments = describeInstallments(plan, today);
+  const summary = summarizeInstallments(installments, today);
+  return {
+    ...OMITTED_PLAN_FIELDS,
+    ...cached,
+    ...plan,
+    ...summary,
+    closure: null,
+    forgivenAmount: 0,
+    status: summary.balance === 0 ? 'completed' : plan.status,
+    installments,
+    payments: unionBy(cached?.payments, localPayments, 'clientId'),
+  };
+}
+
+/** Returns each guarantor of the customer or of an open plan once. */
+export function listAccountGuarantors({ guarantors, plans }) {
+  const planGuarantors = plans.flatMap((plan) => plan.guarantors);
+  return uniqBy([...guarantors, ...planGuarantors], 'id').map((guarantor) => ({
+    ...guarantor,
+    isOnPlan: planGuarantors.some(({ id }) => id === guarantor.id),
+  }));
+}
+
+/** GET /plans/:id, or undefined if the book does not hold the plan. */
+export function readBookPlan(book, planId, today, cached) {
+  const account = findAccountOfPlan(book, planId);
+  if (!account) return undefined;
+  const plan = account.plans.find(({ id }) => id === planId);
+  return {
+    ...describeBookPlan(plan, today, cached),
+    customer: { ...cached?.customer, ...presentBookCustomer(account, today) },
+  };
+}
+
+/** GET /customers/:id, or undefined if the book does not hold the customer. */
+export function readBookCustomer(book, customerId, today, cached) {
+  const account = book.accounts.get(customerId);
+  if (!account) return undefined;
+  const cachedPlans = cached?.plans ?? [];
+  const findCachedPlan = (plan) => cachedPlans.find(({ id }) => id === plan.id);
+  const openPlans = account.plans.map((plan) =>
+    describeBookPlan(plan, today, findCachedPlan(plan)),
+  );
+  const finishedPlans = cachedPlans.filter((plan) => plan.balance === 0);
+  const assignedMember = book.members.find(({ id }) => id === account.customer.assignedMemberId);
+  return {
+    riskFactors: [],
+    ...cached,
+    ...presentBookCustomer(account, today),
+    assignedMemberName: assignedMember?.name ?? null,
+    plans: unionBy(openPlans, finishedPlans, 'id'),
+    guarantors: listAccountGuarantors(account),
+  };
+}

@@ -1,0 +1,49 @@
+import sortBy from 'lodash/sortBy.js';
+import { summarizeAccount } from './figures.js';
+
+/** Returns the ids of the accounts to drop, keeping the member's own and then the soonest due. */
+function selectExcessIds(accounts, { memberId, maxAccounts, today }) {
+  if (accounts.size <= maxAccounts) return [];
+  const ranked = sortBy(
+    [...accounts.values()],
+    (account) => account.customer.assignedMemberId !== memberId,
+    // sortBy puts null, which means nothing is owed, last.
+    (account) => summarizeAccount(account, today).nextDueDate,
+  );
+  return ranked.slice(maxAccounts).map((account) => account.customer.id);
+}
+
+/**
+ * Returns `{ book, changedIds }` after the consecutive `pages` of GET /sync/changes, whose accounts
+ * are unpacked. `previousBook` is null before the first download, and is not modified.
+ */
+export function mergeChanges(previousBook, pages, { memberId, maxAccounts, today }) {
+  const book = { ...previousBook, accounts: new Map(previousBook?.accounts) };
+  const changedIds = new Set();
+
+  function removeAccount(customerId) {
+    book.accounts.delete(customerId);
+    changedIds.add(customerId);
+  }
+
+  for (const page of pages) {
+    if (page.rebuild) {
+      [...book.accounts.keys()].forEach(removeAccount);
+      Object.assign(book, { builtOn: today, isPartial: false });
+    }
+    page.removed.forEach(removeAccount);
+    for (const account of page.accounts) {
+      book.accounts.set(account.customer.id, account);
+      changedIds.add(account.customer.id);
+    }
+    book.isPartial ||= page.truncated;
+    book.cursor = page.cursor;
+    book.collected = page.collected;
+    book.members = page.members ?? book.members;
+  }
+
+  const excessIds = selectExcessIds(book.accounts, { memberId, maxAccounts, today });
+  excessIds.forEach(removeAccount);
+  book.isPartial ||= excessIds.length > 0;
+  return { book, changedIds };
+}

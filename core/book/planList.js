@@ -1,0 +1,31 @@
+import orderBy from 'lodash/orderBy.js';
+import { getPlanBalance } from './figures.js';
+import { takePage } from './paging.js';
+
+const OPEN_STATUSES = ['active', 'defaulted'];
+
+function createPlanFilter({ customerId, status, category, from, to }) {
+  return (plan) =>
+    getPlanBalance(plan) > 0 &&
+    (!customerId || plan.customerId === customerId) &&
+    (!status || plan.status === status) &&
+    (!category || plan.category === category) &&
+    (!from || plan.saleDate >= from) &&
+    (!to || plan.saleDate <= to);
+}
+
+/** The open plans of GET /plans, newest sale first. Undefined if `query` asks only for others. */
+export function listBookPlans(book, query) {
+  if (query.open === false || (query.status && !OPEN_STATUSES.includes(query.status))) {
+    return undefined;
+  }
+  const plans = [...book.accounts.values()].flatMap((account) => account.plans);
+  const sorted = orderBy(plans.filter(createPlanFilter(query)), 'saleDate', 'desc');
+  return takePage(sorted, query.limit, ({ guarantors: _guarantors, ...plan }) => ({
+    ...plan,
+    balance: getPlanBalance(plan),
+    forgivenAmount: 0,
+    closureKind: null,
+    customerName: book.accounts.get(plan.customerId).customer.name,
+  }));
+}

@@ -1,0 +1,92 @@
+import { prepareStatement, queryRow, queryRows } from '../database/query.js';
+
+// A page is `{ customerIds, cursor, rebuild?, truncated?, profileChanged? }`.
+
+const MAX_ACCOUNTS_PER_PAGE = 1000;
+const MAX_ENTRIES_PER_PAGE = 1000;
+// Further behind than this, a device gets its book sooner by a rebuild.
+const MAX_ENTRIES_BEHIND = 20_000;
+const EMPTY_LOG_HEAD = { position: 0, nonce: 0 };
+const INITIAL_PROGRESS = [0, -1, '2000-01-01', '00000000-0000-0000-0000-000000000000'];
+
+const SELECT_HEAD = prepareStatement(`
+  SELECT position, nonce FROM activity WHERE business_id = $1 ORDER BY position DESC LIMIT 1`);
+
+const SELECT_NONCE = prepareStatement(`
+  SELECT nonce FROM activity WHERE business_id = $1 AND position = $2`);
+
+const SELECT_ENTRIES = prepareStatement(`
+  SELECT position, nonce, action, customer_ids, rebuilds_book FROM activity
+  WHERE business_id = $1 AND position > $2 ORDER BY position LIMIT ${MAX_ENTRIES_PER_PAGE}`);
+
+// The member's own accounts first, then the soonest due. A sort key that changes between two pages
+// is harmless: that write is in the activity log, which the device reads after the last page.
+const SELECT_RANKED_ACCOUNTS = `
+  SELECT rank, due_date, id FROM (
+    SELECT (c.assigned_member_id IS DISTINCT FROM $2)::integer AS rank,
+           coalesce(a.next_due_date, '2199-12-31') AS due_date, c.id
+    FROM customers c JOIN accounts a ON a.business_id = c.business_id AND a.customer_id = c.id
+    WHERE c.business_id = $1
+  ) ranked
+  WHERE (rank, due_date, id) > ($3::bigint, $4::date, $5::uuid)
+  ORDER BY rank, due_date, id LIMIT $6`;
+
+/** Returns `{ position, nonce }` of the business's latest activity entry. */
+export async function loadLogHead(db, businessId) {
+  return (await queryRow(db, SELECT_HEAD, [businessId])) ?? EMPTY_LOG_HEAD;
+}
+
+async function isCursorUsable(db, businessId, { position, nonce }, head) {
+  if (head.position - position > MAX_ENTRIES_BEHIND) return false;
+  if (position === head.position) return nonce === head.nonce;
+  return (await queryRow(db, SELECT_NONCE, [businessId, position]))?.nonce === nonce;
+}
+
+async function selectRebuildPage(db, { businessId, member, query }, cursor) {
+  const [sentCount, ...sortKeys] = cursor.progress ?? INITIAL_PROGRESS;
+  const limit = Math.max(1, Math.min(MAX_ACCOUNTS_PER_PAGE, query.maxAccounts - sentCount));
+  const values = [businessId, member.id, ...sortKeys, limit + 1];
+  const rows = await queryRows(db, SELECT_RANKED_ACCOUNTS, values);
+  const pageRows = rows.slice(0, limit);
+  const truncated = rows.length > limit && sentCount + limit >= query.maxAccounts;
+  const hasNextPage = rows.length > limit && !truncated;
+  const { rank, dueDate, id } = pageRows.at(-1) ?? {};
+  return {
+    customerIds: pageRows.map((row) => row.id),
+    cursor: {
+      ...cursor,
+      progress: hasNextPage ? [sentCount + limit, rank, dueDate, id] : undefined,
+    },
+    truncated,
+  };
+}
+
+async function startRebuild(db, context, head) {
+  return { ...(await selectRebuildPage(db, context, head)), rebuild: true, profileChanged: true };
+}
+
+const changesProfile = ({ action }) => /^(business|member)\./.test(action);
+
+function buildUpdatePage(entries, cursor) {
+  const page = { cursor, profileChanged: false };
+  const customerIds = new Set();
+  for (const entry of entries) {
+    if (customerIds.size + entry.customerIds.length > MAX_ACCOUNTS_PER_PAGE) break;
+    for (const customerId of entry.customerIds) customerIds.add(customerId);
+    page.cursor = { position: entry.position, nonce: entry.nonce };
+    page.profileChanged ||= changesProfile(entry);
+  }
+  return { ...page, customerIds: [...customerIds] };
+}
+
+/** Decides which accounts the device at `cursor` (null for none) gets next. */
+export async function selectPage(db, context, cursor, head) {
+  const { businessId } = context;
+  if (!cursor || !(await isCursorUsable(db, businessId, cursor, head))) {
+    return startRebuild(db, context, head);
+  }
+  if (cursor.progress) return selectRebuildPage(db, context, cursor);
+  const entries = await queryRows(db, SELECT_ENTRIES, [businessId, cursor.position]);
+  if (entries.some((entry) => entry.rebuildsBook)) return startRebuild(db, context, head);
+  return buildUpdatePage(entries, cursor);
+}
