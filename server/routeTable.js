@@ -19,6 +19,7 @@ import { agreementRoutes } from './agreements/routes.js';
 import { documentRoutes } from './documents/routes.js';
 import { heldPaymentRoutes } from './heldPayments/routes.js';
 import { syncRoutes } from './sync/routes.js';
+import { importRoutes } from './imports/routes.js';
 import { healthRoutes } from './http/healthRoutes.js';
 
 /** Every route under /api. A fixed path must come before a parameterized one that would match it. */
@@ -44,6 +45,7 @@ export const routeTable = [
   ...reminderRoutes,
   ...roundRoutes,
   ...visitRoutes,
+  ...importRoutes,
   ...syncRoutes,
   ...heldPaymentRoutes,
 ];

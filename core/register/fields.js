@@ -1,0 +1,83 @@
+/** What a column can hold. Each label, used as a heading, is read back as its field. */
+export const FIELD_LABELS = {
+  khataNumber: 'Khata number',
+  name: 'Customer name',
+  fatherName: "Father's name",
+  cnic: 'CNIC',
+  mobile: 'Mobile',
+  altPhone: 'Alternate phone',
+  address: 'Address',
+  occupation: 'Occupation',
+  area: 'Area',
+  agentName: 'Recovery agent',
+  productName: 'Product',
+  category: 'Category',
+  serial: 'Serial or IMEI',
+  engineNumber: 'Engine number',
+  chassisNumber: 'Chassis number',
+  registrationNumber: 'Registration number',
+  saleDate: 'Sale date',
+  firstDueDate: 'First due date',
+  dueDay: 'Due day',
+  cashPrice: 'Cash price',
+  markupPct: 'Markup %',
+  totalPayable: 'Total price',
+  advance: 'Advance',
+  months: 'Months',
+  installmentAmount: 'Monthly installment',
+  paidAmount: 'Paid so far',
+  balance: 'Balance',
+  guarantor1Name: 'Guarantor name',
+  guarantor1FatherName: "Guarantor father's name",
+  guarantor1Cnic: 'Guarantor CNIC',
+  guarantor1Mobile: 'Guarantor mobile',
+  guarantor1Address: 'Guarantor address',
+  guarantor1Relation: 'Guarantor relation',
+  guarantor2Name: 'Guarantor 2 name',
+  guarantor2FatherName: "Guarantor 2 father's name",
+  guarantor2Cnic: 'Guarantor 2 CNIC',
+  guarantor2Mobile: 'Guarantor 2 mobile',
+  guarantor2Address: 'Guarantor 2 address',
+  guarantor2Relation: 'Guarantor 2 relation',
+};
+
+export const UNUSED_COLUMN_LABEL = 'Not imported';
+
+/** For each of a plan's two guarantors, the column field behind each profile field. */
+export const GUARANTOR_FIELDS = [1, 2].map((number) => ({
+  name: `guarantor${number}Name`,
+  fatherName: `guarantor${number}FatherName`,
+  cnic: `guarantor${number}Cnic`,
+  mobile: `guarantor${number}Mobile`,
+  address: `guarantor${number}Address`,
+  relation: `guarantor${number}Relation`,
+}));
+
+export const DATE_FIELDS = ['saleDate', 'firstDueDate'];
+
+export const FIGURE_FIELDS = [
+  'cashPrice',
+  'totalPayable',
+  'advance',
+  'months',
+  'installmentAmount',
+  'paidAmount',
+  'balance',
+];
+
+/** Returns, in users' words, what no row could be imported without. */
+export function listMissingColumns(columns) {
+  const hasAny = (...fields) => columns.some((column) => fields.includes(column.field));
+  const terms = [
+    hasAny('totalPayable', 'cashPrice'),
+    hasAny('months'),
+    hasAny('installmentAmount'),
+  ];
+  return [
+    !hasAny('name') && 'the customer name',
+    !hasAny('mobile') && 'the mobile number',
+    !hasAny(...DATE_FIELDS) && 'the sale date or first due date',
+    !hasAny('balance', 'paidAmount') && 'the balance or what was paid',
+    terms.filter(Boolean).length < 2 && 'at least two of total price, months and installment',
+  ].filter(Boolean);
+}

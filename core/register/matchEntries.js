@@ -1,0 +1,115 @@
+import { RuleError } from '../errors.js';
+import { normalizeForSearch } from '../search.js';
+import { createPersonIndex, hasSameName } from './personIndex.js';
+import { createSaleIndex } from './saleIndex.js';
+
+/** Copies the values that `person` lacks from `profile`. Nothing is ever overwritten. */
+function fillBlanks(person, profile) {
+  for (const [field, value] of Object.entries(profile)) person[field] ??= value;
+}
+
+/** Throws unless `sale`, which `entry` repeats, is an account that the shop already has. */
+function validateRepeat(entry, customer, sale) {
+  const { khataNumber } = entry.plan;
+  const createError = (message) => new RuleError('repeated_account', message);
+  if (sale.row && khataNumber && sale.plan.khataNumber) {
+    throw createError(`Khata ${khataNumber} is also in row ${sale.row}. Give each its own number.`);
+  }
+  if (sale.row) {
+    throw createError(
+      `Row ${sale.row} has the same person, product and sale date. If this is a second sale, add “(2)” to its product.`,
+    );
+  }
+  const isSameHolder =
+    sale.customer.id === customer?.id ||
+    sale.customer.mobile === entry.customer.mobile ||
+    hasSameName(sale.customer, entry.customer);
+  if (!isSameHolder) {
+    throw createError(`Khata ${khataNumber} already belongs to ${sale.customer.name}.`);
+  }
+}
+
+/** Returns a function from an entry to its agent's member id. It warns once for an unknown name. */
+function createAgentMatcher(members, warnings) {
+  const memberIdByName = new Map();
+  return ({ row, agentName }) => {
+    if (!agentName) return null;
+    const key = normalizeForSearch(agentName);
+    if (!memberIdByName.has(key)) {
+      const namesakes = members.filter((member) => hasSameName(member, { name: agentName }));
+      memberIdByName.set(key, namesakes.length === 1 ? namesakes[0].id : null);
+      if (namesakes.length !== 1) {
+        const subject = namesakes.length === 0 ? 'Nobody' : 'More than one person';
+        const message = `${subject} in your team is called ${agentName}, so this agent's customers are not assigned.`;
+        warnings.push({ row, message });
+      }
+    }
+    return memberIdByName.get(key);
+  };
+}
+
+/**
+ * Matches a register's entries against each other and against what the shop has:
+ * `known = { customers, guarantors, sales, members }`. The entries' profiles are reused, and one
+ * that becomes a new person gets `id: createId()` and `isNew: true`.
+ *
+ * Returns `{ sales, repeatedCount, problems, warnings }`. A sale is `{ row, customer, plan,
+ * guarantorLinks }`, and the sales of one person share one `customer` object.
+ */
+export function matchEntries(entries, known, createId) {
+  const customerIndex = createPersonIndex(known.customers);
+  const guarantorIndex = createPersonIndex(known.guarantors);
+  const saleIndex = createSaleIndex(known.sales);
+  const result = { sales: [], repeatedCount: 0, problems: [], warnings: [] };
+  const findAgentId = createAgentMatcher(known.members, result.warnings);
+
+  function resolvePerson(index, profile, row, customerId) {
+    const match = index.findPerson(profile, customerId);
+    if (match && !hasSameName(match, profile)) {
+      const message = `${profile.name} has the same CNIC as ${match.name}, and is taken as that person.`;
+      result.warnings.push({ row, message });
+    }
+    if (match) fillBlanks(match, profile);
+    const person = match ?? Object.assign(profile, { id: createId(), isNew: true });
+    index.addPerson(person, customerId);
+    return person;
+  }
+
+  function addSale(entry) {
+    const { row, plan, warning } = entry;
+    entry.customer.assignedMemberId = findAgentId(entry);
+    const customer = resolvePerson(customerIndex, entry.customer, row);
+    const links = entry.guarantors.map((profile) => ({
+      guarantor: resolvePerson(guarantorIndex, profile, row, customer.id),
+      relation: profile.relation,
+    }));
+    const isRepeated = links.length === 2 && links[0].guarantor === links[1].guarantor;
+    const sale = { row, customer, plan, guarantorLinks: isRepeated ? links.slice(0, 1) : links };
+    saleIndex.addSale(sale);
+    result.sales.push(sale);
+    if (warning) result.warnings.push({ row, message: warning });
+  }
+
+  function matchEntry(entry) {
+    const customer = customerIndex.findPerson(entry.customer);
+    const repeatedSale = saleIndex.findSale(customer?.id, entry.plan);
+    if (repeatedSale) {
+      validateRepeat(entry, customer, repeatedSale);
+      result.repeatedCount += 1;
+      return;
+    }
+    // An ambiguous guarantor must throw before the row has changed any index.
+    for (const profile of entry.guarantors) guarantorIndex.findPerson(profile, customer?.id);
+    addSale(entry);
+  }
+
+  for (const entry of entries) {
+    try {
+      matchEntry(entry);
+    } catch (error) {
+      if (!(error instanceof RuleError)) throw error;
+      result.problems.push({ row: entry.row, message: error.message });
+    }
+  }
+  return result;
+}

@@ -1,0 +1,75 @@
+import { RuleError } from '../errors.js';
+import { getCellsByField, isBlankCell, shortenCell } from './cells.js';
+import { classifyRow } from './classifyRow.js';
+import { DATE_FIELDS, listMissingColumns } from './fields.js';
+import { createTooManyRowsError, MAX_ACCOUNT_ROWS } from './limits.js';
+import { suggestsMonthFirst } from './parseRegisterDay.js';
+import { readEntry } from './readEntry.js';
+import { validateRepeatedHeader } from './readTable.js';
+
+const MAX_SKIPPED_TEXT_LENGTH = 100;
+
+function separateRows({ rows, columns }) {
+  const accountRows = [];
+  const skippedRows = [];
+  for (const row of rows) {
+    const kind = classifyRow(row.cells, getCellsByField(row.cells, columns));
+    if (kind === 'header') validateRepeatedHeader(row, columns);
+    if (kind === 'account') {
+      accountRows.push(row);
+    } else {
+      const text = shortenCell(row.cells.filter(Boolean).join(' · '), MAX_SKIPPED_TEXT_LENGTH);
+      skippedRows.push({ row: row.number, message: text });
+    }
+  }
+  if (accountRows.length > MAX_ACCOUNT_ROWS) throw createTooManyRowsError();
+  return { accountRows, skippedRows };
+}
+
+function isDateOrderInDoubt(rows, columns) {
+  const dateCells = columns
+    .filter(({ field }) => DATE_FIELDS.includes(field))
+    .flatMap(({ index }) => rows.map(({ cells }) => cells[index] ?? ''));
+  return suggestsMonthFirst([...new Set(dateCells)]);
+}
+
+function validateRowWidth(cells, columns) {
+  if (cells.slice(columns.length).every(isBlankCell)) return;
+  const message =
+    'This row has more cells than there are headings. A comma may have split an address or an amount.';
+  throw new RuleError('invalid_row', message);
+}
+
+/**
+ * Reads the rows of a table from readTable. Returns `entries` (see readEntry, plus `row`),
+ * `problems` and `skippedRows` (each `{ row, message }`), the `dateOrder` used, and `questions`:
+ * the names of the options whose answer changes how this file is read.
+ */
+export function readRegister(table, options, today) {
+  const { columns, headerRow } = table;
+  const missingColumns = listMissingColumns(columns);
+  if (missingColumns.length > 0) {
+    const problem = { row: headerRow, message: `No column holds ${missingColumns.join('; ')}.` };
+    return { entries: [], problems: [problem], skippedRows: [], questions: [], dateOrder: null };
+  }
+
+  const { accountRows, skippedRows } = separateRows(table);
+  const isInDoubt = isDateOrderInDoubt(accountRows, columns);
+  const dateOrder = options.dateOrder ?? (isInDoubt ? null : 'day_first');
+  const questions = new Set(isInDoubt ? ['dateOrder'] : []);
+  const addQuestion = (optionName) => questions.add(optionName);
+  const settings = { ...options, dateOrder, today };
+  const entries = [];
+  const problems = [];
+  for (const { number, cells } of accountRows) {
+    try {
+      validateRowWidth(cells, columns);
+      const entry = readEntry(getCellsByField(cells, columns), settings, addQuestion);
+      entries.push({ row: number, ...entry });
+    } catch (error) {
+      if (!(error instanceof RuleError)) throw error;
+      problems.push({ row: number, message: error.message });
+    }
+  }
+  return { entries, problems, skippedRows, questions: [...questions], dateOrder };
+}

@@ -1,0 +1,68 @@
+import { formatCnic } from '../cnic.js';
+import { formatPhone, parseMobile } from '../phone.js';
+import { DATE_FIELDS, FIELD_LABELS, UNUSED_COLUMN_LABEL } from './fields.js';
+import { formatDayWithMonthName } from './parseRegisterDay.js';
+import { readCell } from './readCell.js';
+
+const NOTE_HEADINGS = ['Problem to mend', 'Row in the register'];
+
+export const TEMPLATE_HEADINGS = [
+  'khataNumber',
+  'name',
+  'fatherName',
+  'cnic',
+  'mobile',
+  'address',
+  'area',
+  'agentName',
+  'productName',
+  'category',
+  'serial',
+  'saleDate',
+  'firstDueDate',
+  'cashPrice',
+  'totalPayable',
+  'advance',
+  'months',
+  'installmentAmount',
+  'balance',
+  'guarantor1Name',
+  'guarantor1Cnic',
+  'guarantor1Mobile',
+].map((field) => FIELD_LABELS[field]);
+
+/** Names a column so that the next import reads it as this one did, corrections included. */
+function buildHeading({ field, heading }) {
+  if (field) return FIELD_LABELS[field];
+  const isMarked = heading === '' || heading.startsWith(UNUSED_COLUMN_LABEL);
+  return isMarked ? heading : `${UNUSED_COLUMN_LABEL}: ${heading}`;
+}
+
+/** Rewrites what a spreadsheet would damage on opening a CSV file: long numbers and dates. */
+function protectCell(cell, field, dateOrder) {
+  if (DATE_FIELDS.includes(field)) {
+    const { value } = readCell(field, cell, dateOrder);
+    return value ? formatDayWithMonthName(value) : cell;
+  }
+  if (!/^\+?\d+$/.test(cell)) return cell;
+  if (/mobile|phone/i.test(field)) return formatPhone(parseMobile(cell)) || cell;
+  if (/cnic/i.test(field) && cell.length === 13) return formatCnic(cell);
+  return field === 'serial' ? cell.replace(/^(\d{8})(\d{4,})$/, '$1 $2') : cell;
+}
+
+/** Returns the heading row and the rows of `table` that have a problem, each with its message. */
+export function buildProblemRows(table, problems, dateOrder) {
+  const messageByRow = new Map(problems.map(({ row, message }) => [row, message]));
+  // A file that was mended once already has the note columns.
+  const isKept = (_, index) => !NOTE_HEADINGS.includes(table.columns[index]?.heading);
+  const rows = table.rows
+    .filter(({ number }) => messageByRow.has(number))
+    .map(({ number, cells }) => [
+      messageByRow.get(number),
+      number,
+      ...cells
+        .map((cell, index) => protectCell(cell, table.columns[index]?.field ?? '', dateOrder))
+        .filter(isKept),
+    ]);
+  return [[...NOTE_HEADINGS, ...table.columns.map(buildHeading).filter(isKept)], ...rows];
+}

@@ -1,0 +1,45 @@
+import { listMissingColumns } from '@qistwar/core/register/fields.js';
+import { getInstallmentTotal } from '@qistwar/core/schedule.js';
+import sortBy from 'lodash/sortBy.js';
+import sumBy from 'lodash/sumBy.js';
+
+// The problem-rows file has every problem.
+const MAX_LISTED_ROWS = 1000;
+const SAMPLE_ACCOUNT_COUNT = 3;
+
+const getBalance = ({ plan }) => getInstallmentTotal(plan) - plan.openingAmount;
+const listFirstRows = (notes) => sortBy(notes, 'row').slice(0, MAX_LISTED_ROWS);
+
+export const listProblems = (register, match) => [...register.problems, ...match.problems];
+
+export function summarizeSales(sales) {
+  return {
+    accounts: sales.length,
+    customers: new Set(sales.map((sale) => sale.customer)).size,
+    balance: sumBy(sales, getBalance),
+  };
+}
+
+/** The response of a preview or an import. `layout` is core's readTable result without its rows. */
+export function presentReport(layout, register, match) {
+  const problems = listProblems(register, match);
+  return {
+    ...layout,
+    missingColumns: listMissingColumns(layout.columns),
+    questions: register.questions,
+    ...summarizeSales(match.sales),
+    alreadyImported: match.repeatedCount,
+    sampleAccounts: match.sales.slice(0, SAMPLE_ACCOUNT_COUNT).map((sale) => ({
+      row: sale.row,
+      name: sale.customer.name,
+      ...sale.plan,
+      balance: getBalance(sale),
+    })),
+    problems: listFirstRows(problems),
+    problemCount: problems.length,
+    warnings: listFirstRows(match.warnings),
+    warningCount: match.warnings.length,
+    skippedRows: listFirstRows(register.skippedRows),
+    skippedRowCount: register.skippedRows.length,
+  };
+}

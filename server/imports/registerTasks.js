@@ -1,0 +1,44 @@
+import { RuleError } from '@qistwar/core/errors.js';
+import { listMissingColumns } from '@qistwar/core/register/fields.js';
+import { readRegister } from '@qistwar/core/register/readRegister.js';
+import { readTable } from '@qistwar/core/register/readTable.js';
+import { buildProblemRows } from '@qistwar/core/register/registerFiles.js';
+import { readSnapshot } from '../database/runTransaction.js';
+import { buildCsvFile } from '../exports/csv.js';
+import { createImport } from './createImport.js';
+import { matchRegister } from './matchRegister.js';
+import { listProblems, presentReport } from './presentReport.js';
+import { readSheets } from './readSheets.js';
+
+/** The sheet's cells are not returned, so that they can be freed before the saving starts. */
+async function loadRegister({ fileBytes, options, today }) {
+  const { rows, ...layout } = readTable(await readSheets(fileBytes), options);
+  return { layout, register: readRegister({ rows, ...layout }, options, today) };
+}
+
+function matchWithoutSaving({ pool, businessId }, register) {
+  return readSnapshot(pool, (db) => matchRegister(db, businessId, register.entries));
+}
+
+/** What the worker thread can do with an uploaded register. Each result must be cloneable. */
+export const registerTasks = {
+  async previewRegister(context) {
+    const { layout, register } = await loadRegister(context);
+    return presentReport(layout, register, await matchWithoutSaving(context, register));
+  },
+
+  async importRegister(context) {
+    const { layout, register } = await loadRegister(context);
+    if (listMissingColumns(layout.columns).length > 0) {
+      throw new RuleError('missing_columns', register.problems[0].message);
+    }
+    return createImport(context, layout, register);
+  },
+
+  async buildProblemFile(context) {
+    const table = readTable(await readSheets(context.fileBytes), context.options);
+    const register = readRegister(table, context.options, context.today);
+    const problems = listProblems(register, await matchWithoutSaving(context, register));
+    return buildCsvFile(buildProblemRows(table, problems, register.dateOrder));
+  },
+};

@@ -1,0 +1,80 @@
+import { readFileSync } from 'node:fs';
+import Papa from 'papaparse';
+import writeXlsxFile from 'write-excel-file/node';
+
+export const readSampleRegister = (fileName) =>
+  readFileSync(new URL(`../registers/${fileName}`, import.meta.url));
+
+/** Returns the multipart body of an import. `content` is text or a Buffer. */
+export function buildRegisterForm(content, { options, clientId, fileName = 'register.csv' } = {}) {
+  const form = new FormData();
+  if (options) form.append('options', JSON.stringify(options));
+  if (clientId) form.append('clientId', clientId);
+  form.append('file', new Blob([content]), fileName);
+  return form;
+}
+
+const DEFAULT_ROW = {
+  Khata: '',
+  Name: 'Imran Yousaf',
+  CNIC: '',
+  Mobile: '03000000101',
+  Item: 'LED 43',
+  Date: '05/03/2026',
+  Total: '70000',
+  Advance: '10000',
+  Months: '6',
+  Qist: '10000',
+  Balance: '30000',
+};
+
+/** Returns a CSV register with one row for each object of overrides. Null removes a column. */
+export function buildRegisterCsv(...overrides) {
+  const rows = overrides.map((row) => ({ ...DEFAULT_ROW, ...row }));
+  const headings = [...new Set(rows.flatMap(Object.keys))];
+  return Papa.unparse(rows, { columns: headings.filter((heading) => rows[0][heading] !== null) });
+}
+
+/** Types a cell as Excel does on entry: digits become a number, and dd/MM/yyyy a date. */
+function convertToExcelCell(text) {
+  if (/^\d{2}\/\d{2}\/\d{4}$/.test(text)) {
+    const day = text.split('/').reverse().join('-');
+    const value = new Date(day);
+    if (value.toJSON()?.startsWith(day)) return { type: Date, value, format: 'dd/mm/yyyy' };
+  }
+  return /^\d+(\.\d+)?(E\+\d+)?$/.test(text) ? Number(text) : text || null;
+}
+
+/** Returns an .xlsx file with one sheet for each `{ [sheetName]: csv }` entry. */
+export function convertToWorkbook(csvBySheetName) {
+  const sheets = Object.entries(csvBySheetName).map(([sheet, csv]) => ({
+    sheet,
+    data: Papa.parse(String(csv).trimEnd()).data.map((cells) => cells.map(convertToExcelCell)),
+  }));
+  return writeXlsxFile(sheets).toBuffer();
+}
+
+/** Returns a register of `rowCount` customers, each with a 12-month plan that still owes 60,000. */
+export function buildLargeRegisterCsv(rowCount) {
+  const rows = Array.from({ length: rowCount }, (_, index) => {
+    const suffix = String(index + 1).padStart(7, '0');
+    return {
+      Khata: index + 1,
+      Name: `Customer ${index + 1}`,
+      'Father Name': `Father ${index + 1}`,
+      CNIC: `35202-${suffix}-1`,
+      Mobile: `0300${suffix}`,
+      Address: `House ${index + 1}, Street 9, Ichhra`,
+      Item: 'Galaxy A15',
+      Date: `${10 + (index % 18)}/0${1 + (index % 9)}/2026`,
+      Total: 140_000,
+      Advance: 20_000,
+      Months: 12,
+      Qist: 10_000,
+      Balance: 60_000,
+      Zamin: `ضامن ${index + 1}`,
+      'Zamin Phone': `0321${suffix}`,
+    };
+  });
+  return Papa.unparse(rows);
+}
