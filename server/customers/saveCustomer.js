@@ -8,6 +8,7 @@ import { loadAccountDetails } from '../accounts/loadAccountDetails.js';
 import { linkBlacklistEntries } from '../blacklist/linkBlacklistEntries.js';
 import { insertRow, updateRow } from '../database/rows.js';
 import { convertPersonInput } from '../people/personFields.js';
+import { findAreaMemberId } from '../rounds/areaAssignments.js';
 import { runWrite } from '../writes/runWrite.js';
 import { describeCustomer, readCustomer } from './readCustomer.js';
 import { saveSearchText } from './saveSearchText.js';
@@ -29,11 +30,13 @@ export function createCustomer(context) {
       const id = fields.clientId;
       const state = replayAccount({ plans: [], guarantorLinks: [] }, today);
       const audit = { createdBy: member.id, createdAt: now, updatedAt: now };
+      const assignedMemberId = await findAreaMemberId(db, businessId, fields.area);
       db.defer(
         insertRow(db, 'customers', {
           businessId,
           id,
           ...fields,
+          assignedMemberId,
           searchText: buildSearchText(fields),
           ...audit,
         }),
@@ -72,6 +75,9 @@ export function updateCustomer(context) {
     async apply({ db, account }) {
       const changesCnic = changes.cnic !== undefined && changes.cnic !== account.customer.cnic;
       if (changesCnic) await validateCnicChange(db, businessId, account, changes.cnic);
+      if (changes.area && !account.customer.assignedMemberId) {
+        changes.assignedMemberId = await findAreaMemberId(db, businessId, changes.area);
+      }
 
       Object.assign(account.customer, changes);
       db.defer(updateRow(db, 'customers', { businessId, id }, { ...changes, updatedAt: now }));

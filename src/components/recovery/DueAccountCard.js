@@ -14,12 +14,13 @@ import { LogVisitButton } from './LogVisitButton.js';
 
 /**
  * A row of GET /installments with its actions. With `showsArrears`, the card stands for all the
- * overdue installments of its plan, and lists the guarantors.
+ * overdue installments of its plan, and lists the guarantors. `isInPanel` keeps the phone layout
+ * in a wide window.
  */
-export function DueAccountCard({ installment, showsArrears = false }) {
+export function DueAccountCard({ installment, showsArrears = false, isInPanel = false }) {
   const navigation = useNavigation();
   const today = useToday();
-  const isWide = useIsWide();
+  const isCompact = !useIsWide() || isInPanel;
   const { customer, plan, planId } = installment;
   const amount = showsArrears ? plan.arrears : installment.outstanding;
   const scope = showsArrears
@@ -35,12 +36,16 @@ export function DueAccountCard({ installment, showsArrears = false }) {
       caption={joinDetails([plan.productName, scope, customer.area])}
       footer={
         <>
-          <ContactButtons person={customer} message={buildReminder(installment, today)} />
-          <LogVisitButton customer={customer} size="small" isCompact={!isWide} />
+          <ContactButtons
+            person={customer}
+            message={buildReminder(installment, today)}
+            isCompact={isCompact}
+          />
+          <LogVisitButton customer={customer} size="small" isCompact={isCompact} />
           <Button
             title="Record payment"
             size="small"
-            className={isWide ? 'ml-auto' : 'flex-1 px-1'}
+            className={isCompact ? 'flex-1 px-1' : 'ml-auto'}
             onPress={() => navigation.navigate('RecordPayment', { planId, amount })}
           />
           {showsArrears && <GuarantorContacts installment={installment} today={today} />}

@@ -31,7 +31,11 @@ function RoundActions({ item: { customer, oldestUnpaid, paymentAmount }, today }
   const payment = { planId: oldestUnpaid.planId, amount: paymentAmount };
   return (
     <>
-      <ContactButtons person={customer} message={buildReminder(oldestUnpaid, today)} />
+      <ContactButtons
+        person={customer}
+        message={buildReminder(oldestUnpaid, today)}
+        isCompact={!isWide}
+      />
       <LogVisitButton customer={customer} size="small" {...(!isWide && { icon: null })} />
       <Button
         title="Collect"

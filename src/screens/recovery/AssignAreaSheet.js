@@ -1,0 +1,48 @@
+import { formatCount } from '@qistwar/core/labels.js';
+import { areaAssignmentSchema } from '@qistwar/core/schemas/recovery.js';
+import { Button } from '../../components/Button.js';
+import { ChoiceField } from '../../components/form/ChoiceField.js';
+import { FormError } from '../../components/form/FormError.js';
+import { useSchemaForm } from '../../components/form/useSchemaForm.js';
+import { listAssigneeOptions } from '../../components/recovery/memberOptions.js';
+import { Sheet } from '../../components/Sheet.js';
+import { showToast } from '../../components/showToast.js';
+import { saveChange } from '../../stores/saveChange.js';
+
+export function AssignAreaSheet({ area, members, onClose }) {
+  const form = useSchemaForm({
+    schema: areaAssignmentSchema,
+    defaultValues: { area: area.name, memberId: area.assignments[0].memberId },
+    async onSubmit(body) {
+      await saveChange({ path: '/areas/assign', body });
+      showToast('Assignment saved');
+      onClose();
+    },
+  });
+
+  return (
+    <Sheet
+      isOpen
+      title={area.name}
+      onClose={onClose}
+      footer={
+        <>
+          <FormError form={form} />
+          <Button
+            title={`Assign ${formatCount(area.customerCount, 'customer')}`}
+            onPress={form.submit}
+            isLoading={form.isSaving}
+          />
+        </>
+      }
+    >
+      <ChoiceField
+        form={form}
+        name="memberId"
+        label="Who collects here?"
+        hint="New customers in this area will go to the same person."
+        options={listAssigneeOptions(members)}
+      />
+    </Sheet>
+  );
+}
