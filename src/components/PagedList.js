@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { useEffect, useImperativeHandle, useRef } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { colors } from '../styles/theme.js';
@@ -10,7 +11,10 @@ const SCROLL_ANCHORING = { disabled: true };
 
 const getItemId = (item) => item.id;
 
-/** A virtualized list of a `usePagedQuery` result, with its loading, error and empty states. */
+/**
+ * A virtualized list of a `usePagedQuery` result, with its loading, error and empty states.
+ * It scrolls to the top when `resetKey` changes.
+ */
 export function PagedList({
   query,
   renderItem,
@@ -18,11 +22,20 @@ export function PagedList({
   header,
   keyExtractor = getItemId,
   width = 'content',
+  resetKey,
+  ref,
   ...listProps
 }) {
   const columnClasses = twMerge('px-5', COLUMN_CLASSES[width]);
+  const listRef = useRef(null);
+  useImperativeHandle(ref, () => listRef.current);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [resetKey]);
+
   return (
     <FlashList
+      ref={listRef}
       data={query.items}
       keyExtractor={keyExtractor}
       renderItem={({ item, index }) => (

@@ -5,13 +5,9 @@ import { useQuery } from '../../hooks/useQuery.js';
 import { isolateText } from '../bidiText.js';
 import { Button } from '../Button.js';
 import { Notice } from '../Notice.js';
+import { BlacklistedCnicNotice } from './BlacklistedCnicNotice.js';
 import { PERSON_KINDS } from './personKinds.js';
 import { toFormValues } from './personValues.js';
-
-const BLACKLIST_EFFECTS = {
-  customer: 'They cannot start a new plan.',
-  guarantor: 'They can still be a guarantor.',
-};
 
 function MatchNotice({ kind, match, tone, actionLabel, onAction }) {
   const { data: person, isLoading } = useQuery(`${PERSON_KINDS[kind].path}/${match.id}`);
@@ -55,14 +51,7 @@ export function CnicNotices({ form, kind, savedCnic, existingAction }) {
 
   return (
     <>
-      {matches.blacklistReason ? (
-        <Notice
-          tone="danger"
-          icon="ban"
-          title="This CNIC is blacklisted"
-          message={`Reason: ${isolateText(matches.blacklistReason)}\n${BLACKLIST_EFFECTS[kind]}`}
-        />
-      ) : null}
+      <BlacklistedCnicNotice kind={kind} reason={matches.blacklistReason} />
       {matches[kind] && (
         <MatchNotice
           kind={kind}

@@ -3,13 +3,11 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useIsWide } from '../../hooks/useIsWide.js';
 import { Button } from '../Button.js';
-import { Card } from '../Card.js';
 import { QueryView } from '../QueryView.js';
 import { SearchField } from '../SearchField.js';
 import { Text } from '../Text.js';
-import { PersonBadges } from './PersonBadges.js';
+import { PersonCard } from './PersonCard.js';
 import { PersonFormSheet } from './PersonFormSheet.js';
-import { PersonHeading } from './PersonHeading.js';
 import { PERSON_KINDS } from './personKinds.js';
 import { inferProfileFromSearch } from './personValues.js';
 import { usePersonSearch } from './usePersonSearch.js';
@@ -57,11 +55,7 @@ export function PersonPicker({ kind, suggestions = [], isExcluded = () => false,
         {() => (
           <>
             {people.map((person) => (
-              <Card key={person.id} onPress={() => pickPerson(person)}>
-                <PersonHeading person={person}>
-                  <PersonBadges person={person} className="pt-1.5" />
-                </PersonHeading>
-              </Card>
+              <PersonCard key={person.id} person={person} onPress={() => pickPerson(person)} />
             ))}
             {people.length === 0 && (
               <Text variant="caption" className="py-4 text-center">

@@ -1,0 +1,44 @@
+import { ProfileCard } from '../../components/customers/ProfileCard.js';
+import { QueryView } from '../../components/QueryView.js';
+import { CustomerRecoveryCard } from '../../components/recovery/CustomerRecoveryCard.js';
+import { CustomerTimeline } from '../../components/recovery/CustomerTimeline.js';
+import { ScrollBody } from '../../components/ScrollBody.js';
+import { useQuery } from '../../hooks/useQuery.js';
+import { CustomerGuarantorsCard } from './CustomerGuarantorsCard.js';
+import { CustomerNotices } from './CustomerNotices.js';
+import { CustomerOwnerActions } from './CustomerOwnerActions.js';
+import { CustomerPaymentsCard } from './CustomerPaymentsCard.js';
+import { CustomerPlansCard } from './CustomerPlansCard.js';
+import { CustomerSummaryCard } from './CustomerSummaryCard.js';
+import { RiskCard } from './RiskCard.js';
+
+/** A customer's page, as a screen of its own or beside the list. */
+export function CustomerDetail({ customerId, onDeleted }) {
+  const query = useQuery(`/customers/${customerId}`);
+  return (
+    <ScrollBody onRefresh={query.refresh} isRefreshing={query.isRefreshing}>
+      <QueryView query={query}>
+        {(customer) => (
+          <>
+            <CustomerNotices customer={customer} />
+            <CustomerSummaryCard customer={customer} />
+            {customer.isPending ? (
+              <ProfileCard person={customer} />
+            ) : (
+              <>
+                <CustomerPlansCard customer={customer} />
+                <CustomerPaymentsCard customer={customer} />
+                <CustomerGuarantorsCard customer={customer} />
+                <CustomerRecoveryCard customer={customer} />
+                <RiskCard customer={customer} />
+                <ProfileCard person={customer} />
+                <CustomerTimeline customerId={customer.id} />
+                <CustomerOwnerActions customer={customer} onDeleted={onDeleted} />
+              </>
+            )}
+          </>
+        )}
+      </QueryView>
+    </ScrollBody>
+  );
+}

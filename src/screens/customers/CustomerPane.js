@@ -1,0 +1,16 @@
+import { EmptyState } from '../../components/EmptyState.js';
+import { CustomerDetail } from './CustomerDetail.js';
+
+/** The pane beside the customer list in a wide window. */
+export function CustomerPane({ customerId, onDeleted }) {
+  if (customerId)
+    return <CustomerDetail key={customerId} customerId={customerId} onDeleted={onDeleted} />;
+  return (
+    <EmptyState
+      icon="person-outline"
+      tone="neutral"
+      title="Choose a customer"
+      message="Type to search and press Enter to open the first match. The ↑ and ↓ keys move through the list."
+    />
+  );
+}

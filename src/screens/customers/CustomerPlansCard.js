@@ -1,0 +1,67 @@
+import { formatRupees } from '@qistwar/core/money.js';
+import { getInstallmentTotal } from '@qistwar/core/schedule.js';
+import { useNavigation } from '@react-navigation/native';
+import orderBy from 'lodash/orderBy.js';
+import { View } from 'react-native';
+import { joinDetails } from '../../components/bidiText.js';
+import { Card } from '../../components/Card.js';
+import { Icon } from '../../components/Icon.js';
+import { ProgressBar } from '../../components/ProgressBar.js';
+import { RowList } from '../../components/RowList.js';
+import { STATUS_TONES, StatusBadge } from '../../components/StatusBadge.js';
+import { Text } from '../../components/Text.js';
+import { Touchable } from '../../components/Touchable.js';
+
+function PlanRow({ plan }) {
+  const navigation = useNavigation();
+  const installmentTotal = getInstallmentTotal(plan);
+  const reference = joinDetails([
+    plan.agreementNumber,
+    plan.khataNumber && `Khata ${plan.khataNumber}`,
+  ]);
+  return (
+    <Touchable
+      onPress={() => navigation.navigate('PlanDetail', { planId: plan.id })}
+      className="gap-2 rounded-lg py-3"
+    >
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1">
+          <Text className="font-medium">{plan.productName}</Text>
+          {reference ? <Text variant="small">{reference}</Text> : null}
+        </View>
+        <StatusBadge status={plan.status} />
+        <Icon name="chevron-forward" size={18} />
+      </View>
+      <ProgressBar
+        label="Share paid"
+        value={installmentTotal === 0 ? 1 : plan.paidAmount / installmentTotal}
+        tone={STATUS_TONES[plan.status]}
+      />
+      <View className="flex-row flex-wrap justify-between gap-x-3">
+        <Text variant="caption">
+          {installmentTotal === 0
+            ? 'Paid in full at the sale'
+            : `${formatRupees(plan.paidAmount)} paid`}
+        </Text>
+        {plan.balance > 0 && <Text variant="label">{formatRupees(plan.balance)} left</Text>}
+      </View>
+    </Touchable>
+  );
+}
+
+export function CustomerPlansCard({ customer }) {
+  const plans = orderBy(customer.plans, [(plan) => plan.balance > 0, 'saleDate'], ['desc', 'desc']);
+  return (
+    <Card title="Plans">
+      {plans.length === 0 ? (
+        <Text variant="caption">{customer.isFromBook ? 'No open plans.' : 'No plans yet.'}</Text>
+      ) : (
+        <RowList className="-mb-3 -mt-2">
+          {plans.map((plan) => (
+            <PlanRow key={plan.id} plan={plan} />
+          ))}
+        </RowList>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,35 @@
+import { formatDay } from '@qistwar/core/days.js';
+import { formatRupees } from '@qistwar/core/money.js';
+import { View } from 'react-native';
+import { Card } from '../../components/Card.js';
+import { PersonBadges } from '../../components/customers/PersonBadges.js';
+import { PersonHeading } from '../../components/customers/PersonHeading.js';
+import { Money } from '../../components/Money.js';
+import { Text } from '../../components/Text.js';
+
+function describeDue({ arrears, nextDueDate }) {
+  if (arrears > 0) return `${formatRupees(arrears)} overdue`;
+  return nextDueDate ? `Next due ${formatDay(nextDueDate)}` : 'Nothing owed';
+}
+
+export function CustomerRow({ customer, isSelected, onPress }) {
+  return (
+    <Card
+      onPress={onPress}
+      isSelected={isSelected}
+      aria-current={isSelected}
+      bodyClassName="gap-2.5 py-3"
+    >
+      <PersonHeading person={customer} />
+      <View className="flex-row items-center gap-3 border-t border-fill pt-2.5">
+        <View>
+          <Money amount={customer.balance} variant="strong" className="font-bold" />
+          <Text variant="small" tone={customer.arrears > 0 ? 'danger' : undefined}>
+            {describeDue(customer)}
+          </Text>
+        </View>
+        <PersonBadges person={customer} className="flex-1 justify-end" />
+      </View>
+    </Card>
+  );
+}

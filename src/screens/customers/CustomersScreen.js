@@ -1,0 +1,127 @@
+import { RISK_BAND_LABELS } from '@qistwar/core/labels.js';
+import { formatAmount } from '@qistwar/core/money.js';
+import { useRef, useState } from 'react';
+import { View } from 'react-native';
+import { AddButton } from '../../components/AddButton.js';
+import { usePersonSearch } from '../../components/customers/usePersonSearch.js';
+import { toOptions } from '../../components/form/toOptions.js';
+import { PagedList } from '../../components/PagedList.js';
+import { PillFilter } from '../../components/PillFilter.js';
+import { Screen } from '../../components/Screen.js';
+import { SearchField } from '../../components/SearchField.js';
+import { SplitView } from '../../components/SplitView.js';
+import { Text } from '../../components/Text.js';
+import { useIsWide } from '../../hooks/useIsWide.js';
+import { usePermission } from '../../hooks/usePermission.js';
+import { useQuery } from '../../hooks/useQuery.js';
+import { CustomerPane } from './CustomerPane.js';
+import { CustomerRow } from './CustomerRow.js';
+import { CustomersEmptyState } from './CustomersEmptyState.js';
+import { RelatedListLinks } from './RelatedListLinks.js';
+import { useListKeyboard } from './useListKeyboard.js';
+
+const FILTER_OPTIONS = toOptions({ all: 'All', ...RISK_BAND_LABELS, blacklisted: 'Blacklisted' });
+
+function getFilterParams(filter) {
+  if (filter === 'all') return {};
+  return filter === 'blacklisted' ? { blacklisted: true } : { band: filter };
+}
+
+export function CustomersScreen({ navigation, route }) {
+  const isWide = useIsWide();
+  const canEdit = usePermission('editAccounts');
+  const listRef = useRef(null);
+  const [filter, setFilter] = useState('all');
+  const customerCount = useQuery('/customers/count').data?.count;
+  const selectedId = isWide ? route.params?.customerId : undefined;
+
+  function openCustomer(customer) {
+    if (isWide) navigation.setParams({ customerId: customer.id });
+    else navigation.navigate('CustomerDetail', { customerId: customer.id });
+  }
+
+  const { query, searchTerm, fieldProps, clearSearch } = usePersonSearch({
+    path: '/customers',
+    params: getFilterParams(filter),
+    onSubmit: (matches) => {
+      if (matches.length === 1 || (isWide && matches.length > 0)) {
+        openCustomer(matches.find(({ id }) => id === selectedId) ?? matches[0]);
+      }
+    },
+  });
+  const keyboardProps = useListKeyboard({
+    listRef,
+    items: query.items,
+    selectedId,
+    onSelect: openCustomer,
+    onEscape: clearSearch,
+  });
+  const isFiltered = searchTerm !== '' || filter !== 'all';
+  const hasNoCustomers = !isFiltered && query.data?.items.length === 0;
+
+  return (
+    <Screen
+      variant="tab"
+      title="Customers"
+      width="full"
+      scroll={false}
+      right={
+        <>
+          {customerCount > 0 && (
+            <Text className="mr-1 font-medium text-muted">{formatAmount(customerCount)} total</Text>
+          )}
+          {isWide && <RelatedListLinks />}
+          {canEdit && (
+            <AddButton label="Add customer" onPress={() => navigation.navigate('CustomerForm')} />
+          )}
+        </>
+      }
+      toolbar={
+        <View className={isWide ? 'flex-row items-center gap-5' : 'gap-3'}>
+          <SearchField
+            label="Search customers"
+            placeholder="Name, CNIC, phone, khata, IMEI"
+            className={isWide ? 'w-[340px]' : ''}
+            {...fieldProps}
+            {...keyboardProps}
+          />
+          <PillFilter
+            label="Filter"
+            options={FILTER_OPTIONS}
+            value={filter}
+            onChange={setFilter}
+            className={isWide ? 'flex-1' : ''}
+          />
+        </View>
+      }
+    >
+      <SplitView
+        fixed="primary"
+        primary={
+          <PagedList
+            ref={listRef}
+            query={query}
+            resetKey={`${filter} ${searchTerm}`}
+            header={!isWide && !isFiltered && <RelatedListLinks />}
+            empty={<CustomersEmptyState isFiltered={isFiltered} />}
+            renderItem={(customer) => (
+              <CustomerRow
+                customer={customer}
+                isSelected={customer.id === selectedId}
+                onPress={() => openCustomer(customer)}
+              />
+            )}
+          />
+        }
+        secondary={
+          !hasNoCustomers && (
+            <CustomerPane
+              customerId={selectedId}
+              onDeleted={() => navigation.setParams({ customerId: undefined })}
+            />
+          )
+        }
+      />
+    </Screen>
+  );
+}
