@@ -1,43 +1,53 @@
-import { useCallback, useEffect, useMemo, useState } from 'react';
-import { useStore } from 'zustand';
+import { useCallback, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import { buildQueryKey, parseQueryKey } from '../stores/queryKey.js';
 import { useIsScreenFocused } from './useIsScreenFocused.js';
+import { useToday } from './useToday.js';
 import { useWorkspace } from './useWorkspace.js';
+
+const DISABLED_RESULT = { data: undefined, error: null, isStale: false };
+
+const getDisabledResult = () => DISABLED_RESULT;
+const subscribeToNothing = () => () => {};
 
 /**
  * Reads `GET /api<path>`. It returns the last response at once, and fetches again after any change
- * while its screen is in focus. Offline, or while the Outbox holds changes, `data` comes from the
- * offline book with those changes applied. `isRefreshing` is true only during `refresh()`.
+ * while its screen is in focus; until that response arrives, `isStale` is true. Offline, or while
+ * the Outbox holds changes, `data` comes from the offline book with those changes applied.
+ * `isRefreshing` is true only during `refresh()`.
  */
 export function useQuery(path, params, { enabled = true, pageCount = 1 } = {}) {
-  const { queryCache } = useWorkspace();
-  const key = buildQueryKey(path, params);
-  const query = useMemo(
-    () => (enabled ? { ...parseQueryKey(key), pageCount } : null),
-    [enabled, key, pageCount],
-  );
-  const isActive = useIsScreenFocused() && Boolean(enabled);
-  const entry = useStore(queryCache.store, ({ entries }) =>
-    enabled ? entries.get(key) : undefined,
-  );
-  const revision = useStore(queryCache.store, (state) => (isActive ? state.revision : null));
+  const { queryCache, queryResults } = useWorkspace();
+  const today = useToday();
+  const key = enabled ? buildQueryKey(path, params) : null;
+  const query = useMemo(() => key && { ...parseQueryKey(key), pageCount }, [key, pageCount]);
+  const isActive = useIsScreenFocused() && query !== null;
   const [isRefreshing, setIsRefreshing] = useState(false);
+
+  const getResult = useMemo(
+    () => (query ? queryResults.createSelector(query, today) : getDisabledResult),
+    [queryResults, query, today],
+  );
+  const result = useSyncExternalStore(
+    isActive ? queryResults.subscribe : subscribeToNothing,
+    getResult,
+  );
 
   useEffect(() => queryCache.retainEntry(key), [queryCache, key]);
 
-  useEffect(() => {
-    if (revision !== null) queryCache.loadQuery(query);
-  }, [queryCache, query, revision]);
+  useEffect(
+    () => (isActive ? queryCache.watchQuery(query) : undefined),
+    [queryCache, query, isActive],
+  );
 
   const refresh = useCallback(async () => {
     if (!query) return;
     setIsRefreshing(true);
+    // The screen's other queries refresh with it.
     queryCache.invalidateAll();
     await queryCache.loadQuery(query);
     setIsRefreshing(false);
   }, [queryCache, query]);
 
-  const { data, error = null } = entry ?? {};
-  const isLoading = Boolean(enabled) && data === undefined && !error;
-  return { data, error, isLoading, isRefreshing, refresh };
+  const isLoading = query !== null && result.data === undefined && !result.error;
+  return { ...result, isLoading, isRefreshing, refresh };
 }

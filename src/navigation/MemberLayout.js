@@ -22,7 +22,7 @@ export function MemberLayout({ tabRoutes, state, navigation, children }) {
       {isWide && <NavigationRail routes={tabRoutes} stackState={state} navigation={navigation} />}
       <View className="flex-1">
         <SafeAreaInsetsContext value={screenInsets}>
-          <OfflineBanner />
+          <OfflineBanner onPress={() => navigation.navigate('Outbox')} />
           {children}
         </SafeAreaInsetsContext>
       </View>

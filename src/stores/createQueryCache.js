@@ -34,10 +34,10 @@ export function createQueryCache({ request, getOutboxRevision }) {
 
   async function fetchPages({ key, path, params, pageCount }) {
     const { revision } = store.getState();
+    const outboxRevision = getOutboxRevision();
     let entry = getEntry(key);
     try {
       if (entry?.revision !== revision || entry.error) {
-        const outboxRevision = getOutboxRevision();
         const data = await request({ path, params });
         entry = { data, error: null, pageCount: 1, revision, outboxRevision };
       }
@@ -48,7 +48,7 @@ export function createQueryCache({ request, getOutboxRevision }) {
       setEntry(key, entry);
     } catch (error) {
       // After a refusal, the earlier data is deleted or no longer this member's to see.
-      setEntry(key, { ...(!isRefusal(error) && entry), error, revision });
+      setEntry(key, { outboxRevision, ...(!isRefusal(error) && entry), error, revision });
     }
   }
 
@@ -67,6 +67,14 @@ export function createQueryCache({ request, getOutboxRevision }) {
     await load;
   }
 
+  /** Loads `query` now and after each change, until the returned function is called. */
+  function watchQuery(query) {
+    loadQuery(query);
+    return store.subscribe(({ revision }, previous) => {
+      if (revision !== previous.revision) loadQuery(query);
+    });
+  }
+
   /** Protects the entry from eviction until the returned function is called. */
   function retainEntry(key) {
     observerCountByKey.set(key, (observerCountByKey.get(key) ?? 0) + 1);
@@ -81,5 +89,5 @@ export function createQueryCache({ request, getOutboxRevision }) {
     store.setState(({ revision }) => ({ revision: revision + 1 }));
   }
 
-  return { store, loadQuery, retainEntry, invalidateAll };
+  return { store, loadQuery, watchQuery, retainEntry, invalidateAll };
 }

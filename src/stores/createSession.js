@@ -93,6 +93,7 @@ export function createSession({ api, tokenStorage, cacheStorage }) {
     restoreSession,
     signIn: (credentials) => authenticate('/auth/signin', credentials),
     signUp: (account) => authenticate('/auth/signup', account),
+    resetPassword: (reset) => authenticate('/auth/reset-password', reset),
     signOut,
     reloadProfile,
   };

@@ -3,6 +3,7 @@ import { STORAGE_LIMITS } from '../config/storageLimits';
 import { apiClient } from '../services/api.js';
 import { cacheStorage } from '../services/cacheStorage';
 import { createPhotoPart } from '../services/photoPart';
+import { systemClock } from '../services/systemClock.js';
 import { tokenStorage } from '../services/tokenStorage';
 import { createDevice } from './createDevice.js';
 
@@ -13,6 +14,6 @@ export const device = createDevice({
   cacheStorage,
   outboxStorage: AsyncStorage,
   createPhotoPart,
-  clock: { now: () => new Date() },
+  clock: systemClock,
   limits: STORAGE_LIMITS,
 });

@@ -1,3 +1,4 @@
 import { device } from './device.js';
 
-export const { restoreSession, signIn, signUp, signOut, reloadProfile } = device.session;
+export const { restoreSession, signIn, signUp, resetPassword, signOut, reloadProfile } =
+  device.session;

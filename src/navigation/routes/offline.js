@@ -1,1 +1,14 @@
-export const routes = [];
+export const routes = [
+  {
+    name: 'Outbox',
+    path: 'outbox',
+    title: 'Pending changes',
+    loadScreen: () => import('../../screens/offline/OutboxScreen.js'),
+  },
+  {
+    name: 'HeldPayments',
+    path: 'held-payments',
+    title: 'Held payments',
+    loadScreen: () => import('../../screens/offline/HeldPaymentsScreen.js'),
+  },
+];

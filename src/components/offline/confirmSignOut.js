@@ -1,0 +1,31 @@
+import { formatCount } from '@qistwar/core/labels.js';
+import { device } from '../../stores/device.js';
+import { isPending } from '../../stores/outbox/outboxItem.js';
+import { signOut } from '../../stores/sessionActions.js';
+import { confirmAction } from '../confirmAction.js';
+
+function buildQuestion(pendingCount) {
+  if (pendingCount === 0) {
+    return {
+      title: 'Sign out?',
+      message: 'The customers kept on this device for offline use will be removed from it.',
+      confirmLabel: 'Sign out',
+      icon: 'log-out-outline',
+    };
+  }
+  return {
+    title: `${formatCount(pendingCount, 'change')} not sent yet`,
+    message:
+      'What is not sent stays on this device, and reaches the shop only when you sign in here again.',
+    confirmLabel: 'Sign out anyway',
+    cancelLabel: 'Stay signed in',
+    icon: 'cloud-offline-outline',
+    tone: 'danger',
+  };
+}
+
+/** Asks, with a warning if the Outbox holds changes, and then signs out. */
+export async function confirmSignOut() {
+  const pendingCount = device.getWorkspace().outbox.getItems().filter(isPending).length;
+  if (await confirmAction(buildQuestion(pendingCount))) await signOut();
+}

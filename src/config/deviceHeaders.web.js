@@ -1,0 +1,2 @@
+/** The server names a browser from its User-Agent. */
+export const DEVICE_HEADERS = {};
