@@ -25,12 +25,12 @@ const REFUSAL_RULES = {
 };
 
 /** `action` is one of editTerms, setActive, close, cancel, reopen and deletePayment. */
-export function isPlanActionAllowed(plan, action) {
-  return REFUSAL_RULES[action](plan) === null;
-}
+export const findPlanActionRefusal = (plan, action) => REFUSAL_RULES[action](plan);
+
+export const isPlanActionAllowed = (plan, action) => findPlanActionRefusal(plan, action) === null;
 
 export function validatePlanAction(plan, action) {
-  const refusal = REFUSAL_RULES[action](plan);
+  const refusal = findPlanActionRefusal(plan, action);
   if (refusal) throw new RuleError('action_not_allowed', refusal);
 }
 

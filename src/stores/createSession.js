@@ -3,6 +3,7 @@ import noop from 'lodash/noop.js';
 import { createStore } from 'zustand/vanilla';
 
 const PROFILE_KEY = 'profile';
+export const PLAN_DRAFT_KEY = 'planDraft';
 const EMPTY_PROFILE = { user: null, member: null, business: null };
 
 /** Who is signed in on one device. `store` holds `{ status, user, member, business }`. */
@@ -37,7 +38,10 @@ export function createSession({ api, tokenStorage, cacheStorage }) {
     // Responses to profile requests still in flight belong to the ended session.
     appliedRequestNumber = profileRequestCount;
     store.setState({ status: 'signedOut', ...EMPTY_PROFILE });
-    await Promise.all([tokenStorage.clear(), cacheStorage.multiRemove([PROFILE_KEY])]);
+    await Promise.all([
+      tokenStorage.clear(),
+      cacheStorage.multiRemove([PROFILE_KEY, PLAN_DRAFT_KEY]),
+    ]);
     return refreshToken;
   }
 

@@ -19,6 +19,7 @@ export function TextBox({
   prefix,
   suffix,
   accessory,
+  isLarge = false,
   value,
   onChangeText,
   formatText = keepText,
@@ -72,6 +73,7 @@ export function TextBox({
           className={twMerge(
             'min-w-0 flex-1 self-stretch px-0 py-2.5 font-normal text-base text-ink',
             inputProps.multiline && 'min-h-20',
+            isLarge && 'font-bold text-2xl',
           )}
           {...inputProps}
         />

@@ -22,6 +22,8 @@ export function useSchemaForm({ schema, onSubmit, ...formOptions }) {
     [visibleFieldNames],
   );
 
+  const clearFormError = useCallback(() => setFormError(null), []);
+
   function showError(error) {
     const fieldErrors = Object.entries(error.fields ?? {}).filter(([name]) =>
       visibleFieldNames.has(name),
@@ -56,6 +58,7 @@ export function useSchemaForm({ schema, onSubmit, ...formOptions }) {
     submit,
     showError,
     formError,
+    clearFormError,
     registerVisibleField,
     isDirty: form.formState.isDirty,
     isSaving: form.formState.isSubmitting,

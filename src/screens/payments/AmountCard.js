@@ -1,0 +1,50 @@
+import { formatAmount, formatRupees } from '@qistwar/core/money.js';
+import { View } from 'react-native';
+import { Button } from '../../components/Button.js';
+import { Card } from '../../components/Card.js';
+import { AmountField } from '../../components/form/AmountField.js';
+import { useIsWide } from '../../hooks/useIsWide.js';
+import { AllocationSummary } from './AllocationSummary.js';
+import { listAmountSuggestions } from './amountSuggestions.js';
+
+/** `amount` is the typed amount if the plan can take it, and otherwise 0. */
+export function AmountCard({ form, plan, amount }) {
+  const isWide = useIsWide();
+  const suggestions = listAmountSuggestions(plan);
+
+  function fillAmount(suggestedAmount) {
+    form.setValue('amount', formatAmount(suggestedAmount), {
+      shouldDirty: true,
+      shouldValidate: true,
+    });
+  }
+
+  return (
+    <Card>
+      <AmountField
+        form={form}
+        name="amount"
+        label="Amount"
+        autoFocus={isWide}
+        selectTextOnFocus
+        isLarge
+      />
+      {suggestions.length > 1 && (
+        <View className="flex-row flex-wrap gap-2">
+          {suggestions.map((suggestion) => (
+            <Button
+              key={suggestion.label}
+              size="small"
+              variant={suggestion.amount === amount ? 'tint' : 'secondary'}
+              title={suggestion.label}
+              aria-label={`${suggestion.label}, ${formatRupees(suggestion.amount)}`}
+              onPress={() => fillAmount(suggestion.amount)}
+              className="grow"
+            />
+          ))}
+        </View>
+      )}
+      {amount > 0 && <AllocationSummary plan={plan} amount={amount} />}
+    </Card>
+  );
+}

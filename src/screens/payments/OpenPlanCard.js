@@ -1,0 +1,25 @@
+import { View } from 'react-native';
+import { Card } from '../../components/Card.js';
+import { Money } from '../../components/Money.js';
+import { describeDueAmount } from '../../components/plans/describeDueAmount.js';
+import { Text } from '../../components/Text.js';
+
+export function OpenPlanCard({ plan, onPress }) {
+  const due = describeDueAmount(plan);
+  return (
+    <Card onPress={onPress} bodyClassName="gap-0.5 py-3">
+      <View className="flex-row gap-3">
+        <Text variant="strong" numberOfLines={2} className="flex-1">
+          {plan.productName}
+        </Text>
+        <Money amount={plan.balance} variant="strong" />
+      </View>
+      <View className="flex-row gap-3">
+        <Text variant="label" tone={due.tone} className="flex-1">
+          {due.text}
+        </Text>
+        <Text variant="caption">Balance</Text>
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,74 @@
+import { formatRupees, parseAmount } from '@qistwar/core/money.js';
+import { describeInstallments } from '@qistwar/core/schedule.js';
+import sumBy from 'lodash/sumBy.js';
+import { useWatch } from 'react-hook-form';
+import { Button } from '../../components/Button.js';
+import { Card } from '../../components/Card.js';
+import { DateField } from '../../components/form/DateField.js';
+import { FormError } from '../../components/form/FormError.js';
+import { TextField } from '../../components/form/TextField.js';
+import { useDiscardGuard } from '../../components/form/useDiscardGuard.js';
+import { Notice } from '../../components/Notice.js';
+import { InstallmentList } from '../../components/plans/InstallmentList.js';
+import { PaymentMethodFields } from '../../components/plans/PaymentMethodFields.js';
+import { Screen } from '../../components/Screen.js';
+import { SplitView } from '../../components/SplitView.js';
+import { useToday } from '../../hooks/useToday.js';
+import { AmountCard } from './AmountCard.js';
+import { OpenPlanCard } from './OpenPlanCard.js';
+import { usePaymentForm } from './usePaymentForm.js';
+
+/** Guards against two members recording the same money. */
+function PaidTodayNotice({ payments, today }) {
+  const todaysPayments = payments.filter(({ date, deletedAt }) => date === today && !deletedAt);
+  if (todaysPayments.length === 0) return null;
+  const total = formatRupees(sumBy(todaysPayments, 'amount'));
+  return <Notice tone="warning" message={`${total} is already recorded today.`} />;
+}
+
+function ScheduleAfterPane({ plan, amount, today }) {
+  const installments = describeInstallments(
+    { ...plan, paidAmount: plan.paidAmount + amount },
+    today,
+  );
+  return (
+    <Screen variant="pane" title="Schedule" subtitle="After this payment" tabIndex={0}>
+      <Card>
+        <InstallmentList installments={installments} />
+      </Card>
+    </Screen>
+  );
+}
+
+export function PaymentForm({ plan, requestedAmount, onSave }) {
+  const today = useToday();
+  const form = usePaymentForm({ plan, requestedAmount, onSave });
+  useDiscardGuard(form);
+  const typedAmount = parseAmount(useWatch({ control: form.control, name: 'amount' })) ?? 0;
+  const amount = typedAmount <= plan.balance ? typedAmount : 0;
+
+  const footer = (
+    <>
+      <FormError form={form} />
+      <Button title="Save payment" onPress={form.submit} isLoading={form.isSaving} />
+    </>
+  );
+  const formPane = (
+    <Screen title="Record payment" subtitle={plan.customer.name} width="form" footer={footer}>
+      <OpenPlanCard plan={plan} />
+      <PaidTodayNotice payments={plan.payments} today={today} />
+      <AmountCard form={form} plan={plan} amount={amount} />
+      <Card>
+        <PaymentMethodFields form={form} />
+        <DateField form={form} name="date" label="Date" minDay={plan.saleDate} maxDay={today} />
+        <TextField form={form} name="note" label="Note" isOptional autoComplete="off" />
+      </Card>
+    </Screen>
+  );
+  return (
+    <SplitView
+      primary={formPane}
+      secondary={<ScheduleAfterPane plan={plan} amount={amount} today={today} />}
+    />
+  );
+}

@@ -1,0 +1,90 @@
+import { formatDay } from '@qistwar/core/days.js';
+import { formatRupees } from '@qistwar/core/money.js';
+import { buildReceipt } from '@qistwar/core/receipt.js';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
+import { View } from 'react-native';
+import { Avatar } from '../../components/Avatar.js';
+import { Button } from '../../components/Button.js';
+import { Card } from '../../components/Card.js';
+import { DetailRow } from '../../components/DetailRow.js';
+import { Money } from '../../components/Money.js';
+import { Notice } from '../../components/Notice.js';
+import { MessageButton } from '../../components/recovery/MessageButton.js';
+import { Screen } from '../../components/Screen.js';
+import { Text } from '../../components/Text.js';
+import { useIsWide } from '../../hooks/useIsWide.js';
+
+function ReceiptSummary({ receipt, isPending }) {
+  return (
+    <Card>
+      <View className="items-center gap-1 py-1">
+        <Avatar icon="checkmark" tone="success" size={56} className="mb-1" />
+        <Money amount={receipt.amount} variant="display" />
+        <Text variant="caption" className="text-center">
+          {receipt.paidFor}
+        </Text>
+      </View>
+      {isPending && (
+        <Notice
+          tone="warning"
+          icon="cloud-upload-outline"
+          message="Saved on this device. It syncs when you are online."
+        />
+      )}
+      <DetailRow label="New balance" value={formatRupees(receipt.balance)} isTotal />
+      {receipt.nextDueDate ? (
+        <DetailRow
+          label={`Next due ${formatDay(receipt.nextDueDate)}`}
+          value={formatRupees(receipt.nextDueAmount)}
+        />
+      ) : (
+        <Notice tone="success" icon="ribbon" title="This plan is paid off" />
+      )}
+    </Card>
+  );
+}
+
+export function PaymentSaved({ plan, payment }) {
+  const navigation = useNavigation();
+  const isWide = useIsWide();
+  const summaryRef = useRef(null);
+  const receipt = buildReceipt(plan, payment);
+
+  // The focused field is gone. From the summary, Tab reaches the receipt and a repeated Enter does nothing.
+  useEffect(() => {
+    if (isWide) summaryRef.current.focus();
+  }, [isWide]);
+
+  return (
+    <Screen title="Payment saved" subtitle={plan.customer.name} width="form">
+      <View ref={summaryRef} tabIndex={-1} className="outline-none">
+        <ReceiptSummary receipt={receipt} isPending={payment.isPending} />
+      </View>
+      <MessageButton
+        kind="receipt"
+        customer={plan.customer}
+        values={receipt}
+        title="Send receipt on WhatsApp"
+        size="regular"
+      />
+      <View className="flex-row gap-3">
+        <Button
+          title="View receipt"
+          variant="tint"
+          onPress={() =>
+            navigation.navigate('Receipt', { planId: plan.id, clientId: payment.clientId })
+          }
+          className="flex-1 px-2"
+        />
+        <Button
+          title="Next payment"
+          variant="tint"
+          onPress={() => navigation.replaceParams({})}
+          className="flex-1 px-2"
+        />
+      </View>
+      <Button title="Done" onPress={navigation.goBack} />
+    </Screen>
+  );
+}

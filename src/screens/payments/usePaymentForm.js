@@ -1,0 +1,34 @@
+import { validatePayment } from '@qistwar/core/allocation.js';
+import { formatAmount } from '@qistwar/core/money.js';
+import { createPaymentSchema } from '@qistwar/core/schemas/payment.js';
+import { preprocessInput } from '../../components/form/preprocessInput.js';
+import { useSchemaForm } from '../../components/form/useSchemaForm.js';
+import { clearCashReference } from '../../components/plans/PaymentMethodFields.js';
+import { useClientId } from '../../hooks/useClientId.js';
+import { useToday } from '../../hooks/useToday.js';
+import { suggestAmount } from './amountSuggestions.js';
+
+export function usePaymentForm({ plan, requestedAmount, onSave }) {
+  const today = useToday();
+  const clientId = useClientId();
+  const defaultValues = {
+    clientId,
+    planId: plan.id,
+    amount: formatAmount(suggestAmount(plan, requestedAmount)),
+    method: 'cash',
+    reference: '',
+    date: today,
+    note: '',
+  };
+  return useSchemaForm({
+    schema: preprocessInput(clearCashReference, createPaymentSchema),
+    defaultValues,
+    // The form opens on a cached plan, so fields that the user has not changed follow the fresh one.
+    values: defaultValues,
+    resetOptions: { keepDirtyValues: true, keepErrors: true, keepIsSubmitted: true },
+    onSubmit(payment) {
+      validatePayment(plan, payment, today);
+      return onSave(payment);
+    },
+  });
+}

@@ -1,0 +1,5 @@
+import { PlanDetail } from './detail/PlanDetail.js';
+
+export function PlanDetailScreen({ route }) {
+  return <PlanDetail planId={route.params.planId} variant="stack" />;
+}

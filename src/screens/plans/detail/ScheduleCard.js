@@ -1,0 +1,42 @@
+import clamp from 'lodash/clamp.js';
+import { useState } from 'react';
+import { Button } from '../../../components/Button.js';
+import { Card } from '../../../components/Card.js';
+import { InstallmentList } from '../../../components/plans/InstallmentList.js';
+import { Text } from '../../../components/Text.js';
+
+const COLLAPSED_ROW_COUNT = 6;
+
+/** A long schedule is collapsed to the rows from the last paid installment on. */
+export function ScheduleCard({ installments }) {
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (installments.length === 0) return null;
+
+  const paidCount = installments.filter(({ status }) => status === 'paid').length;
+  const hiddenCount = Math.max(0, installments.length - COLLAPSED_ROW_COUNT);
+  const startIndex = clamp(paidCount - 1, 0, hiddenCount);
+  const rows = isExpanded
+    ? installments
+    : installments.slice(startIndex, startIndex + COLLAPSED_ROW_COUNT);
+
+  return (
+    <Card
+      title="Schedule"
+      action={
+        <Text variant="caption">
+          {paidCount} of {installments.length} paid
+        </Text>
+      }
+    >
+      <InstallmentList installments={rows} />
+      {hiddenCount > 0 && (
+        <Button
+          variant="secondary"
+          size="small"
+          title={isExpanded ? 'Show fewer' : `Show all ${installments.length} installments`}
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
+      )}
+    </Card>
+  );
+}

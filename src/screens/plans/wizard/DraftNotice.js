@@ -1,0 +1,26 @@
+import { View } from 'react-native';
+import { isolateText } from '../../../components/bidiText.js';
+import { Button } from '../../../components/Button.js';
+import { Notice } from '../../../components/Notice.js';
+import { removePlanDraft } from '../../../stores/planDraftStore.js';
+
+export function DraftNotice({ draft, onResume }) {
+  return (
+    <Notice
+      icon="document-text"
+      title={`Unfinished sale: ${isolateText(draft.values.productName)}`}
+      message="Starting another sale replaces it."
+    >
+      <View className="flex-row gap-2">
+        <Button
+          size="small"
+          variant="inverse"
+          title="Discard"
+          onPress={removePlanDraft}
+          className="flex-1"
+        />
+        <Button size="small" title="Continue" onPress={onResume} className="flex-1" />
+      </View>
+    </Notice>
+  );
+}

@@ -1,0 +1,44 @@
+import { formatRupees } from '@qistwar/core/money.js';
+import { View } from 'react-native';
+import { ActionBar } from '../../../components/ActionBar.js';
+import { FormError } from '../../../components/form/FormError.js';
+import { Notice } from '../../../components/Notice.js';
+import { useIsOnline } from '../../../hooks/useIsOnline.js';
+import { previewPricing } from '../form/previewTerms.js';
+import { formatInstallmentTerms } from '../planFields.js';
+import { canStartPlan } from './CustomerStep.js';
+
+function describeSale(values, customer) {
+  const pricing = previewPricing(values);
+  if (!pricing) return { title: customer?.name ?? 'New sale', caption: values.productName };
+  return {
+    title: formatInstallmentTerms(pricing),
+    caption: `Total ${formatRupees(pricing.totalPayable)}`,
+  };
+}
+
+export function WizardBar({ form, values, customer, step, isLastStep }) {
+  const isOnline = useIsOnline();
+  const isCustomerBlocked = step.name === 'customer' && !(customer && canStartPlan(customer));
+  return (
+    <View className="gap-2">
+      {isOnline ? (
+        <FormError form={form} />
+      ) : (
+        <Notice
+          tone="warning"
+          icon="cloud-offline"
+          message="A sale needs a connection to be confirmed. Your draft is kept."
+        />
+      )}
+      {values.customerId !== '' && (
+        <ActionBar
+          {...describeSale(values, customer)}
+          actionLabel={isLastStep ? 'Confirm sale' : 'Next'}
+          onAction={form.submit}
+          disabled={isCustomerBlocked || (isLastStep && !isOnline)}
+        />
+      )}
+    </View>
+  );
+}
