@@ -9,7 +9,7 @@ config.watchFolders = [path.dirname(__dirname)];
 // The portal and the API share an origin in production. The proxy keeps that true here.
 const proxyApiRequest = createProxyMiddleware({
   target: process.env.DEV_API_URL,
-  pathFilter: '/api/',
+  pathFilter: ['/api/', '/privacy', '/account-deletion'],
 });
 config.server.enhanceMiddleware = (serveMetroRequest) => (request, response, next) =>
   proxyApiRequest(request, response, () => serveMetroRequest(request, response, next));

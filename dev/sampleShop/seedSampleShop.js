@@ -1,0 +1,14 @@
+import { scheduleAccounts } from './accounts.js';
+import { createShopTimeline } from './shopTimeline.js';
+import { scheduleTeam } from './team.js';
+
+/** Each topic schedules its own requests. On any one day they run in this order. */
+const TOPICS = [scheduleTeam, scheduleAccounts];
+
+/** Creates the sample shop through the API at `apiUrl`, whose server reads the time from `clock`. */
+export async function seedSampleShop({ apiUrl, clock }) {
+  const shop = createShopTimeline({ apiUrl, clock });
+  for (const scheduleTopic of TOPICS) scheduleTopic(shop);
+  await shop.runSchedule();
+  await shop.request('owner', 'POST', '/sync/overdue-check');
+}
