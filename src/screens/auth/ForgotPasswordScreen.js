@@ -1,0 +1,31 @@
+import { forgotPasswordSchema } from '@qistwar/core/schemas/auth.js';
+import { Button } from '../../components/Button.js';
+import { EmailField } from '../../components/form/EmailField.js';
+import { useSchemaForm } from '../../components/form/useSchemaForm.js';
+import { requestApi } from '../../services/api.js';
+import { AuthPage } from './AuthPage.js';
+import { SubmitButton } from './SubmitButton.js';
+
+export function ForgotPasswordScreen({ navigation }) {
+  const form = useSchemaForm({
+    schema: forgotPasswordSchema,
+    defaultValues: { email: '' },
+    async onSubmit({ email }) {
+      await requestApi({ method: 'post', path: '/auth/forgot-password', body: { email } });
+      navigation.navigate('ResetPassword', { email });
+    },
+  });
+
+  return (
+    <AuthPage title="Forgot your password?" message="We will e-mail you a code to set a new one.">
+      <EmailField form={form} name="email" label="Email" />
+      <SubmitButton form={form} title="Send code" />
+      <Button
+        variant="tint"
+        title="I already have a code"
+        onPress={() => navigation.navigate('ResetPassword')}
+      />
+      <Button variant="ghost" title="Back to sign in" onPress={() => navigation.popTo('SignIn')} />
+    </AuthPage>
+  );
+}

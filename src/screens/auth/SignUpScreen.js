@@ -1,0 +1,51 @@
+import { MIN_PASSWORD_LENGTH, signUpSchema } from '@qistwar/core/schemas/auth.js';
+import { Button } from '../../components/Button.js';
+import { EmailField } from '../../components/form/EmailField.js';
+import { PasswordField } from '../../components/form/PasswordField.js';
+import { TextField } from '../../components/form/TextField.js';
+import { useSchemaForm } from '../../components/form/useSchemaForm.js';
+import { signUp } from '../../stores/sessionActions.js';
+import { AuthPage } from './AuthPage.js';
+import { SubmitButton } from './SubmitButton.js';
+
+export function SignUpScreen({ navigation }) {
+  const form = useSchemaForm({
+    schema: signUpSchema,
+    defaultValues: { name: '', email: '', password: '' },
+    onSubmit: signUp,
+  });
+
+  return (
+    <AuthPage title="Create your account" message="Then start a business or join one.">
+      <TextField
+        form={form}
+        name="name"
+        label="Your name"
+        icon="person-outline"
+        autoComplete="name"
+        autoCapitalize="words"
+        nextField="email"
+      />
+      <EmailField
+        form={form}
+        name="email"
+        label="Email"
+        autoComplete="username"
+        nextField="password"
+      />
+      <PasswordField
+        form={form}
+        name="password"
+        label="Password"
+        hint={`At least ${MIN_PASSWORD_LENGTH} characters.`}
+        isNew
+      />
+      <SubmitButton form={form} title="Create account" />
+      <Button
+        variant="ghost"
+        title="I already have an account"
+        onPress={() => navigation.popTo('SignIn')}
+      />
+    </AuthPage>
+  );
+}

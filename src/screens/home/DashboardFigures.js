@@ -1,0 +1,47 @@
+import { formatCount } from '@qistwar/core/labels.js';
+import { formatAmount, formatRupees } from '@qistwar/core/money.js';
+import { useNavigation } from '@react-navigation/native';
+import { FigureCard } from '../../components/FigureCard.js';
+import { FigureGrid } from '../../components/FigureGrid.js';
+import { usePermission } from '../../hooks/usePermission.js';
+import { useToday } from '../../hooks/useToday.js';
+
+export function DashboardFigures({ dashboard }) {
+  const { dueToday, overdueTotal, collectedToday, activePlans } = dashboard;
+  const navigation = useNavigation();
+  const today = useToday();
+  const canViewAllCollections = usePermission('viewAllReports');
+
+  return (
+    <FigureGrid>
+      <FigureCard
+        label="Due today"
+        value={formatRupees(dueToday.amount)}
+        caption={formatCount(dueToday.count, 'installment')}
+        tone="warning"
+        onPress={() => navigation.navigate('Recovery', { tab: 'calendar', date: today })}
+      />
+      <FigureCard
+        label="Overdue"
+        value={formatRupees(overdueTotal)}
+        caption={overdueTotal > 0 ? 'To be recovered' : 'Nobody is late'}
+        tone="danger"
+        onPress={() => navigation.navigate('Recovery', { tab: 'overdue' })}
+      />
+      <FigureCard
+        label="Collected today"
+        value={formatRupees(collectedToday)}
+        caption={canViewAllCollections ? 'By the whole team' : 'By you'}
+        tone="success"
+        onPress={() => navigation.navigate('Payments', { from: today, to: today })}
+      />
+      <FigureCard
+        label="Active plans"
+        value={formatAmount(activePlans)}
+        caption="Being paid off"
+        tone="primary"
+        onPress={() => navigation.navigate('Plans', { status: 'active' })}
+      />
+    </FigureGrid>
+  );
+}

@@ -1,0 +1,38 @@
+import { formatDay } from '@qistwar/core/days.js';
+import { joinDetails } from '../../components/bidiText.js';
+import { QueryView } from '../../components/QueryView.js';
+import { Screen } from '../../components/Screen.js';
+import { DeletionNotice } from '../../components/settings/DeletionNotice.js';
+import { useQuery } from '../../hooks/useQuery.js';
+import { useToday } from '../../hooks/useToday.js';
+import { useSessionStore } from '../../stores/sessionStore.js';
+import { DashboardFigures } from './DashboardFigures.js';
+import { FirstCustomerCard } from './FirstCustomerCard.js';
+import { QuickActions } from './QuickActions.js';
+
+export function HomeScreen() {
+  const { business, member } = useSessionStore();
+  const today = useToday();
+  const query = useQuery('/dashboard');
+
+  return (
+    <Screen
+      variant="tab"
+      width="wide"
+      title={business.name}
+      subtitle={joinDetails([formatDay(today), member.name])}
+      onRefresh={query.refresh}
+      isRefreshing={query.isRefreshing}
+    >
+      <DeletionNotice />
+      <QueryView query={query}>
+        {(dashboard) => (
+          <>
+            <DashboardFigures dashboard={dashboard} />
+            {dashboard.hasCustomers ? <QuickActions /> : <FirstCustomerCard />}
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
