@@ -1,0 +1,16 @@
+import { fireEventAsync, screen } from '@testing-library/react-native';
+
+export async function pressControl(role, name) {
+  await fireEventAsync.press(await screen.findByRole(role, { name }));
+}
+
+export function pressButton(name) {
+  return pressControl('button', name);
+}
+
+/** Types into text fields, given as `{ label: text }`. */
+export async function fillFields(textsByLabel) {
+  for (const [label, text] of Object.entries(textsByLabel)) {
+    await fireEventAsync.changeText(await screen.findByLabelText(label), text);
+  }
+}

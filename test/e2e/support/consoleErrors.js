@@ -1,0 +1,14 @@
+// Chromium itself logs these. The app handles them, and journeys cause them on purpose.
+const HANDLED_REQUEST_FAILURE = /^Failed to load resource: (net::|.* status of 4\d\d)/;
+
+function isHandledApiFailure(message) {
+  return message.location().url.includes('/api/') && HANDLED_REQUEST_FAILURE.test(message.text());
+}
+
+/** Appends the console errors and uncaught exceptions of `context`'s pages to `errors`. */
+export function collectConsoleErrors(context, errors) {
+  context.on('console', (message) => {
+    if (message.type() === 'error' && !isHandledApiFailure(message)) errors.push(message.text());
+  });
+  context.on('weberror', (webError) => errors.push(webError.error().stack));
+}
