@@ -1,6 +1,8 @@
 import { registerRootComponent } from 'expo';
 import { App } from '../App.js';
+import { createLocalPush } from './services/localPush.js';
+import { createLocalSubscriptions } from './services/localSubscriptions.js';
 
-const services = {};
+const services = { push: createLocalPush(), subscriptions: createLocalSubscriptions() };
 
 registerRootComponent(() => <App services={services} />);

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { createIntegerField, createTextField, makeOptional } from './fields.js';
 
 export const DEFAULT_PAGE_SIZE = 50;
-const MAX_PAGE_SIZE = 200;
+export const MAX_PAGE_SIZE = 200;
 
 /** The query parameters that every list takes. */
 export const pageEntries = {

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { AppLockGate } from '../components/settings/AppLockGate';
 import { restoreSession } from '../stores/sessionActions.js';
 import { useSessionStore } from '../stores/sessionStore.js';
 import { AuthNavigation } from './AuthNavigation.js';
@@ -28,5 +29,9 @@ export function AppNavigation() {
   }
   if (!role) return <AuthNavigation key={status} routes={businessSetupRoutes} />;
   // The launch applies once: whoever signs in next on this device starts at Home.
-  return <MemberNavigation role={role} initialPath={launch.path} onReady={resetLaunch} />;
+  return (
+    <AppLockGate>
+      <MemberNavigation role={role} initialPath={launch.path} onReady={resetLaunch} />
+    </AppLockGate>
+  );
 }

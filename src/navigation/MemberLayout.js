@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OfflineBanner } from '../components/offline/OfflineBanner.js';
+import { PushNotice } from '../components/settings/PushNotice.js';
 import { useIsWide } from '../hooks/useIsWide.js';
 import { useSync } from '../hooks/useSync.js';
 import { NavigationRail } from './NavigationRail.js';
@@ -23,6 +24,7 @@ export function MemberLayout({ tabRoutes, state, navigation, children }) {
       <View className="flex-1">
         <SafeAreaInsetsContext value={screenInsets}>
           <OfflineBanner onPress={() => navigation.navigate('Outbox')} />
+          <PushNotice />
           {children}
         </SafeAreaInsetsContext>
       </View>

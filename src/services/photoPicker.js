@@ -1,27 +1,31 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
-// Keeps a CNIC or a signed page legible at a few hundred kB, which the Outbox can hold offline.
-const MAX_EDGE_PX = 1600;
+const ENCODING_BY_KIND = {
+  // Keeps a CNIC or a signed page legible at a few hundred kB, which the Outbox can hold offline.
+  document: { maxEdgePx: 1600, format: SaveFormat.JPEG },
+  // JPEG would turn a transparent background black.
+  logo: { maxEdgePx: 400, format: SaveFormat.PNG },
+};
 const JPEG_QUALITY = 0.6;
 const PICKER_OPTIONS = { mediaTypes: ['images'] };
 
-async function shrinkPhoto({ uri, width, height }) {
+async function shrinkPhoto({ uri, width, height }, { maxEdgePx, format }) {
   const context = ImageManipulator.manipulate(uri);
-  if (Math.max(width, height) > MAX_EDGE_PX) {
-    context.resize(width >= height ? { width: MAX_EDGE_PX } : { height: MAX_EDGE_PX });
+  if (Math.max(width, height) > maxEdgePx) {
+    context.resize(width >= height ? { width: maxEdgePx } : { height: maxEdgePx });
   }
   const image = await context.renderAsync();
   const { base64 } = await image.saveAsync({
-    format: SaveFormat.JPEG,
+    format,
     compress: JPEG_QUALITY,
     base64: true,
   });
-  return `data:image/jpeg;base64,${base64}`;
+  return `data:image/${format};base64,${base64}`;
 }
 
-function readPickerResult(result) {
-  return result.canceled ? null : shrinkPhoto(result.assets[0]);
+function readPickerResult(result, kind = 'document') {
+  return result.canceled ? null : shrinkPhoto(result.assets[0], ENCODING_BY_KIND[kind]);
 }
 
 export async function requestCameraPermission() {
@@ -29,12 +33,12 @@ export async function requestCameraPermission() {
   return granted;
 }
 
-/** Resolves with a JPEG data URI, or null when the user cancels. Needs the camera permission. */
-export async function takePhoto() {
-  return readPickerResult(await ImagePicker.launchCameraAsync(PICKER_OPTIONS));
+/** Resolves with a data URI, or null when the user cancels. Needs the camera permission. */
+export async function takePhoto(kind) {
+  return readPickerResult(await ImagePicker.launchCameraAsync(PICKER_OPTIONS), kind);
 }
 
 /** Like takePhoto, from the gallery. The system photo picker needs no permission. */
-export async function choosePhoto() {
-  return readPickerResult(await ImagePicker.launchImageLibraryAsync(PICKER_OPTIONS));
+export async function choosePhoto(kind) {
+  return readPickerResult(await ImagePicker.launchImageLibraryAsync(PICKER_OPTIONS), kind);
 }

@@ -9,13 +9,13 @@ import { FieldFrame } from './FieldFrame.js';
 const UNREADABLE_MESSAGE = 'That photo could not be read. Try another JPEG or PNG picture.';
 
 /** A photo from the camera or the gallery. `value` is a stored URL, a data URI or null. */
-export function PhotoInput({ label, value, onChange, error, ...frameProps }) {
+export function PhotoInput({ label, value, onChange, error, kind, ...frameProps }) {
   const [failure, setFailure] = useState(null);
 
   async function addPhoto(pickPhoto) {
     setFailure(null);
     try {
-      const photo = await pickPhoto();
+      const photo = await pickPhoto(kind);
       if (photo) onChange(photo);
     } catch {
       setFailure('unreadable');

@@ -1,0 +1,77 @@
+import { formatDateTime } from '@qistwar/core/days.js';
+import { useState } from 'react';
+import { joinDetails } from '../../components/bidiText.js';
+import { Card } from '../../components/Card.js';
+import { EmptyState } from '../../components/EmptyState.js';
+import { ListRow } from '../../components/ListRow.js';
+import { PagedList } from '../../components/PagedList.js';
+import { PillFilter } from '../../components/PillFilter.js';
+import { Screen } from '../../components/Screen.js';
+import { usePagedQuery } from '../../hooks/usePagedQuery.js';
+import { MAX_PAGE_SIZE } from '@qistwar/core/schemas/list.js';
+
+// An action is named `<record>.<verb>`.
+const ICON_BY_RECORD = {
+  agreement: 'document-text-outline',
+  blacklist: 'ban-outline',
+  business: 'storefront-outline',
+  customer: 'person-outline',
+  guarantor: 'shield-checkmark-outline',
+  handover: 'wallet-outline',
+  import: 'enter-outline',
+  invite: 'mail-outline',
+  member: 'people-outline',
+  payment: 'cash-outline',
+  plan: 'pricetag-outline',
+  reminder: 'logo-whatsapp',
+  visit: 'walk-outline',
+};
+const DESTRUCTIVE_VERBS = ['delete', 'cancel', 'close', 'remove', 'undo', 'request_deletion'];
+
+function ActivityCard({ entry, onOpenCustomer }) {
+  const [recordName, verb] = entry.action.split('.');
+  return (
+    <Card bodyClassName="py-1">
+      <ListRow
+        icon={ICON_BY_RECORD[recordName] ?? 'time-outline'}
+        tone={DESTRUCTIVE_VERBS.includes(verb) ? 'warning' : 'primary'}
+        title={entry.summary}
+        subtitle={joinDetails([entry.memberName ?? 'Automatic', formatDateTime(entry.createdAt)])}
+        onPress={entry.customerId ? () => onOpenCustomer(entry.customerId) : undefined}
+      />
+    </Card>
+  );
+}
+
+export function ActivityScreen({ navigation }) {
+  const [memberId, setMemberId] = useState(null);
+  const members = usePagedQuery('/members', { includeRemoved: true, limit: MAX_PAGE_SIZE }).items;
+  const query = usePagedQuery('/activity', { memberId });
+  const options = [
+    { value: null, label: 'Everyone' },
+    ...members.map(({ id, name }) => ({ value: id, label: name })),
+  ];
+  const openCustomer = (customerId) => navigation.navigate('CustomerDetail', { customerId });
+
+  return (
+    <Screen
+      title="Activity"
+      scroll={false}
+      toolbar={
+        <PillFilter label="Member" options={options} value={memberId} onChange={setMemberId} />
+      }
+    >
+      <PagedList
+        query={query}
+        renderItem={(entry) => <ActivityCard entry={entry} onOpenCustomer={openCustomer} />}
+        empty={
+          <EmptyState
+            icon="time-outline"
+            title="No activity yet"
+            message="Every sale, payment and change shows here."
+          />
+        }
+      />
+    </Screen>
+  );
+}

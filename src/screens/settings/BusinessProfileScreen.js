@@ -1,0 +1,53 @@
+import { formatPhone } from '@qistwar/core/phone.js';
+import { businessProfileSchema } from '@qistwar/core/schemas/business.js';
+import { Card } from '../../components/Card.js';
+import { PhoneField } from '../../components/form/PhoneField.js';
+import { PhotoField } from '../../components/form/PhotoField.js';
+import { TextField } from '../../components/form/TextField.js';
+import { useSessionStore } from '../../stores/sessionStore.js';
+import { SettingsForm } from './SettingsForm.js';
+import { useSettingsForm } from './useSettingsForm.js';
+
+export function BusinessProfileScreen() {
+  const { name, city, phone, logoUrl } = useSessionStore((session) => session.business);
+  const form = useSettingsForm({
+    path: '/business',
+    schema: businessProfileSchema,
+    defaultValues: { name, city, phone: formatPhone(phone), logoUrl },
+    savedMessage: 'Business profile saved',
+  });
+
+  return (
+    <SettingsForm form={form} title="Business profile">
+      <Card>
+        <TextField
+          form={form}
+          name="name"
+          label="Business name"
+          icon="storefront-outline"
+          autoCapitalize="words"
+          nextField="city"
+        />
+        <TextField
+          form={form}
+          name="city"
+          label="City"
+          icon="location-outline"
+          autoCapitalize="words"
+          nextField="phone"
+        />
+        <PhoneField form={form} name="phone" label="Phone" icon="call-outline" />
+      </Card>
+      <Card>
+        <PhotoField
+          form={form}
+          name="logoUrl"
+          label="Logo"
+          kind="logo"
+          isOptional
+          hint="Printed on agreements, receipts and statements."
+        />
+      </Card>
+    </SettingsForm>
+  );
+}
