@@ -31,7 +31,7 @@ export function Button({
   function handlePress() {
     if (isBusy) return;
     const result = onPress();
-    if (!(result instanceof Promise)) return;
+    if (typeof result?.finally !== 'function') return;
     setIsPending(true);
     result.finally(() => setIsPending(false));
   }

@@ -18,10 +18,10 @@ export function DetailRow({
         className,
       )}
     >
-      <Text variant={isTotal ? 'strong' : 'caption'} className="max-w-[60%]">
+      <Text variant={isTotal ? 'strong' : 'caption'} className="flex-1">
         {label}
       </Text>
-      <View className="flex-1 items-end">
+      <View className="max-w-[65%] items-end">
         {isValidElement(value) ? (
           value
         ) : (

@@ -8,7 +8,11 @@ export function Dialog({ isOpen, onClose, title, message, icon, tone = 'primary'
   if (!isOpen) return null;
   return (
     <Overlay label={title} onClose={onClose} className="justify-center p-5">
-      <View className="w-full max-w-dialog shrink overflow-hidden rounded-dialog bg-card">
+      {/* The panel takes the initial focus, so that a stray Enter confirms nothing. */}
+      <View
+        tabIndex={-1}
+        className="w-full max-w-dialog shrink overflow-hidden rounded-dialog bg-card"
+      >
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 p-6">
           <View className="mb-2 items-center gap-2">
             {icon && <Avatar icon={icon} tone={tone} size={60} className="mb-2" />}

@@ -2,6 +2,7 @@ import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { twMerge } from 'tailwind-merge';
 import { SlideIn } from './SlideIn.js';
+import { ToastHost } from './ToastHost.js';
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
@@ -40,6 +41,7 @@ export function Overlay({ label, onClose, onBackdropPress, className, children }
               </View>
             </SafeAreaView>
           </KeyboardAvoidingView>
+          <ToastHost />
         </View>
       </SafeAreaProvider>
     </Modal>

@@ -1,22 +1,26 @@
-import { useEffect } from 'react';
+import { useEffect, useId } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../styles/theme.js';
 import { Icon } from './Icon.js';
 import { TONE_ICONS } from './Notice.js';
-import { hideToast, useToastStore } from './showToast.js';
+import { hideToast, registerToastHost, useToastStore } from './showToast.js';
 import { SlideIn } from './SlideIn.js';
 import { Text } from './Text.js';
 
 const SUCCESS_DURATION_MS = 3000;
 const PROBLEM_DURATION_MS = 6000;
 
-/** Renders the toast that `showToast` requests, at the top, where no keyboard or footer hides it. */
+/**
+ * Renders the toast that `showToast` requests, at the top, where no keyboard or footer hides it.
+ * A Modal covers the app, so each Overlay has its own host and only the topmost one renders.
+ */
 export function ToastHost() {
-  const toast = useToastStore((state) => state.toast);
+  const hostId = useId();
+  const toast = useToastStore((state) => (state.hostIds.at(-1) === hostId ? state.toast : null));
   const insets = useSafeAreaInsets();
 
-  useEffect(() => hideToast, []);
+  useEffect(() => registerToastHost(hostId), [hostId]);
   useEffect(() => {
     if (!toast) return undefined;
     const durationMs = toast.tone === 'success' ? SUCCESS_DURATION_MS : PROBLEM_DURATION_MS;

@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import { playSuccessHaptic } from '../services/haptics';
 import { getErrorMessage } from './getErrorMessage.js';
 
-export const useToastStore = create(() => ({ toast: null }));
+export const useToastStore = create(() => ({ toast: null, hostIds: [] }));
 
 export function showToast(message, { tone = 'success' } = {}) {
   if (tone === 'success') playSuccessHaptic();
@@ -12,6 +12,15 @@ export function showToast(message, { tone = 'success' } = {}) {
 
 export function showErrorToast(error) {
   showToast(getErrorMessage(error), { tone: 'danger' });
+}
+
+/** Makes `hostId` the topmost toast host until the returned function is called. */
+export function registerToastHost(hostId) {
+  useToastStore.setState(({ hostIds }) => ({ hostIds: [...hostIds, hostId] }));
+  return () => {
+    useToastStore.setState(({ hostIds }) => ({ hostIds: hostIds.filter((id) => id !== hostId) }));
+    if (useToastStore.getState().hostIds.length === 0) hideToast();
+  };
 }
 
 export function hideToast() {

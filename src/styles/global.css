@@ -7,7 +7,8 @@
   outline-offset: 2px;
 }
 
-/* A text field shows focus on its frame, which also holds its icon and suffix. */
+/* A text field shows focus on its frame. A pane or dialog is focused only as a starting point. */
+[tabindex='-1']:focus-visible,
 input:not([role='switch']):focus-visible,
 textarea:focus-visible {
   outline: none;

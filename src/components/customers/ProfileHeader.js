@@ -1,7 +1,6 @@
 import { formatPhone } from '@qistwar/core/phone.js';
 import { View } from 'react-native';
 import { Avatar } from '../Avatar.js';
-import { joinDetails } from '../bidiText.js';
 import { IconButton } from '../IconButton.js';
 import { Text } from '../Text.js';
 import { PersonBadges } from './PersonBadges.js';
@@ -16,7 +15,7 @@ export function ProfileHeader({ person, onEdit }) {
           <Text role="heading" aria-level={2} variant="heading" selectable>
             {person.name}
           </Text>
-          <Text variant="caption">{joinDetails([formatPhone(person.mobile), person.area])}</Text>
+          <Text variant="caption">{formatPhone(person.mobile)}</Text>
         </View>
         {onEdit && (
           <IconButton

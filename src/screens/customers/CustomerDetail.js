@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { ProfileCard } from '../../components/customers/ProfileCard.js';
 import { QueryView } from '../../components/QueryView.js';
 import { CustomerRecoveryCard } from '../../components/recovery/CustomerRecoveryCard.js';
@@ -12,32 +13,40 @@ import { CustomerPlansCard } from './CustomerPlansCard.js';
 import { CustomerSummaryCard } from './CustomerSummaryCard.js';
 import { RiskCard } from './RiskCard.js';
 
+function CustomerSections({ customer, onDeleted }) {
+  return (
+    <>
+      <CustomerNotices customer={customer} />
+      <CustomerSummaryCard customer={customer} />
+      {customer.isPending ? (
+        <ProfileCard person={customer} />
+      ) : (
+        <View className="gap-3 xl:flex-row">
+          <View className="gap-3 xl:flex-1">
+            <CustomerPlansCard customer={customer} />
+            <CustomerPaymentsCard customer={customer} />
+            <CustomerGuarantorsCard customer={customer} />
+            <ProfileCard person={customer} />
+          </View>
+          <View className="gap-3 xl:flex-1">
+            <RiskCard customer={customer} />
+            <CustomerRecoveryCard customer={customer} />
+            <CustomerTimeline customerId={customer.id} />
+            <CustomerOwnerActions customer={customer} onDeleted={onDeleted} />
+          </View>
+        </View>
+      )}
+    </>
+  );
+}
+
 /** A customer's page, as a screen of its own or beside the list. */
 export function CustomerDetail({ customerId, onDeleted }) {
   const query = useQuery(`/customers/${customerId}`);
   return (
-    <ScrollBody onRefresh={query.refresh} isRefreshing={query.isRefreshing}>
+    <ScrollBody width="wide" onRefresh={query.refresh} isRefreshing={query.isRefreshing}>
       <QueryView query={query}>
-        {(customer) => (
-          <>
-            <CustomerNotices customer={customer} />
-            <CustomerSummaryCard customer={customer} />
-            {customer.isPending ? (
-              <ProfileCard person={customer} />
-            ) : (
-              <>
-                <CustomerPlansCard customer={customer} />
-                <CustomerPaymentsCard customer={customer} />
-                <CustomerGuarantorsCard customer={customer} />
-                <CustomerRecoveryCard customer={customer} />
-                <RiskCard customer={customer} />
-                <ProfileCard person={customer} />
-                <CustomerTimeline customerId={customer.id} />
-                <CustomerOwnerActions customer={customer} onDeleted={onDeleted} />
-              </>
-            )}
-          </>
-        )}
+        {(customer) => <CustomerSections customer={customer} onDeleted={onDeleted} />}
       </QueryView>
     </ScrollBody>
   );

@@ -29,7 +29,7 @@ export function CustomerGuarantorsCard({ customer }) {
             icon="add"
             title="Add"
             aria-label="Add guarantor"
-            className="-mr-2"
+            className="-mr-3"
             onPress={() => setIsLinking(true)}
           />
         )

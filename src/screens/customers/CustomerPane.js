@@ -1,16 +1,26 @@
+import { View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState.js';
 import { CustomerDetail } from './CustomerDetail.js';
 
 /** The pane beside the customer list in a wide window. */
-export function CustomerPane({ customerId, onDeleted }) {
-  if (customerId)
-    return <CustomerDetail key={customerId} customerId={customerId} onDeleted={onDeleted} />;
+export function CustomerPane({ ref, customerId, onDeleted, onEscape }) {
+  function handleKeyDown({ key, target, currentTarget }) {
+    // Key events of the pane's dialogs also bubble here, through their portals.
+    if (key === 'Escape' && currentTarget.contains(target)) onEscape();
+  }
+
   return (
-    <EmptyState
-      icon="person-outline"
-      tone="neutral"
-      title="Choose a customer"
-      message="Type to search and press Enter to open the first match. The ↑ and ↓ keys move through the list."
-    />
+    <View className="flex-1" ref={ref} tabIndex={-1} onKeyDown={handleKeyDown}>
+      {customerId ? (
+        <CustomerDetail key={customerId} customerId={customerId} onDeleted={onDeleted} />
+      ) : (
+        <EmptyState
+          icon="person-outline"
+          tone="neutral"
+          title="Choose a customer"
+          message="Type to search, move with ↑ and ↓, and press Enter to open. Escape returns to the search."
+        />
+      )}
+    </View>
   );
 }

@@ -6,9 +6,9 @@ import { View } from 'react-native';
 import { joinDetails } from '../../components/bidiText.js';
 import { Card } from '../../components/Card.js';
 import { Icon } from '../../components/Icon.js';
-import { ProgressBar } from '../../components/ProgressBar.js';
+import { PlanProgress } from '../../components/plans/PlanProgress.js';
+import { PlanStatusBadge } from '../../components/plans/PlanStatusBadge.js';
 import { RowList } from '../../components/RowList.js';
-import { STATUS_TONES, StatusBadge } from '../../components/StatusBadge.js';
 import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
 
@@ -29,14 +29,10 @@ function PlanRow({ plan }) {
           <Text className="font-medium">{plan.productName}</Text>
           {reference ? <Text variant="small">{reference}</Text> : null}
         </View>
-        <StatusBadge status={plan.status} />
+        <PlanStatusBadge status={plan.status} closureKind={plan.closure?.kind} />
         <Icon name="chevron-forward" size={18} />
       </View>
-      <ProgressBar
-        label="Share paid"
-        value={installmentTotal === 0 ? 1 : plan.paidAmount / installmentTotal}
-        tone={STATUS_TONES[plan.status]}
-      />
+      <PlanProgress plan={plan} />
       <View className="flex-row flex-wrap justify-between gap-x-3">
         <Text variant="caption">
           {installmentTotal === 0

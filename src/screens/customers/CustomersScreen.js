@@ -31,6 +31,7 @@ export function CustomersScreen({ navigation, route }) {
   const isWide = useIsWide();
   const canEdit = usePermission('editAccounts');
   const listRef = useRef(null);
+  const paneRef = useRef(null);
   const [filter, setFilter] = useState('all');
   const customerCount = useQuery('/customers/count').data?.count;
   const selectedId = isWide ? route.params?.customerId : undefined;
@@ -40,14 +41,17 @@ export function CustomersScreen({ navigation, route }) {
     else navigation.navigate('CustomerDetail', { customerId: customer.id });
   }
 
+  function openMatch(matches) {
+    const hasMatchToOpen = isWide ? matches.length > 0 : matches.length === 1;
+    if (!hasMatchToOpen) return;
+    openCustomer(matches.find(({ id }) => id === selectedId) ?? matches[0]);
+    paneRef.current?.focus();
+  }
+
   const { query, searchTerm, fieldProps, clearSearch } = usePersonSearch({
     path: '/customers',
     params: getFilterParams(filter),
-    onSubmit: (matches) => {
-      if (matches.length === 1 || (isWide && matches.length > 0)) {
-        openCustomer(matches.find(({ id }) => id === selectedId) ?? matches[0]);
-      }
-    },
+    onSubmit: openMatch,
   });
   const keyboardProps = useListKeyboard({
     listRef,
@@ -116,6 +120,8 @@ export function CustomersScreen({ navigation, route }) {
         secondary={
           !hasNoCustomers && (
             <CustomerPane
+              ref={paneRef}
+              onEscape={() => keyboardProps.ref.current.focus()}
               customerId={selectedId}
               onDeleted={() => navigation.setParams({ customerId: undefined })}
             />
