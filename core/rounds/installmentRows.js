@@ -1,8 +1,8 @@
-import min from 'lodash/min.js';
 import pick from 'lodash/pick.js';
+import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
+import { listOwedInstallments, summarizeAccount, summarizePlan } from '../book/figures.js';
 import { getRiskBand } from '../risk.js';
-import { describeInstallments, summarizeInstallments } from '../schedule.js';
 import { describeFollowUp } from './followUp.js';
 
 export const ROW_CUSTOMER_FIELDS = [
@@ -14,11 +14,7 @@ export const ROW_CUSTOMER_FIELDS = [
   'area',
   'assignedMemberId',
 ];
-
-function describePlan(plan, today) {
-  const installments = describeInstallments(plan, today);
-  return { ...plan, installments, ...summarizeInstallments(installments, today) };
-}
+const ROW_GUARANTOR_FIELDS = ['id', 'name', 'mobile', 'relation'];
 
 /**
  * Derives what the recovery lists show of an account on `today`. The server and the offline book
@@ -26,57 +22,55 @@ function describePlan(plan, today) {
  * open plan.
  */
 export function describeRecoveryAccount({ customer, guarantors, plans, followUp }, today) {
-  const describedPlans = plans.map((plan) => describePlan(plan, today));
   return {
     customer: {
       ...pick(customer, ROW_CUSTOMER_FIELDS),
       blacklisted: customer.blacklisted,
       riskScore: customer.riskScore,
       riskBand: getRiskBand(customer.riskScore),
-      balance: sumBy(describedPlans, 'balance'),
-      arrears: sumBy(describedPlans, 'arrears'),
-      amountDue: sumBy(describedPlans, 'amountDue'),
-      nextDueDate: min(describedPlans.map((plan) => plan.nextDueDate)) ?? null,
+      ...summarizeAccount({ plans }, today),
     },
-    guarantors: guarantors.map((guarantor) => pick(guarantor, 'id', 'name', 'mobile', 'relation')),
-    plans: describedPlans,
+    guarantors: sortBy(guarantors, 'name', 'id').map((person) =>
+      pick(person, ROW_GUARANTOR_FIELDS),
+    ),
+    plans: plans.map((plan) => ({ ...plan, ...summarizePlan(plan, today) })),
     ...describeFollowUp(followUp, today),
   };
 }
 
+function countOverdueInstallments(plan, today) {
+  if (plan.arrears === 0) return 0;
+  return listOwedInstallments(plan, today, today).filter(({ daysLate }) => daysLate > 0).length;
+}
+
 /** Returns a row of GET /installments. `dayTotal` is what all the account's plans owe for that day. */
-export function buildInstallmentRow({ plans, ...account }, plan, installment) {
+export function buildInstallmentRow({ account: { plans, ...account }, plan, installment }, today) {
   const sameDayInstallments = plans
-    .flatMap(({ installments }) => installments)
+    .flatMap((openPlan) => listOwedInstallments(openPlan, today, installment.dueDate))
     .filter(({ dueDate }) => dueDate === installment.dueDate);
-  const overdueInstallments = plan.installments.filter(
-    ({ status, outstanding }) => status === 'overdue' && outstanding > 0,
-  );
   return {
     ...installment,
     dayTotal: sumBy(sameDayInstallments, 'outstanding'),
     plan: {
       ...pick(plan, 'productName', 'months', 'balance', 'arrears', 'amountDue'),
-      overdueCount: overdueInstallments.length,
+      overdueCount: countOverdueInstallments(plan, today),
     },
     ...account,
   };
 }
 
 /** Returns the row of the oldest installment that a described account still owes, or null. */
-export function buildOldestUnpaidRow(account) {
-  const plan = account.plans.find(
-    ({ balance, nextDueDate }) => balance > 0 && nextDueDate === account.customer.nextDueDate,
-  );
-  if (!plan) return null;
-  const installment = plan.installments.find(({ outstanding }) => outstanding > 0);
-  return buildInstallmentRow(account, plan, installment);
+function buildOldestUnpaidRow(account, today) {
+  const { nextDueDate } = account.customer;
+  if (!nextDueDate) return null;
+  const plan = account.plans.find((openPlan) => openPlan.nextDueDate === nextDueDate);
+  const [installment] = listOwedInstallments(plan, today, nextDueDate);
+  return buildInstallmentRow({ account, plan, installment }, today);
 }
 
 /** Returns the answer of GET /customers/:id/follow-up for a described account. */
-export function buildFollowUpSummary(account) {
-  return {
-    ...pick(account, 'customer', 'lastRemindedAt', 'lastVisit', 'promise'),
-    oldestUnpaid: buildOldestUnpaidRow(account),
-  };
+export function buildFollowUpSummary(account, today) {
+  const { customer, lastRemindedAt, lastVisit, promise } = account;
+  const oldestUnpaid = buildOldestUnpaidRow(account, today);
+  return { customer, lastRemindedAt, lastVisit, promise, oldestUnpaid };
 }

@@ -44,7 +44,7 @@ function buildRoundItem(account, today) {
   const reason = findReason(account, today);
   const isDone = isDoneToday(account, reason, today);
   if (!reason && !isDone) return null;
-  const summary = buildFollowUpSummary(account);
+  const summary = buildFollowUpSummary(account, today);
   const amountToCollect = getAmountToCollect(account, reason);
   return {
     id: account.customer.id,

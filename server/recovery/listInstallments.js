@@ -1,6 +1,6 @@
 import { replayPlan } from '@qistwar/core/replay.js';
 import { buildInstallmentRow } from '@qistwar/core/rounds/installmentRows.js';
-import { parseInstallmentId } from '@qistwar/core/schedule.js';
+import { describeInstallment, parseInstallmentId } from '@qistwar/core/schedule.js';
 import keyBy from 'lodash/keyBy.js';
 import sortBy from 'lodash/sortBy.js';
 import uniq from 'lodash/uniq.js';
@@ -46,7 +46,8 @@ async function listUnpaidInstallments(db, context) {
   return buildPage(keys, context.query.limit, getSortKeys, ({ customerId, planId, seq }) => {
     const account = accountsByCustomerId[customerId];
     const plan = findPlan(account, planId);
-    return buildInstallmentRow(account, plan, plan.installments[seq - 1]);
+    const installment = describeInstallment(plan, seq - 1, context.today);
+    return buildInstallmentRow({ account, plan, installment }, context.today);
   });
 }
 
@@ -58,8 +59,8 @@ async function loadAccountRows(db, context, { planId, customerId }) {
   return (planId ? [findPlan(account, planId)] : account.plans)
     .map((plan) => replayPlan(plan, context.today))
     .flatMap((plan) =>
-      plan.installments.map((installment) =>
-        buildInstallmentRow(recoveryAccount, plan, installment),
+      plan.installments.map(({ paidOn, ...installment }) =>
+        buildInstallmentRow({ account: recoveryAccount, plan, installment }, context.today),
       ),
     );
 }

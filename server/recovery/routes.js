@@ -9,7 +9,7 @@ import { loadTimeline } from './loadTimeline.js';
 
 async function getFollowUp(context) {
   const [account] = await loadRecoveryAccounts(context.pool, context, [context.params.id]);
-  return buildFollowUpSummary(requireRecord(account, 'customer'));
+  return buildFollowUpSummary(requireRecord(account, 'customer'), context.today);
 }
 
 const access = 'viewAccounts';

@@ -15,14 +15,13 @@ const SELECT_AREA_NAMES = `
   )
   SELECT area FROM areas LIMIT ${MAX_AREAS}`;
 
-// A former member stays listed while they have customers, so that those can be found and reassigned.
 const SELECT_MEMBERS = `
-  SELECT m.id, m.name, m.role, m.active, assigned.id IS NOT NULL AS has_customers
+  SELECT m.id, m.name, m.role, assigned.id IS NOT NULL AS has_customers
   FROM members m LEFT JOIN LATERAL (
     SELECT c.id FROM customers c WHERE c.business_id = $1 AND c.assigned_member_id = m.id
     ORDER BY c.area_key LIMIT 1
   ) assigned ON true
-  WHERE m.business_id = $1 AND (m.active OR assigned.id IS NOT NULL)
+  WHERE m.business_id = $1 AND m.active
   ORDER BY m.name, m.id`;
 
 const SELECT_AREA_TOTALS = `

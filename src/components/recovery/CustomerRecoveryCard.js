@@ -8,7 +8,6 @@ import { DetailRow } from '../DetailRow.js';
 import { AssignCustomerSheet } from './AssignCustomerSheet.js';
 import { FollowUpNotes } from './FollowUpNotes.js';
 import { LogVisitButton } from './LogVisitButton.js';
-import { findMemberLabel } from './memberOptions.js';
 
 /** A customer's area, member, promise and last visit, for their page. */
 export function CustomerRecoveryCard({ customer }) {
@@ -17,8 +16,6 @@ export function CustomerRecoveryCard({ customer }) {
   const { data: options } = useQuery('/round/filters');
   const canAssign = usePermission('assignCustomers') && Boolean(options) && !customer.isPending;
   const [isAssigning, setIsAssigning] = useState(false);
-  const memberLabel =
-    findMemberLabel(options?.members ?? [], customer.assignedMemberId) ?? 'A team member';
 
   return (
     <Card
@@ -36,7 +33,7 @@ export function CustomerRecoveryCard({ customer }) {
       }
     >
       <DetailRow label="Area" value={customer.area ?? 'Not set'} />
-      <DetailRow label="Assigned to" value={customer.assignedMemberId ? memberLabel : 'Nobody'} />
+      <DetailRow label="Assigned to" value={customer.assignedMemberName ?? 'Nobody'} />
       {followUp?.oldestUnpaid && (
         <>
           <FollowUpNotes followUp={followUp} today={today} />

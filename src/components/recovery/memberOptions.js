@@ -2,19 +2,13 @@ import sortBy from 'lodash/sortBy.js';
 
 // `members` is the list of GET /round/filters or GET /areas.
 
-export const getMemberLabel = ({ name, active }) => (active ? name : `${name} (left)`);
-
-export function findMemberLabel(members, memberId) {
-  const member = members.find(({ id }) => id === memberId);
-  return member && getMemberLabel(member);
+export function findMemberName(members, memberId) {
+  return members.find(({ id }) => id === memberId)?.name;
 }
 
 /** The members who can be given customers, agents first, and then "Nobody" with the value null. */
 export function listAssigneeOptions(members) {
-  const assignees = sortBy(
-    members.filter(({ active }) => active),
-    ({ role }) => role !== 'recovery',
-  );
+  const assignees = sortBy(members, ({ role }) => role !== 'recovery');
   return [
     ...assignees.map(({ id, name }) => ({ value: id, label: name })),
     { value: null, label: 'Nobody' },

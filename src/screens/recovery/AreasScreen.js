@@ -9,7 +9,7 @@ import { Card } from '../../components/Card.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { Notice } from '../../components/Notice.js';
 import { PagedList } from '../../components/PagedList.js';
-import { findMemberLabel } from '../../components/recovery/memberOptions.js';
+import { findMemberName } from '../../components/recovery/memberOptions.js';
 import { Screen } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
 import { usePagedQuery } from '../../hooks/usePagedQuery.js';
@@ -40,7 +40,7 @@ function AreaCard({ area, members, onAssign }) {
             icon={memberId ? 'person' : 'alert-circle'}
             tone={memberId ? 'neutral' : 'warning'}
             label={joinDetails([
-              findMemberLabel(members, memberId) ?? FILTER_LABELS.unassigned,
+              findMemberName(members, memberId) ?? FILTER_LABELS.unassigned,
               isShared && formatAmount(customerCount),
             ])}
             className="max-w-full"

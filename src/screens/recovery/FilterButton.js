@@ -4,7 +4,6 @@ import pickBy from 'lodash/pickBy.js';
 import { useState } from 'react';
 import { Button } from '../../components/Button.js';
 import { ChoiceGroup } from '../../components/form/ChoiceGroup.js';
-import { getMemberLabel } from '../../components/recovery/memberOptions.js';
 import { Sheet } from '../../components/Sheet.js';
 import { usePermission } from '../../hooks/usePermission.js';
 import { FILTER_LABELS } from './describeFilter.js';
@@ -20,7 +19,7 @@ export function FilterButton({ filter, options: { areas, members }, onChange }) 
     { value: null, label: FILTER_LABELS.everyone },
     ...members
       .filter(({ id, hasCustomers }) => hasCustomers || id === filter.memberId)
-      .map((member) => ({ value: member.id, label: getMemberLabel(member) })),
+      .map((member) => ({ value: member.id, label: member.name })),
     { value: UNASSIGNED, label: FILTER_LABELS.unassigned },
   ];
   const areaOptions = [

@@ -1,5 +1,5 @@
 import { UNASSIGNED } from '@qistwar/core/rounds/areas.js';
-import { findMemberLabel } from '../../components/recovery/memberOptions.js';
+import { findMemberName } from '../../components/recovery/memberOptions.js';
 
 export const FILTER_LABELS = {
   everyone: 'Everyone',
@@ -9,7 +9,7 @@ export const FILTER_LABELS = {
 
 function describeMember(memberId, members) {
   if (!memberId) return FILTER_LABELS.everyone;
-  return memberId === UNASSIGNED ? FILTER_LABELS.unassigned : findMemberLabel(members, memberId);
+  return memberId === UNASSIGNED ? FILTER_LABELS.unassigned : findMemberName(members, memberId);
 }
 
 /** Returns the words for a filter's member and area. */

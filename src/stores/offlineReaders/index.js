@@ -1,6 +1,7 @@
 import { customerReaders } from './customers.js';
 import { dashboardReaders } from './dashboard.js';
 import { planReaders } from './plans.js';
+import { recoveryReaders } from './recovery.js';
 
 /**
  * The GETs that work offline. A reader is `{ path, query?, read, readCached? }`, where `query` is the
@@ -8,4 +9,9 @@ import { planReaders } from './plans.js';
  * `readCached` then updates the last response instead. Both get `{ book, localRecords, cached,
  * params, query, member, today }`; see book/applyOutbox.js. The first matching path is used.
  */
-export const OFFLINE_READERS = [...customerReaders, ...planReaders, ...dashboardReaders];
+export const OFFLINE_READERS = [
+  ...customerReaders,
+  ...planReaders,
+  ...dashboardReaders,
+  ...recoveryReaders,
+];

@@ -1,0 +1,96 @@
+import groupBy from 'lodash/groupBy.js';
+import sortBy from 'lodash/sortBy.js';
+import sumBy from 'lodash/sumBy.js';
+import uniqBy from 'lodash/uniqBy.js';
+import { listAccountGuarantors } from '../book/details.js';
+import { listOwedInstallments, summarizeAccount } from '../book/figures.js';
+import { takePage } from '../book/paging.js';
+import { getMonthRange } from '../days.js';
+import { getAreaKey, matchesRecoveryFilter } from './areas.js';
+import { buildCalendarDay } from './calendar.js';
+import {
+  buildFollowUpSummary,
+  buildInstallmentRow,
+  describeRecoveryAccount,
+} from './installmentRows.js';
+import { buildRound } from './round.js';
+
+// Each function answers one recovery route from the offline book, or returns undefined if it cannot.
+
+function describeBookAccount(account, today) {
+  return describeRecoveryAccount({ ...account, guarantors: listAccountGuarantors(account) }, today);
+}
+
+function selectAccounts(book, filter) {
+  return [...book.accounts.values()].filter(({ customer }) =>
+    matchesRecoveryFilter(customer, filter),
+  );
+}
+
+const selectPlans = (book, filter) => selectAccounts(book, filter).flatMap(({ plans }) => plans);
+
+/** GET /calendar */
+export function readBookCalendar(book, query, today) {
+  const { from, to } = getMonthRange(query.month);
+  const installments = selectPlans(book, query)
+    .flatMap((plan) => listOwedInstallments(plan, today, to))
+    .filter(({ dueDate }) => dueDate >= from);
+  const days = Object.entries(groupBy(installments, 'dueDate')).map(([date, group]) =>
+    buildCalendarDay({ date, count: group.length, amount: sumBy(group, 'outstanding') }, today),
+  );
+  return { month: query.month, days: sortBy(days, 'date') };
+}
+
+/** GET /installments, by `dueDate` or `status`. */
+export function readBookInstallments(book, query, today) {
+  const { dueDate, status, oldestOnly } = query;
+  if (query.planId || query.customerId || (!dueDate && !status)) return undefined;
+  const matches = selectPlans(book, query).flatMap((plan) =>
+    listOwedInstallments(plan, today, dueDate ?? today)
+      .slice(0, oldestOnly ? 1 : undefined)
+      .filter((installment) => !dueDate || installment.dueDate === dueDate)
+      .filter((installment) => !status || installment.status === status)
+      .map((installment) => ({ installment, customerId: plan.customerId })),
+  );
+  const sortedMatches = sortBy(
+    matches,
+    ({ installment }) => installment.dueDate + installment.planId,
+  );
+  return takePage(sortedMatches, query.limit, ({ installment, customerId }) => {
+    const account = describeBookAccount(book.accounts.get(customerId), today);
+    const plan = account.plans.find(({ id }) => id === installment.planId);
+    return buildInstallmentRow({ account, plan, installment }, today);
+  });
+}
+
+/** GET /round */
+export function readBookRound(book, query, today) {
+  const candidates = selectAccounts(book, query).filter((account) => {
+    const { lastVisit, payments } = account.followUp ?? {};
+    return lastVisit || payments || summarizeAccount(account, today).amountDue > 0;
+  });
+  return buildRound(
+    candidates.map((account) => describeBookAccount(account, today)),
+    today,
+  );
+}
+
+/** GET /round/filters */
+export function readBookRoundFilters(book) {
+  const customers = [...book.accounts.values()].map(({ customer }) => customer);
+  const areas = uniqBy(customers.map(({ area }) => area).filter(Boolean), getAreaKey);
+  const assigneeIds = new Set(customers.map(({ assignedMemberId }) => assignedMemberId));
+  return {
+    areas: sortBy(areas, getAreaKey),
+    members: sortBy(book.members, 'name', 'id').map((member) => ({
+      ...member,
+      hasCustomers: assigneeIds.has(member.id),
+    })),
+  };
+}
+
+/** GET /customers/:id/follow-up */
+export function readBookFollowUp(book, customerId, today) {
+  const account = book.accounts.get(customerId);
+  return account && buildFollowUpSummary(describeBookAccount(account, today), today);
+}
