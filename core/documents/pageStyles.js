@@ -29,9 +29,10 @@ export const BASE_STYLES = css`
   [lang='ur'] {
     line-height: 2.1;
   }
-  /* The first line of a page: anything above its box is cut off. */
+  /* Tall letters overflow their line, and at the top of a page they would be cut off. */
   .brand-name [lang='ur'] {
-    line-height: 2.7;
+    display: inline-block;
+    margin-block: 0.35em -0.25em;
   }
 `;
 

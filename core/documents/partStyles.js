@@ -29,9 +29,9 @@ export const PART_STYLES = css`
   dd {
     overflow-wrap: anywhere;
   }
-  /* As a block, a wrapped Urdu address starts each of its lines at the right. */
+  /* In a box of its own, a wrapped Urdu address starts each of its lines at the right. */
   dd [lang='ur'] {
-    display: inline-block;
+    display: inline-flex;
   }
   .fields {
     display: grid;

@@ -133,7 +133,7 @@ export function renderStatement({ business, customer, plans, statement, date }) 
     business,
     title: 'Statement of Account',
     details: [`Up to ${formatDay(date)}`],
-    footerText: `Statement ${formatDay(date)} · ${customer.name}`,
+    footerText: `Statement of ${customer.name}`,
     styles: STATEMENT_STYLES,
     body: html`
       <p class="name">${renderUserText(customer.name)}</p>
