@@ -5,9 +5,9 @@ import { SplitView } from '../../components/SplitView.js';
 import { useQuery } from '../../hooks/useQuery.js';
 import { SchedulePane } from './form/SchedulePane.js';
 import { DraftNotice } from './wizard/DraftNotice.js';
-import { StepIndicator } from './wizard/StepIndicator.js';
+import { StepIndicator } from '../../components/StepIndicator.js';
 import { STEPS } from './wizard/steps.js';
-import { useHardwareBack } from './wizard/useHardwareBack.js';
+import { useHardwareBack } from '../../hooks/useHardwareBack.js';
 import { usePlanWizard } from './wizard/usePlanWizard.js';
 import { WizardBar } from './wizard/WizardBar.js';
 

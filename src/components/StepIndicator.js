@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
-import { Text } from '../../../components/Text.js';
-import { useIsWide } from '../../../hooks/useIsWide.js';
+import { Text } from './Text.js';
+import { useIsWide } from '../hooks/useIsWide.js';
 
 /** Hidden from screen readers, because the screen's subtitle names the step. */
 export function StepIndicator({ steps, stepIndex }) {
