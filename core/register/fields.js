@@ -1,45 +1,55 @@
 /** What a column can hold. Each label, used as a heading, is read back as its field. */
-export const FIELD_LABELS = {
-  khataNumber: 'Khata number',
-  name: 'Customer name',
-  fatherName: "Father's name",
-  cnic: 'CNIC',
-  mobile: 'Mobile',
-  altPhone: 'Alternate phone',
-  address: 'Address',
-  occupation: 'Occupation',
-  area: 'Area',
-  agentName: 'Recovery agent',
-  productName: 'Product',
-  category: 'Category',
-  serial: 'Serial or IMEI',
-  engineNumber: 'Engine number',
-  chassisNumber: 'Chassis number',
-  registrationNumber: 'Registration number',
-  saleDate: 'Sale date',
-  firstDueDate: 'First due date',
-  dueDay: 'Due day',
-  cashPrice: 'Cash price',
-  markupPct: 'Markup %',
-  totalPayable: 'Total price',
-  advance: 'Advance',
-  months: 'Months',
-  installmentAmount: 'Monthly installment',
-  paidAmount: 'Paid so far',
-  balance: 'Balance',
-  guarantor1Name: 'Guarantor name',
-  guarantor1FatherName: "Guarantor father's name",
-  guarantor1Cnic: 'Guarantor CNIC',
-  guarantor1Mobile: 'Guarantor mobile',
-  guarantor1Address: 'Guarantor address',
-  guarantor1Relation: 'Guarantor relation',
-  guarantor2Name: 'Guarantor 2 name',
-  guarantor2FatherName: "Guarantor 2 father's name",
-  guarantor2Cnic: 'Guarantor 2 CNIC',
-  guarantor2Mobile: 'Guarantor 2 mobile',
-  guarantor2Address: 'Guarantor 2 address',
-  guarantor2Relation: 'Guarantor 2 relation',
+export const FIELD_LABELS_BY_GROUP = {
+  Customer: {
+    name: 'Customer name',
+    fatherName: "Father's name",
+    cnic: 'CNIC',
+    mobile: 'Mobile',
+    altPhone: 'Alternate phone',
+    address: 'Address',
+    occupation: 'Occupation',
+    area: 'Area',
+    agentName: 'Recovery agent',
+  },
+  Sale: {
+    khataNumber: 'Khata number',
+    productName: 'Product',
+    category: 'Category',
+    serial: 'Serial or IMEI',
+    engineNumber: 'Engine number',
+    chassisNumber: 'Chassis number',
+    registrationNumber: 'Registration number',
+    saleDate: 'Sale date',
+    firstDueDate: 'First due date',
+    dueDay: 'Due day',
+  },
+  Money: {
+    cashPrice: 'Cash price',
+    markupPct: 'Markup %',
+    totalPayable: 'Total price',
+    advance: 'Advance',
+    months: 'Months',
+    installmentAmount: 'Monthly installment',
+    paidAmount: 'Paid so far',
+    balance: 'Balance',
+  },
+  Guarantors: {
+    guarantor1Name: 'Guarantor name',
+    guarantor1FatherName: "Guarantor father's name",
+    guarantor1Cnic: 'Guarantor CNIC',
+    guarantor1Mobile: 'Guarantor mobile',
+    guarantor1Address: 'Guarantor address',
+    guarantor1Relation: 'Guarantor relation',
+    guarantor2Name: 'Guarantor 2 name',
+    guarantor2FatherName: "Guarantor 2 father's name",
+    guarantor2Cnic: 'Guarantor 2 CNIC',
+    guarantor2Mobile: 'Guarantor 2 mobile',
+    guarantor2Address: 'Guarantor 2 address',
+    guarantor2Relation: 'Guarantor 2 relation',
+  },
 };
+
+export const FIELD_LABELS = Object.assign({}, ...Object.values(FIELD_LABELS_BY_GROUP));
 
 export const UNUSED_COLUMN_LABEL = 'Not imported';
 
@@ -54,6 +64,8 @@ export const GUARANTOR_FIELDS = [1, 2].map((number) => ({
 }));
 
 export const DATE_FIELDS = ['saleDate', 'firstDueDate'];
+
+export const DATE_ORDER_LABELS = { day_first: 'Day first', month_first: 'Month first' };
 
 export const FIGURE_FIELDS = [
   'cashPrice',
@@ -80,4 +92,16 @@ export function listMissingColumns(columns) {
     !hasAny('balance', 'paidAmount') && 'the balance or what was paid',
     terms.filter(Boolean).length < 2 && 'at least two of total price, months and installment',
   ].filter(Boolean);
+}
+
+/** Applies the owner's `[{ index, field }]`. A field moves: no two columns ever hold the same one. */
+export function correctColumns(columns, corrections) {
+  const corrected = columns.map((column) => ({ ...column }));
+  for (const { index, field } of corrections) {
+    for (const column of corrected) {
+      if (column.index === index) column.field = field;
+      else if (column.field === field) column.field = null;
+    }
+  }
+  return corrected;
 }

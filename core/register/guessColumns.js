@@ -89,15 +89,3 @@ export function guessColumns(columns) {
   }
   return fields;
 }
-
-/** Applies the owner's `[{ index, field }]`. A field moves: no two columns ever hold the same one. */
-export function correctColumns(columns, corrections) {
-  const corrected = columns.map((column) => ({ ...column }));
-  for (const { index, field } of corrections) {
-    for (const column of corrected) {
-      if (column.index === index) column.field = field;
-      else if (column.field === field) column.field = null;
-    }
-  }
-  return corrected;
-}

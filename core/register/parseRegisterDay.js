@@ -1,8 +1,6 @@
 import { addDays, parseDay } from '../days.js';
 import { normalizeDigits } from '../digits.js';
 
-export const DATE_ORDER_LABELS = { day_first: 'Day first', month_first: 'Month first' };
-
 const MONTH_NAMES = [
   ['January', 'جنوری'],
   ['February', 'فروری'],

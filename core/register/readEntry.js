@@ -126,8 +126,9 @@ export function readEntry(cellsByField, settings, onQuestion) {
   }
   const terms = deriveTerms(values);
   if (values.balance === undefined && terms.advance > 0) onQuestion('paidIncludesAdvance');
-  const plan = Object.assign(buildProduct(values), terms, deriveDates(values, settings.today));
-  plan.openingAmount = deriveOpeningAmount(values, terms, settings.paidIncludesAdvance);
+  const dates = deriveDates(values, settings.today);
+  const openingAmount = deriveOpeningAmount(values, terms, settings.paidIncludesAdvance);
+  const plan = Object.assign(buildProduct(values), terms, dates, { openingAmount });
 
   const customer = buildCustomer(values);
   const guarantors = buildGuarantors(values);

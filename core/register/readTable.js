@@ -1,9 +1,9 @@
 import maxBy from 'lodash/maxBy.js';
 import { RuleError } from '../errors.js';
 import { isBlankCell, shortenCell } from './cells.js';
-import { listMissingColumns } from './fields.js';
+import { correctColumns, listMissingColumns } from './fields.js';
 import { findHeader, isHeaderRow } from './findHeader.js';
-import { correctColumns, guessColumns } from './guessColumns.js';
+import { guessColumns } from './guessColumns.js';
 import { matchHeading } from './matchHeading.js';
 
 const SAMPLE_ROW_COUNT = 100;

@@ -1,7 +1,6 @@
 import * as v from 'valibot';
-import { FIELD_LABELS } from '../register/fields.js';
+import { DATE_ORDER_LABELS, FIELD_LABELS } from '../register/fields.js';
 import { MAX_COLUMNS } from '../register/limits.js';
-import { DATE_ORDER_LABELS } from '../register/parseRegisterDay.js';
 import { clientIdField, createChoiceField, createIntegerField, makeOptional } from './fields.js';
 
 const MAX_SHEET_NAME_LENGTH = 100;

@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { matchEntries } from '@qistwar/core/register/matchEntries.js';
+import { createEntryMatcher } from '@qistwar/core/register/createEntryMatcher.js';
 import { normalizeIdentifier } from '@qistwar/core/search.js';
+import chunk from 'lodash/chunk.js';
 import { queryRows } from '../database/query.js';
+
+const BATCH_SIZE = 2000;
 
 const SELECT_CUSTOMERS = `
   SELECT id, name, cnic, mobile FROM customers
@@ -12,7 +15,7 @@ const SELECT_GUARANTORS = `
   WHERE business_id = $1 AND (cnic = ANY($2) OR coalesce(mobile, alt_phone) = ANY($3))`;
 
 const SELECT_SALES = `
-  SELECT p.khata_number, p.product_name, p.sale_date, p.serial,
+  SELECT p.id, p.khata_number, p.product_name, p.sale_date, p.serial,
          (SELECT json_build_object('id', id, 'name', name, 'mobile', mobile) FROM customers
           WHERE business_id = p.business_id AND id = p.customer_id) AS customer
   FROM plans p
@@ -30,8 +33,8 @@ function loadPeople(db, statement, businessId, profiles) {
   ]);
 }
 
-/** Loads only the records that an entry could match, so memory follows the file and not the shop. */
-async function loadKnownRecords(db, businessId, entries) {
+/** Loads only the records that an entry could match, so memory does not grow with the shop. */
+async function loadStoredRecords(db, businessId, entries) {
   const buyerProfiles = entries.map((entry) => entry.customer);
   const guarantorProfiles = entries.flatMap((entry) => entry.guarantors);
   const customers = await loadPeople(db, SELECT_CUSTOMERS, businessId, buyerProfiles);
@@ -44,11 +47,17 @@ async function loadKnownRecords(db, businessId, entries) {
     customers,
     sales: plans.map((plan) => ({ customer: plan.customer, plan })),
     guarantors: await loadPeople(db, SELECT_GUARANTORS, businessId, guarantorProfiles),
-    members: await queryRows(db, SELECT_MEMBERS, [businessId]),
   };
 }
 
-/** Returns the result of core's matchEntries against the business's current records. */
+// randomUUID returns a rope of about 450 bytes. Copying it through a Buffer leaves a flat 56.
+const createId = () => Buffer.from(randomUUID()).toString();
+
+/** Returns the result of core's entry matcher against the business's current records. */
 export async function matchRegister(db, businessId, entries) {
-  return matchEntries(entries, await loadKnownRecords(db, businessId, entries), randomUUID);
+  const matcher = createEntryMatcher(await queryRows(db, SELECT_MEMBERS, [businessId]), createId);
+  for (const batch of chunk(entries, BATCH_SIZE)) {
+    matcher.matchBatch(batch, await loadStoredRecords(db, businessId, batch));
+  }
+  return matcher.result;
 }

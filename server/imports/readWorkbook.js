@@ -1,41 +1,8 @@
 import { RuleError } from '@qistwar/core/errors.js';
 import { buildSheetRow } from '@qistwar/core/register/cells.js';
-import {
-  BYTES_PER_MB,
-  createTooLargeError,
-  createTooManyRowsError,
-  MAX_SHEET_ROWS,
-} from '@qistwar/core/register/limits.js';
+import { createTooManyRowsError, MAX_SHEET_ROWS } from '@qistwar/core/register/limits.js';
 import readXlsxFile from 'read-excel-file/node';
-import { Parse as createZipParser } from 'unzipper-esm';
-
-export const MAX_UNPACKED_MB = 64;
-
-/**
- * read-excel-file unpacks into buffers, which the worker's heap limit does not cover. This pass
- * uses the same ZIP parser, and counts the real bytes as well because a declared size can be false.
- */
-function validateUnpackedSize(buffer) {
-  return new Promise((resolve, reject) => {
-    const parser = createZipParser();
-    let declaredBytes = 0;
-    let unpackedBytes = 0;
-    function checkSize(entry) {
-      if (Math.max(declaredBytes, unpackedBytes) <= MAX_UNPACKED_MB * BYTES_PER_MB) return;
-      entry.pause();
-      reject(createTooLargeError(`This workbook unpacks to more than ${MAX_UNPACKED_MB} MB`));
-    }
-    parser.on('entry', (entry) => {
-      entry.on('error', reject).on('data', (chunk) => {
-        unpackedBytes += chunk.length;
-        checkSize(entry);
-      });
-      declaredBytes += entry.vars.uncompressedSize;
-      checkSize(entry);
-    });
-    parser.on('error', reject).on('close', resolve).end(buffer);
-  });
-}
+import { validateWorkbookSize } from './validateWorkbookSize.js';
 
 function convertSheet({ sheet, data }) {
   const rows = [];
@@ -49,7 +16,7 @@ function convertSheet({ sheet, data }) {
 /** Returns every sheet of an .xlsx file as `{ name, rows }`. */
 export async function readWorkbook(buffer) {
   try {
-    await validateUnpackedSize(buffer);
+    await validateWorkbookSize(buffer);
     return (await readXlsxFile(buffer)).map(convertSheet);
   } catch (error) {
     if (error instanceof RuleError) throw error;

@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { unescape } from 'node:querystring';
 import { Worker } from 'node:worker_threads';
 import { shortenCell } from '@qistwar/core/register/cells.js';
 import { createTooLargeError } from '@qistwar/core/register/limits.js';
@@ -7,7 +8,7 @@ import { MINUTE_MS } from '../durations.js';
 import { HttpError } from '../http/errors.js';
 
 const WORKER_URL = new URL('./registerWorker.js', import.meta.url);
-const RESOURCE_LIMITS = { maxOldGenerationSizeMb: 160, maxYoungGenerationSizeMb: 12 };
+const RESOURCE_LIMITS = { maxOldGenerationSizeMb: 128, maxYoungGenerationSizeMb: 6 };
 const TASK_TIMEOUT_MS = 5 * MINUTE_MS;
 const MAX_SMALL_FILE_BYTES = 256 * 1024;
 const MAX_FILE_NAME_LENGTH = 120;
@@ -16,6 +17,11 @@ const MAX_FILE_NAME_LENGTH = 120;
 // one. Waiting uploads stay in memory, hence `maxWaitingCount`.
 const smallFileQueue = { limit: pLimit(1), maxWaitingCount: 50 };
 const largeFileQueue = { limit: pLimit(1), maxWaitingCount: 3 };
+
+/** React Native's FormData percent-encodes the name. */
+function cleanFileName(fileName) {
+  return shortenCell(unescape(fileName).replace(/\p{Cc}/gu, ''), MAX_FILE_NAME_LENGTH);
+}
 
 async function runWorker(workerData) {
   const worker = new Worker(WORKER_URL, { workerData, resourceLimits: RESOURCE_LIMITS });
@@ -55,7 +61,7 @@ export async function runRegisterTask(taskName, context) {
       clientId: body.clientId,
       options: body.options ?? {},
       fileBytes: buffer,
-      fileName: shortenCell(originalname.replace(/\p{Cc}/gu, ''), MAX_FILE_NAME_LENGTH),
+      fileName: cleanFileName(originalname),
     },
   });
   if (isPublished) changeFeed.publish(businessId);

@@ -98,7 +98,7 @@ async function extendLockedAccounts(db, context, groups) {
 }
 
 /**
- * Saves the `sales` of core's matchEntries under `context.importId`, in batches. It awaits
+ * Saves the `sales` of matchRegister under `context.importId`, in batches. It awaits
  * `onProgress(savedCount)` after each one.
  */
 export async function saveSales(db, context, sales, onProgress) {

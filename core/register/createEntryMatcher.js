@@ -49,19 +49,20 @@ function createAgentMatcher(members, warnings) {
 }
 
 /**
- * Matches a register's entries against each other and against what the shop has:
- * `known = { customers, guarantors, sales, members }`. The entries' profiles are reused, and one
- * that becomes a new person gets `id: createId()` and `isNew: true`.
+ * Matches a register's entries against each other and against what the shop has. Call
+ * `matchBatch(entries, { customers, guarantors, sales })` with each batch and the shop's records
+ * that it could match. The entries' profiles are reused: one that becomes a new person gets
+ * `id: createId()` and `isNew: true`.
  *
- * Returns `{ sales, repeatedCount, problems, warnings }`. A sale is `{ row, customer, plan,
+ * `result` is `{ sales, repeatedCount, problems, warnings }`. A sale is `{ row, customer, plan,
  * guarantorLinks }`, and the sales of one person share one `customer` object.
  */
-export function matchEntries(entries, known, createId) {
-  const customerIndex = createPersonIndex(known.customers);
-  const guarantorIndex = createPersonIndex(known.guarantors);
-  const saleIndex = createSaleIndex(known.sales);
+export function createEntryMatcher(members, createId) {
+  const customerIndex = createPersonIndex();
+  const guarantorIndex = createPersonIndex();
+  const saleIndex = createSaleIndex();
   const result = { sales: [], repeatedCount: 0, problems: [], warnings: [] };
-  const findAgentId = createAgentMatcher(known.members, result.warnings);
+  const findAgentId = createAgentMatcher(members, result.warnings);
 
   function resolvePerson(index, profile, row, customerId) {
     const match = index.findPerson(profile, customerId);
@@ -95,6 +96,7 @@ export function matchEntries(entries, known, createId) {
     const repeatedSale = saleIndex.findSale(customer?.id, entry.plan);
     if (repeatedSale) {
       validateRepeat(entry, customer, repeatedSale);
+      saleIndex.markRepeated(repeatedSale, entry.plan);
       result.repeatedCount += 1;
       return;
     }
@@ -103,13 +105,19 @@ export function matchEntries(entries, known, createId) {
     addSale(entry);
   }
 
-  for (const entry of entries) {
-    try {
-      matchEntry(entry);
-    } catch (error) {
-      if (!(error instanceof RuleError)) throw error;
-      result.problems.push({ row: entry.row, message: error.message });
+  function matchBatch(entries, stored) {
+    customerIndex.setStoredPeople(stored.customers);
+    guarantorIndex.setStoredPeople(stored.guarantors);
+    saleIndex.setStoredSales(stored.sales);
+    for (const entry of entries) {
+      try {
+        matchEntry(entry);
+      } catch (error) {
+        if (!(error instanceof RuleError)) throw error;
+        result.problems.push({ row: entry.row, message: error.message });
+      }
     }
   }
-  return result;
+
+  return { matchBatch, result };
 }
