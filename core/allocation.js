@@ -22,6 +22,9 @@ export function allocatePayment(installments, paidBefore, amount) {
   return allocations;
 }
 
+export const describeOverpayment = (plan, amount) =>
+  `${formatRupees(amount)} exceeds balance of ${formatRupees(plan.balance)}.`;
+
 /** Throws a RuleError unless `plan` (with `balance`, `saleDate`, `closure`) can take the payment. */
 export function validatePayment(plan, { amount, date }, today) {
   if (plan.closure) {
@@ -29,8 +32,7 @@ export function validatePayment(plan, { amount, date }, today) {
     throw createFieldError('plan_closed', 'amount', `This plan is ${state} and takes no payments.`);
   }
   if (amount > plan.balance) {
-    const message = `${formatRupees(amount)} exceeds balance of ${formatRupees(plan.balance)}.`;
-    throw createFieldError('exceeds_balance', 'amount', message);
+    throw createFieldError('exceeds_balance', 'amount', describeOverpayment(plan, amount));
   }
   if (date > today) {
     throw createFieldError('invalid_date', 'date', 'The payment date cannot be after today.');

@@ -14,7 +14,7 @@ export function formatReceiptReference(clientId) {
 }
 
 /** Describes allocations, which are consecutive, as `Installments 1 to 3, part of 4`. */
-function describeAllocations(allocations) {
+export function describeAllocations(allocations) {
   const completedSeqs = allocations
     .filter(({ remaining }) => remaining === 0)
     .map(({ seq }) => seq);

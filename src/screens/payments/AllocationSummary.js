@@ -1,5 +1,6 @@
 import { allocatePayment } from '@qistwar/core/allocation.js';
 import { formatRupees } from '@qistwar/core/money.js';
+import { describeAllocations } from '@qistwar/core/receipt.js';
 import partition from 'lodash/partition.js';
 import sumBy from 'lodash/sumBy.js';
 import { View } from 'react-native';
@@ -11,17 +12,13 @@ import { Text } from '../../components/Text.js';
 /** One row for consecutive `allocations`, so that paying off 60 months takes one line. */
 function AllocationRow({ allocations }) {
   if (allocations.length === 0) return null;
-  const { seq, remaining } = allocations.at(-1);
+  const { remaining } = allocations.at(-1);
   const tone = remaining === 0 ? 'success' : 'warning';
   return (
     <View className="flex-row items-center gap-2.5">
       <Icon name={remaining === 0 ? 'checkmark-circle' : 'contrast'} tone={tone} />
       <View className="flex-1">
-        <Text variant="label">
-          {allocations.length === 1
-            ? `Installment ${seq}`
-            : `Installments ${allocations[0].seq} to ${seq}`}
-        </Text>
+        <Text variant="label">{describeAllocations(allocations)}</Text>
         <Text variant="small" tone={tone}>
           {remaining === 0 ? 'Paid in full' : `${formatRupees(remaining)} still to pay`}
         </Text>
@@ -35,7 +32,12 @@ export function AllocationSummary({ plan, amount }) {
   const allocations = allocatePayment(plan.installments, plan.paidAmount, amount);
   const [completed, partial] = partition(allocations, { remaining: 0 });
   return (
-    <View aria-live="polite" className="gap-3 border-t border-line pt-3">
+    <View
+      role="group"
+      aria-label="Allocation"
+      aria-live="polite"
+      className="gap-3 border-t border-line pt-3"
+    >
       <AllocationRow allocations={completed} />
       <AllocationRow allocations={partial} />
       <DetailRow label="Balance after" value={formatRupees(plan.balance - amount)} isTotal />

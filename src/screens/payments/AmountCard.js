@@ -1,3 +1,4 @@
+import { describeOverpayment } from '@qistwar/core/allocation.js';
 import { formatAmount, formatRupees } from '@qistwar/core/money.js';
 import { View } from 'react-native';
 import { Button } from '../../components/Button.js';
@@ -7,10 +8,11 @@ import { useIsWide } from '../../hooks/useIsWide.js';
 import { AllocationSummary } from './AllocationSummary.js';
 import { listAmountSuggestions } from './amountSuggestions.js';
 
-/** `amount` is the typed amount if the plan can take it, and otherwise 0. */
+/** `amount` is the typed amount, or 0 while the text is not an amount. */
 export function AmountCard({ form, plan, amount }) {
   const isWide = useIsWide();
   const suggestions = listAmountSuggestions(plan);
+  const isOverpayment = amount > plan.balance;
 
   function fillAmount(suggestedAmount) {
     form.setValue('amount', formatAmount(suggestedAmount), {
@@ -28,6 +30,7 @@ export function AmountCard({ form, plan, amount }) {
         autoFocus={isWide}
         selectTextOnFocus
         isLarge
+        {...(isOverpayment && { error: describeOverpayment(plan, amount) })}
       />
       {suggestions.length > 1 && (
         <View className="flex-row flex-wrap gap-2">
@@ -39,12 +42,12 @@ export function AmountCard({ form, plan, amount }) {
               title={suggestion.label}
               aria-label={`${suggestion.label}, ${formatRupees(suggestion.amount)}`}
               onPress={() => fillAmount(suggestion.amount)}
-              className="grow"
+              className="grow px-2"
             />
           ))}
         </View>
       )}
-      {amount > 0 && <AllocationSummary plan={plan} amount={amount} />}
+      {amount > 0 && !isOverpayment && <AllocationSummary plan={plan} amount={amount} />}
     </Card>
   );
 }

@@ -27,10 +27,8 @@ function PaidTodayNotice({ payments, today }) {
 }
 
 function ScheduleAfterPane({ plan, amount, today }) {
-  const installments = describeInstallments(
-    { ...plan, paidAmount: plan.paidAmount + amount },
-    today,
-  );
+  const paidAmount = plan.paidAmount + (amount <= plan.balance ? amount : 0);
+  const installments = describeInstallments({ ...plan, paidAmount }, today);
   return (
     <Screen variant="pane" title="Schedule" subtitle="After this payment" tabIndex={0}>
       <Card>
@@ -44,8 +42,7 @@ export function PaymentForm({ plan, requestedAmount, onSave }) {
   const today = useToday();
   const form = usePaymentForm({ plan, requestedAmount, onSave });
   useDiscardGuard(form);
-  const typedAmount = parseAmount(useWatch({ control: form.control, name: 'amount' })) ?? 0;
-  const amount = typedAmount <= plan.balance ? typedAmount : 0;
+  const amount = parseAmount(useWatch({ control: form.control, name: 'amount' })) ?? 0;
 
   const footer = (
     <>

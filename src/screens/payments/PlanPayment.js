@@ -19,7 +19,9 @@ export function PlanPayment({ planId, requestedAmount }) {
   async function savePayment(body) {
     setSubmittedPlan(plan);
     try {
-      setSavedPayment(await saveChange({ path: '/payments', body, label: plan.customer.name }));
+      const payment = await saveChange({ path: '/payments', body, label: plan.customer.name });
+      const balanceAfter = payment.isPending ? plan.balance - body.amount : payment.balanceAfter;
+      setSavedPayment({ ...payment, balanceAfter });
       playSuccessHaptic();
     } catch (error) {
       setSubmittedPlan(null);

@@ -7,7 +7,7 @@ export function listAmountSuggestions({ amountDue, nextDueAmount, installmentAmo
       ? { label: 'Due now', amount: amountDue }
       : { label: 'Next due', amount: nextDueAmount },
     { label: 'One month', amount: Math.min(installmentAmount, balance) },
-    { label: 'All', amount: balance },
+    { label: 'Pay off', amount: balance },
   ];
   return uniqBy(suggestions, 'amount');
 }

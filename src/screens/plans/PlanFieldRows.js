@@ -3,9 +3,9 @@ import { productEntries } from '@qistwar/core/schemas/plan.js';
 import { DetailRow } from '../../components/DetailRow.js';
 import { formatInstallmentTerms, formatPlanField, PLAN_FIELDS } from './planFields.js';
 
-function PlanFieldRow({ plan, name, isTotal }) {
+function PlanFieldRow({ plan, name, ...rowProps }) {
   const value = formatPlanField(name, plan[name]);
-  return value && <DetailRow label={PLAN_FIELDS[name].label} value={value} isTotal={isTotal} />;
+  return value && <DetailRow label={PLAN_FIELDS[name].label} value={value} {...rowProps} />;
 }
 
 export function ProductRows({ plan }) {
@@ -19,7 +19,6 @@ export function TermRows({ plan }) {
   const hasMarkup = Number.isFinite(plan.markupPct) && Number.isFinite(plan.cashPrice);
   return (
     <>
-      <PlanFieldRow plan={plan} name="saleDate" />
       <PlanFieldRow plan={plan} name="cashPrice" />
       {hasMarkup && (
         <DetailRow
@@ -27,13 +26,15 @@ export function TermRows({ plan }) {
           value={formatRupees(plan.totalPayable - plan.cashPrice)}
         />
       )}
+      <PlanFieldRow plan={plan} name="totalPayable" isTotal className="border-b pb-3" />
       <PlanFieldRow plan={plan} name="advance" />
       {plan.advance > 0 && plan.advanceMethod !== 'cash' && (
         <PlanFieldRow plan={plan} name="advanceMethod" />
       )}
       <DetailRow label="Installments" value={formatInstallmentTerms(plan)} />
       {plan.openingAmount > 0 && <PlanFieldRow plan={plan} name="openingAmount" />}
-      <PlanFieldRow plan={plan} name="totalPayable" isTotal />
+      <PlanFieldRow plan={plan} name="saleDate" />
+      {plan.installments.length > 0 && <PlanFieldRow plan={plan} name="firstDueDate" />}
     </>
   );
 }

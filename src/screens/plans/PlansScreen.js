@@ -83,7 +83,7 @@ export function PlansScreen({ navigation, route }) {
       title="Plans"
       width="full"
       scroll={false}
-      right={canSell && <AddButton label="Start a sale" onPress={startSale} />}
+      right={canSell && <AddButton label="New sale" onPress={startSale} />}
       toolbar={
         <PillFilter
           label="Status"

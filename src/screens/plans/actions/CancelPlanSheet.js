@@ -67,7 +67,13 @@ export function CancelPlanSheet({ plan, onClose }) {
           <PaymentMethodField form={form} name="refundMethod" label="Refund by" />
         </>
       )}
-      <TextField form={form} name="reason" label="Reason" autoComplete="off" />
+      <TextField
+        form={form}
+        name="reason"
+        label="Reason"
+        placeholder="Why is it being cancelled?"
+        autoComplete="off"
+      />
     </ActionSheet>
   );
 }

@@ -92,7 +92,13 @@ export function ClosePlanSheet({ plan, onClose }) {
         />
       </PlanEffect>
       {lastPayment > 0 && <PaymentMethodFields form={form} />}
-      <TextField form={form} name="reason" label="Reason" autoComplete="off" />
+      <TextField
+        form={form}
+        name="reason"
+        label="Reason"
+        placeholder="Why is it being closed?"
+        autoComplete="off"
+      />
     </ActionSheet>
   );
 }

@@ -36,7 +36,13 @@ export function DeletePaymentDialog({ plan, payment, onClose }) {
       message={`${formatRupees(payment.amount)}, taken by ${isolateText(payment.receivedByName)} on ${formatDay(payment.date)}.`}
     >
       <PlanEffect before={plan} after={replayPlan({ ...plan, payments: otherPayments }, today)} />
-      <TextField form={form} name="reason" label="Reason" autoComplete="off" />
+      <TextField
+        form={form}
+        name="reason"
+        label="Reason"
+        placeholder="Why is it being deleted?"
+        autoComplete="off"
+      />
       <FormError form={form} />
       <Button
         title="Delete payment"

@@ -14,7 +14,12 @@ export function usePlanAfterEvent(plan, kind) {
 /** What an action does to a plan. `children` are the rows that lead from one balance to the other. */
 export function PlanEffect({ before, after, children }) {
   return (
-    <View aria-live="polite" className="gap-2 rounded-xl border border-line bg-page p-3">
+    <View
+      role="group"
+      aria-label="Effect"
+      aria-live="polite"
+      className="gap-2 rounded-xl border border-line bg-page p-3"
+    >
       <DetailRow label="Balance now" value={formatRupees(before.balance)} />
       {children}
       {after.arrears > 0 && (

@@ -46,7 +46,7 @@ export function SetActiveDialog({ plan, onClose }) {
       icon="play-outline"
       title="Set this plan active?"
       message="It defaults again if another installment is missed while three or more are overdue."
-      confirmLabel="Set active"
+      confirmLabel="Yes, set active"
       successMessage="The plan is active again"
       onClose={onClose}
     />
@@ -62,7 +62,7 @@ export function ReopenDialog({ plan, onClose }) {
       icon="lock-open-outline"
       title="Reopen this plan?"
       message="What was unpaid is owed again, on its original due dates."
-      confirmLabel="Reopen plan"
+      confirmLabel="Yes, reopen"
       successMessage="Plan reopened"
       onClose={onClose}
     />
