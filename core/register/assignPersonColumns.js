@@ -24,14 +24,16 @@ export function assignPersonColumns(matches) {
   let lastPerson = CUSTOMER_FIELDS;
   let isBesideName = false;
 
-  function findNamedPerson({ isGuarantor }, nextMatch) {
+  function findNamedPerson(match, nextMatch) {
+    const isGuarantor = match.person === 'guarantor';
     if (!isGuarantor && isFree('name')) return CUSTOMER_FIELDS;
     const hasOwnDetails = !isFree('mobile') && DETAIL_MEANINGS.includes(nextMatch?.meaning);
     return isGuarantor || hasOwnDetails ? findFreeGuarantor('name') : OTHER_PERSON_FIELDS;
   }
 
-  function findDetailOwner({ meaning, isGuarantor }) {
-    if (isGuarantor) {
+  function findDetailOwner({ meaning, person }) {
+    if (person === 'customer') return CUSTOMER_FIELDS;
+    if (person === 'guarantor') {
       return GUARANTOR_FIELDS.includes(lastPerson) ? lastPerson : findFreeGuarantor(meaning);
     }
     const followsName = isFree('name') || (isBesideName && CONTACT_MEANINGS.includes(meaning));
@@ -46,7 +48,7 @@ export function assignPersonColumns(matches) {
       return undefined;
     }
     let person = isName ? findNamedPerson(match, nextMatch) : findDetailOwner(match);
-    if (match.isGuarantor && match.ordinal) {
+    if (match.person === 'guarantor' && match.ordinal) {
       person = GUARANTOR_FIELDS[match.ordinal - 1] ?? OTHER_PERSON_FIELDS;
     }
     if (isName) {

@@ -11,7 +11,7 @@ const MIN_HEADINGS_PER_STACKED_ROW = 2;
 
 function countKnownHeadings(cells) {
   const matches = cells.map(matchHeading).filter(Boolean);
-  return new Set(matches.map(({ meaning, isGuarantor }) => `${meaning} ${isGuarantor}`)).size;
+  return new Set(matches.map(({ meaning, person }) => `${meaning} ${person}`)).size;
 }
 
 export const isHeaderRow = (cells) => countKnownHeadings(cells) >= MIN_HEADINGS;

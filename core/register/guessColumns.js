@@ -70,7 +70,7 @@ function matchColumns(columns) {
 export function guessColumns(columns) {
   const matches = matchColumns(columns);
   const fields = assignPersonColumns(matches);
-  const meanings = matches.map((match) => (match?.isGuarantor ? null : match?.meaning));
+  const meanings = matches.map((match) => (match?.person === 'guarantor' ? null : match?.meaning));
 
   function assignMeaning(meaning, candidateFields) {
     const field = candidateFields.find((candidate) => !fields.includes(candidate));

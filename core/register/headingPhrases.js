@@ -54,7 +54,7 @@ export const PHRASES_BY_MEANING = {
     kul keemat, total qeemat, کل, کل قیمت, ٹوٹل, ٹوٹل قیمت`,
   price: `price, sale price, selling price, item price, product price, rate, value, sale amount,
     qeemat, qimat, keemat, kimat, قیمت, مالیت, ریٹ`,
-  amount: 'amount, amount rs, amt, raqam, رقم',
+  amount: 'amount, amount rs, amount pkr, amt, raqam, رقم',
   advance: `advance, adv, advance paid, advance payment, advance received, down payment, down, d/p,
     deposit, peshgi, paishgi, bayana, biyana, ایڈوانس, پیشگی, بیعانہ`,
   months: `months, month, mths, mnths, duration, duration months, tenure, tenure months, period,
@@ -80,9 +80,11 @@ export const PHRASES_BY_MEANING = {
 export const UNUSED_PHRASES = `installment no, installment number, inst no, qist no, qist number,
   month no, قسط نمبر`;
 
+export const CUSTOMER_WORDS = `customer, cust, client, party, buyer, gahak, grahak, kharidar,
+  khareedar, گاہک, خریدار, کسٹمر`;
+
 export const FILLER_WORDS = `no, num, nbr, number, nos, rs, pkr, rupees, amount, amt, raqam, rakam,
-  of, in, the, ka, ki, ke, customer, cust, client, party, buyer, gahak, grahak, kharidar, khareedar,
-  نمبر, رقم, روپے, کا, کی, کے, گاہک, خریدار, کسٹمر`;
+  of, in, the, ka, ki, ke, dd, mm, yy, yyyy, نمبر, رقم, روپے, کا, کی, کے, ${CUSTOMER_WORDS}`;
 
 export const NAME_WORDS = 'name, naam, نام';
 

@@ -1,5 +1,6 @@
 import { UNUSED_COLUMN_LABEL } from './fields.js';
 import {
+  CUSTOMER_WORDS,
   FILLER_WORDS,
   GUARANTOR_WORDS,
   NAME_WORDS,
@@ -14,6 +15,7 @@ const MAX_HEADING_LENGTH = 80;
 const PART_SEPARATOR = /[/()|,&]|([\u0600-\u06ff][\u0600-\u06ff ]*)/;
 
 const fillerWords = createWordSet(FILLER_WORDS);
+const customerWords = createWordSet(CUSTOMER_WORDS);
 const nameWords = createWordSet(NAME_WORDS);
 const guarantorWords = createWordSet(GUARANTOR_WORDS);
 const wordBySpelling = new Map(
@@ -22,10 +24,11 @@ const wordBySpelling = new Map(
   ),
 );
 
-/** Joins initials (`C.N.I.C`, `A/C`) into one word and folds spellings. */
+/** Makes one word of `C.N.I.C` or `A/C`. */
+const joinInitials = (heading) => heading.replace(/(?<!['’])\b([a-z])[./](?=[a-z]\b)/gi, '$1');
+
 function listHeadingWords(heading) {
-  const joined = heading.replace(/(?<!['’])\b([a-z])[./](?=[a-z]\b)/gi, '$1');
-  return splitWords(joined).map((word) => wordBySpelling.get(word) ?? word);
+  return splitWords(joinInitials(heading)).map((word) => wordBySpelling.get(word) ?? word);
 }
 
 const buildExactKey = (words) => words.join('');
@@ -54,14 +57,17 @@ function findMeaning(words) {
 
 /** Reads `Balance (Baqaya)` or `Name نام`, provided that every part means the same. */
 function findSharedMeaning(heading) {
-  const parts = heading.split(PART_SEPARATOR).map((part) => listHeadingWords(part ?? ''));
+  const parts = joinInitials(heading)
+    .split(PART_SEPARATOR)
+    .map((part) => listHeadingWords(part ?? ''));
   const meanings = new Set(parts.filter(buildLooseKey).map(findMeaning));
   return meanings.size === 1 ? [...meanings][0] : undefined;
 }
 
 /**
- * Returns `{ meaning, isGuarantor, ordinal }`, or null for an unknown heading. The whole heading
- * must match: "Last payment date" and "Remaining months" only resemble known ones.
+ * Returns `{ meaning, person, ordinal }`, or null for an unknown heading. `person` is 'customer'
+ * or 'guarantor' where the heading says so. The whole heading must match:
+ * "Last payment date" and "Remaining months" only resemble known ones.
  */
 export function matchHeading(heading) {
   if (heading.length > MAX_HEADING_LENGTH || heading.startsWith(UNUSED_COLUMN_LABEL)) return null;
@@ -71,12 +77,14 @@ export function matchHeading(heading) {
   const subject = words.filter((word) => word !== ordinalWord && !guarantorWords.has(word));
 
   if (words.some((word) => guarantorWords.has(word))) {
+    // With no other subject, "Zamin number" is a phone, while "Zamin" and "Zamin no 1" are names.
     const isPhone = subject.length > 0 && ordinal === null;
     const bareMeaning = isPhone ? 'mobile' : 'name';
     const meaning = buildLooseKey(subject) === '' ? bareMeaning : findMeaning(subject);
-    return meaning ? { meaning, isGuarantor: true, ordinal } : null;
+    return meaning ? { meaning, person: 'guarantor', ordinal } : null;
   }
   const numberedMeaning = ['mobile', 'serial'].find((meaning) => meaning === findMeaning(subject));
   const meaning = findMeaning(words) ?? numberedMeaning ?? findSharedMeaning(heading);
-  return meaning && meaning !== 'unused' ? { meaning, isGuarantor: false, ordinal } : null;
+  const person = words.some((word) => customerWords.has(word)) ? 'customer' : null;
+  return meaning && meaning !== 'unused' ? { meaning, person, ordinal } : null;
 }

@@ -49,6 +49,7 @@ export function parseRegisterDay(cell, dateOrder = 'day_first') {
     .toLowerCase()
     .replace(WEEKDAY_PREFIX, '')
     .replace(TIME_SUFFIX, '')
+    .replace(/^(20\d{2})([01]\d)(\d{2})$/, '$1-$2-$3')
     .replace(/(\d)(st|nd|rd|th|ء)/g, '$1');
   if (/^\d{5}(\.\d+)?$/.test(text)) return parseExcelSerial(text);
 

@@ -5,6 +5,8 @@ import { formatDayWithMonthName } from './parseRegisterDay.js';
 import { readCell } from './readCell.js';
 
 const NOTE_HEADINGS = ['Problem to mend', 'Row in the register'];
+// After a guarantor's name, these bare labels would be read as the guarantor's.
+const SHARED_PERSON_FIELDS = ['fatherName', 'cnic', 'mobile', 'address'];
 
 export const TEMPLATE_HEADINGS = [
   'khataNumber',
@@ -33,6 +35,7 @@ export const TEMPLATE_HEADINGS = [
 
 /** Names a column so that the next import reads it as this one did, corrections included. */
 function buildHeading({ field, heading }) {
+  if (SHARED_PERSON_FIELDS.includes(field)) return `${FIELD_LABELS[field]} of customer`;
   if (field) return FIELD_LABELS[field];
   const isMarked = heading === '' || heading.startsWith(UNUSED_COLUMN_LABEL);
   return isMarked ? heading : `${UNUSED_COLUMN_LABEL}: ${heading}`;

@@ -4,7 +4,7 @@ import { normalizeIdentifier } from '@qistwar/core/search.js';
 import chunk from 'lodash/chunk.js';
 import { queryRows } from '../database/query.js';
 
-const BATCH_SIZE = 2000;
+const BATCH_SIZE = 1000;
 
 const SELECT_CUSTOMERS = `
   SELECT id, name, cnic, mobile FROM customers

@@ -24,7 +24,12 @@ function cleanFileName(fileName) {
 }
 
 async function runWorker(workerData) {
-  const worker = new Worker(WORKER_URL, { workerData, resourceLimits: RESOURCE_LIMITS });
+  const transferList = [workerData.context.fileBytes.buffer];
+  const worker = new Worker(WORKER_URL, {
+    workerData,
+    transferList,
+    resourceLimits: RESOURCE_LIMITS,
+  });
   try {
     const [reply] = await once(worker, 'message', { signal: AbortSignal.timeout(TASK_TIMEOUT_MS) });
     return reply;
@@ -45,7 +50,8 @@ async function runWorker(workerData) {
 export async function runRegisterTask(taskName, context) {
   const { pool, changeFeed, businessId, member, now, today, body } = context;
   const { buffer, originalname } = context.request.file;
-  const queue = buffer.length <= MAX_SMALL_FILE_BYTES ? smallFileQueue : largeFileQueue;
+  const isSmallFile = buffer.length <= MAX_SMALL_FILE_BYTES;
+  const queue = isSmallFile ? smallFileQueue : largeFileQueue;
   if (queue.limit.pendingCount >= queue.maxWaitingCount) {
     const message = 'Other registers are being imported just now. Try again in a minute.';
     throw new HttpError(429, 'import_busy', message);
@@ -60,7 +66,8 @@ export async function runRegisterTask(taskName, context) {
       today,
       clientId: body.clientId,
       options: body.options ?? {},
-      fileBytes: buffer,
+      // The bytes move to the worker. A small Buffer may share Node's pool, so it is copied first.
+      fileBytes: isSmallFile ? new Uint8Array(buffer) : buffer,
       fileName: cleanFileName(originalname),
     },
   });

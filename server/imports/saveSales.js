@@ -23,7 +23,7 @@ import {
   insertPlans,
 } from './importRows.js';
 
-const BATCH_SIZE = 250;
+const BATCH_SIZE = 100;
 
 export function createConcurrentChangeError() {
   const message =

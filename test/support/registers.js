@@ -1,6 +1,9 @@
 import { readFileSync } from 'node:fs';
+import { readRegister } from '@qistwar/core/register/readRegister.js';
+import { readTable } from '@qistwar/core/register/readTable.js';
 import Papa from 'papaparse';
 import writeXlsxFile from 'write-excel-file/node';
+import { readSheets } from '../../server/imports/readSheets.js';
 
 export const readSampleRegister = (fileName) =>
   readFileSync(new URL(`../registers/${fileName}`, import.meta.url));
@@ -77,4 +80,14 @@ export function buildLargeRegisterCsv(rowCount) {
     };
   });
   return Papa.unparse(rows);
+}
+
+/** Reads a file as the server does before it matches the rows against a shop. */
+export async function readRegisterFile(content, options = {}) {
+  const table = readTable(await readSheets(Buffer.from(content)), options);
+  return { table, ...readRegister(table, options, '2027-01-15') };
+}
+
+export function importRegister(shop, content, fields) {
+  return shop.owner.post('/imports', buildRegisterForm(content, fields));
 }

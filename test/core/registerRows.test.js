@@ -1,0 +1,136 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { parseRegisterDay } from '@qistwar/core/register/parseRegisterDay.js';
+import { buildRegisterCsv, readRegisterFile } from '../support/registers.js';
+
+async function readEntry(overrides, options) {
+  const { entries, problems } = await readRegisterFile(buildRegisterCsv(overrides), options);
+  assert.deepEqual(problems, []);
+  return entries[0];
+}
+
+test('reads the ways in which shops write a date', () => {
+  const cells = [
+    '5/3/26',
+    '05.03.2026',
+    '5-Mar-26',
+    '5th March, 2026',
+    'March 5, 2026',
+    '05MAR2026',
+    '2026-03-05',
+    '2026/3/5',
+    '20260305',
+    '46086',
+    '46086.5',
+    '۵ مارچ ۲۰۲۶ء',
+    '05/03/2026 2:30 PM',
+    'Thursday, 5 March 2026',
+  ];
+  for (const cell of cells) assert.equal(parseRegisterDay(cell), '2026-03-05', cell);
+});
+
+test('refuses dates that are incomplete or do not exist', () => {
+  for (const cell of ['31/02/2026', '5-Mar', 'Mar-26', '2026', '05/18/2026', '5/3/202', '10000']) {
+    assert.equal(parseRegisterDay(cell), null, cell);
+  }
+});
+
+const PROBLEM_CASES = [
+  [{ Mobile: '' }, /mobile number is missing/],
+  [{ Mobile: '042-35761234' }, /is a landline/],
+  [{ Mobile: '9.23E+11' }, /rounded by the spreadsheet/],
+  [{ CNIC: '35202-123456-1' }, /does not have 13 digits/],
+  [{ Name: '???? ???' }, /lost its letters/],
+  [{ Name: '-do-' }, /points to another row/],
+  [{ Name: 'A'.repeat(101) }, /100 characters or fewer/],
+  [{ Item: 'LED\u000043' }, /hidden character/],
+  [{ Date: '' }, /sale date is missing/],
+  [{ Date: '16/01/2027' }, /cannot be after today/],
+  [{ Balance: '' }, /balance, or what was paid, is missing/],
+  [{ Balance: '#REF!' }, /spreadsheet error/],
+  [{ Balance: '-500' }, /less than zero/],
+  [{ Total: '70.000' }, /not in whole rupees/],
+  [{ Advance: '80000' }, /advance Rs 80,000 is more than the total/],
+  [{ Months: '', Qist: '' }, /any three of/],
+  [{ Zamin: '', 'Zamin Phone': '03000000901' }, /guarantor's name is missing/],
+  [{ CNIC: '3520200001011', Zamin: 'Imran', 'Zamin CNIC': '3520200001011' }, /own guarantor/],
+];
+
+for (const [overrides, expectedMessage] of PROBLEM_CASES) {
+  test(`reports the row with ${expectedMessage}`, async () => {
+    const { entries, problems } = await readRegisterFile(buildRegisterCsv({}, overrides));
+    assert.deepEqual([entries.length, problems[0]?.row], [1, 3]);
+    assert.match(problems[0].message, expectedMessage);
+  });
+}
+
+test('names every faulty cell of a row at once', async () => {
+  const { problems } = await readRegisterFile(buildRegisterCsv({ CNIC: '123', Date: '5-Mar' }));
+  assert.match(problems[0].message, /CNIC “123”.*Sale date “5-Mar”/);
+});
+
+test('reports a row with only a khata number and a name instead of skipping it', async () => {
+  const { problems } = await readRegisterFile(`${buildRegisterCsv({})}\n105,Akram`);
+  assert.deepEqual(
+    problems.map(({ row }) => row),
+    [3],
+  );
+});
+
+test('keeps the sale day as the due day after a short month', async () => {
+  const { plan } = await readEntry({ Date: '31/01/2026' });
+  assert.deepEqual([plan.firstDueDate, plan.dueDay], ['2026-02-28', 31]);
+});
+
+test('dates the sale a month before a lone first due date', async () => {
+  const { plan } = await readEntry({ Date: null, 'First Due': '10/04/2026' });
+  assert.deepEqual([plan.saleDate, plan.firstDueDate], ['2026-03-10', '2026-04-10']);
+});
+
+test('takes the due day from a column of days', async () => {
+  assert.equal((await readEntry({ 'Due Date': '10' })).plan.firstDueDate, '2026-04-10');
+});
+
+test('trusts the balance over the amount paid, and says so', async () => {
+  const { plan, warning } = await readEntry({ Paid: '25000' });
+  assert.equal(plan.openingAmount, 30_000);
+  assert.match(warning, /The balance is used/);
+});
+
+test('counts an amount paid after the advance unless the owner says that it includes it', async () => {
+  const row = { Balance: null, Paid: '40000' };
+  assert.equal((await readEntry(row)).plan.openingAmount, 40_000);
+  assert.equal((await readEntry(row, { paidIncludesAdvance: true })).plan.openingAmount, 30_000);
+});
+
+test('asks about an advance that cannot be derived', async () => {
+  const { entries, questions } = await readRegisterFile(
+    buildRegisterCsv({ Advance: null, Qist: null }),
+  );
+  assert.deepEqual([entries, questions], [[], ['hasNoAdvance']]);
+});
+
+test('takes an unknown advance as none once the owner confirms it', async () => {
+  const { plan } = await readEntry({ Advance: null, Months: null }, { hasNoAdvance: true });
+  assert.deepEqual([plan.advance, plan.months], [0, 7]);
+});
+
+test('still derives an advance where it can after that confirmation', async () => {
+  assert.equal((await readEntry({ Advance: null }, { hasNoAdvance: true })).plan.advance, 10_000);
+});
+
+test('does not guess 05/03/2026 in a file that seems to be month first', async () => {
+  const { entries, questions } = await readRegisterFile(
+    buildRegisterCsv({}, { Date: '05/18/2026' }),
+  );
+  assert.deepEqual([entries, questions], [[], ['dateOrder']]);
+});
+
+test('reads the month first when the owner says so', async () => {
+  assert.equal((await readEntry({}, { dateOrder: 'month_first' })).plan.saleDate, '2026-05-03');
+});
+
+test('splits two numbers in the mobile cell', async () => {
+  const { customer } = await readEntry({ Mobile: '042-35761234, 0300 0000101' });
+  assert.deepEqual([customer.mobile, customer.altPhone], ['+923000000101', '+924235761234']);
+});
