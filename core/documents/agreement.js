@@ -33,7 +33,7 @@ function renderProduct(plan) {
       html`<span class="number"><span class="muted">${label}</span> ${value}</span>`,
   );
   return html`<p class="name">${renderUserText(plan.productName)}</p>
-    <p>${joinParts([CATEGORY_LABELS[plan.category], ...numbers])}</p>`;
+    <p>${joinParts([plan.category !== 'other' && CATEGORY_LABELS[plan.category], ...numbers])}</p>`;
 }
 
 function renderPrice(plan) {

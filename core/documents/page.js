@@ -1,6 +1,6 @@
 import { formatPhone } from '../phone.js';
 import { css, html, joinParts, renderUserText } from './html.js';
-import { A4_STYLES, BASE_STYLES, LANDSCAPE_STYLES } from './pageStyles.js';
+import { A4_STYLES, BASE_STYLES } from './pageStyles.js';
 import { PART_STYLES } from './partStyles.js';
 
 const CONTENT_SECURITY_POLICY =
@@ -49,7 +49,7 @@ function renderLetterhead({ business, title, details }) {
  * date) stand under `title`. Each printed page ends with `footerText` and its page number.
  */
 export function renderPage(page) {
-  const { business, title, details, footerText = title, isLandscape = false, styles, body } = page;
+  const { business, title, details, footerText = title, styles, body } = page;
   const footerStyles = css`
     @page {
       @bottom-left {
@@ -59,7 +59,7 @@ export function renderPage(page) {
   `;
   return renderDocument({
     title: footerText,
-    styles: [A4_STYLES, isLandscape && LANDSCAPE_STYLES, PART_STYLES, footerStyles, styles],
+    styles: [A4_STYLES, PART_STYLES, footerStyles, styles],
     body: [renderLetterhead({ business, title, details }), body],
   });
 }

@@ -117,12 +117,3 @@ export const A4_STYLES = css`
     }
   }
 `;
-
-export const LANDSCAPE_STYLES = css`
-  @page {
-    size: A4 landscape;
-  }
-  html {
-    --sheet-width: 297mm;
-  }
-`;

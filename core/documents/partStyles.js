@@ -46,6 +46,7 @@ export const PART_STYLES = css`
   .figures {
     display: flex;
     flex-wrap: wrap;
+    align-items: end;
     gap: 2mm 4mm;
     padding: 2.5mm 3.5mm;
     border-radius: 1.5mm;

@@ -13,3 +13,10 @@ input:not([role='switch']):focus-visible,
 textarea:focus-visible {
   outline: none;
 }
+
+/* view-shot on web finds the text baseline with an inline image, which Tailwind makes a block. */
+@layer base {
+  img {
+    display: inline-block;
+  }
+}

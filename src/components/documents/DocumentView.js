@@ -16,10 +16,10 @@ const EXPORT_BUTTON_PROPS = IS_WEB
  * Share. `fileName` has no extension. A browser cannot render a PDF, so on web there is a download
  * only where the server offers `pdfUrl`.
  */
-export function DocumentView({ html, title, fileName, pdfUrl, isLandscape = false }) {
+export function DocumentView({ html, title, fileName, pdfUrl }) {
   const htmlQuery = useEmbeddedHtml(html);
   const isReady = Boolean(htmlQuery.data);
-  const printOptions = { html: htmlQuery.data, fileName: `${fileName}.pdf`, pdfUrl, isLandscape };
+  const printOptions = { html: htmlQuery.data, fileName: `${fileName}.pdf`, pdfUrl };
 
   return (
     <View className="flex-1">

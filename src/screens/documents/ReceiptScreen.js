@@ -8,6 +8,7 @@ import { QueryView } from '../../components/QueryView.js';
 import { MessageButton } from '../../components/recovery/MessageButton.js';
 import { Screen } from '../../components/Screen.js';
 import { showErrorToast } from '../../components/showToast.js';
+import { Skeleton } from '../../components/Skeleton.js';
 import { useQuery } from '../../hooks/useQuery.js';
 import { exportPicture } from '../../services/exportPicture';
 import { useSessionStore } from '../../stores/sessionStore.js';
@@ -39,7 +40,7 @@ function ReceiptActions({ business, customer, receipt, cardRef }) {
   );
 }
 
-function MissingReceipt({ isDeleted, onRetry }) {
+function MissingReceipt({ isDeleted, query }) {
   if (isDeleted) {
     return (
       <EmptyState
@@ -50,6 +51,8 @@ function MissingReceipt({ isDeleted, onRetry }) {
       />
     );
   }
+  // The cached plan may be older than a payment that was just saved.
+  if (query.isStale) return <Skeleton />;
   return (
     <EmptyState
       icon="receipt-outline"
@@ -57,7 +60,7 @@ function MissingReceipt({ isDeleted, onRetry }) {
       title="Receipt not found"
       message="This payment is not on the plan. If you are offline, connect and try again."
       actionLabel="Retry"
-      onAction={onRetry}
+      onAction={query.refresh}
     />
   );
 }
@@ -76,6 +79,8 @@ export function ReceiptScreen({ route }) {
     <Screen
       title="Receipt"
       width="form"
+      // The receipt has no control, so its scroll area must take the focus for the arrow keys.
+      tabIndex={0}
       footer={
         receipt && (
           <ReceiptActions
@@ -101,7 +106,7 @@ export function ReceiptScreen({ route }) {
               <ReceiptCard ref={cardRef} business={business} receipt={receipt} />
             </>
           ) : (
-            <MissingReceipt isDeleted={Boolean(payment)} onRetry={query.refresh} />
+            <MissingReceipt isDeleted={Boolean(payment)} query={query} />
           )
         }
       </QueryView>

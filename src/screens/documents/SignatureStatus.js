@@ -5,9 +5,8 @@ import { Badge } from '../../components/Badge.js';
 import { Button } from '../../components/Button.js';
 import { IconButton } from '../../components/IconButton.js';
 import { PhotoThumbnail } from '../../components/PhotoThumbnail.js';
-import { Sheet } from '../../components/Sheet.js';
 import { usePermission } from '../../hooks/usePermission.js';
-import { SignedCopyForm } from './SignedCopyForm.js';
+import { SignedCopySheet } from './SignedCopySheet.js';
 
 export function SignatureStatus({ agreement }) {
   const canReplacePhoto = usePermission('managePlans');
@@ -51,13 +50,7 @@ export function SignatureStatus({ agreement }) {
           />
         </>
       )}
-      <Sheet
-        isOpen={isFormOpen}
-        onClose={closeForm}
-        title={agreement.signed ? 'Replace photo' : 'Mark as signed'}
-      >
-        <SignedCopyForm agreement={agreement} onSaved={closeForm} />
-      </Sheet>
+      {isFormOpen && <SignedCopySheet agreement={agreement} onClose={closeForm} />}
     </View>
   );
 }

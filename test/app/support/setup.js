@@ -36,6 +36,23 @@ jest.mock('expo-secure-store', () => {
   };
 });
 
+// Documents: a preview is a host element whose `source.html` a test reads, and printing and sharing
+// are recorded. Files go to the in-memory file system of expo-file-system's own mock.
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
+jest.mock('expo-print', () => {
+  const { createCacheFile } = jest.requireActual('./createCacheFile.js');
+  return {
+    printAsync: jest.fn(async () => {}),
+    printToFileAsync: jest.fn(async ({ html }) => ({ uri: createCacheFile('print.pdf', html) })),
+  };
+});
+jest.mock('../../../src/services/documentFontAssets.js', () => {
+  const { createCacheFile } = jest.requireActual('./createCacheFile.js');
+  const downloadAsync = async () => ({ localUri: createCacheFile('font.ttf', 'font') });
+  return { getFontAsset: () => ({ downloadAsync }) };
+});
+
 // Jest does no layout, and FlashList renders only the rows that fit. This is the second half of
 // FlashList's jestSetup.js, whose first half names an export that version 2.0.2 does not have.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({

@@ -2,24 +2,34 @@ import { signAgreementSchema } from '@qistwar/core/schemas/agreement.js';
 import { Button } from '../../components/Button.js';
 import { FormError } from '../../components/form/FormError.js';
 import { PhotoField } from '../../components/form/PhotoField.js';
+import { confirmDiscard } from '../../components/form/useDiscardGuard.js';
 import { useSchemaForm } from '../../components/form/useSchemaForm.js';
 import { Notice } from '../../components/Notice.js';
+import { Sheet } from '../../components/Sheet.js';
 import { showToast } from '../../components/showToast.js';
 import { saveChange } from '../../stores/saveChange.js';
 
-export function SignedCopyForm({ agreement, onSaved }) {
+export function SignedCopySheet({ agreement, onClose }) {
   const form = useSchemaForm({
     schema: signAgreementSchema,
     defaultValues: { signedPhotoUrl: null },
     async onSubmit(body) {
       await saveChange({ path: `/agreements/${agreement.id}/sign`, body });
       showToast(agreement.signed ? 'Photo replaced' : 'Agreement marked as signed');
-      onSaved();
+      onClose();
     },
   });
 
+  async function requestClose() {
+    if (!form.isDirty || (await confirmDiscard())) onClose();
+  }
+
   return (
-    <>
+    <Sheet
+      isOpen
+      onClose={requestClose}
+      title={agreement.signed ? 'Replace photo' : 'Mark as signed'}
+    >
       <PhotoField
         form={form}
         name="signedPhotoUrl"
@@ -31,6 +41,6 @@ export function SignedCopyForm({ agreement, onSaved }) {
       )}
       <FormError form={form} />
       <Button title="Save signed copy" onPress={form.submit} isLoading={form.isSaving} />
-    </>
+    </Sheet>
   );
 }
