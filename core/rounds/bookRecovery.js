@@ -64,15 +64,13 @@ export function readBookInstallments(book, query, today) {
 }
 
 /** GET /round */
-export function readBookRound(book, query, today) {
+export function readBookRound(book, query, member, today) {
   const candidates = selectAccounts(book, query).filter((account) => {
     const { lastVisit, payments } = account.followUp ?? {};
     return lastVisit || payments || summarizeAccount(account, today).amountDue > 0;
   });
-  return buildRound(
-    candidates.map((account) => describeBookAccount(account, today)),
-    today,
-  );
+  const accounts = candidates.map((account) => describeBookAccount(account, today));
+  return buildRound(accounts, member, today);
 }
 
 /** GET /round/filters */

@@ -1,5 +1,4 @@
 import pick from 'lodash/pick.js';
-import sumBy from 'lodash/sumBy.js';
 import { CUSTOMER_REMINDER_KINDS } from '../messages/messageKinds.js';
 import { describePromise } from './promises.js';
 
@@ -9,7 +8,7 @@ import { describePromise } from './promises.js';
 
 export const LAST_VISIT_FIELDS = ['outcome', 'note', 'visitedAt'];
 export const PROMISE_FIELDS = ['promisedDate', 'promisedAmount', 'visitedAt', 'createdAt'];
-export const RECENT_PAYMENT_FIELDS = ['amount', 'date', 'createdAt'];
+export const RECENT_PAYMENT_FIELDS = ['amount', 'date', 'createdAt', 'receivedBy'];
 
 export function addReminder(followUp, { kind, sentAt }) {
   if (!CUSTOMER_REMINDER_KINDS.includes(kind)) return followUp;
@@ -34,6 +33,6 @@ export function describeFollowUp(followUp, today) {
     lastRemindedAt,
     lastVisit,
     promise: promise ? describePromise(promise, payments, today) : null,
-    paidToday: sumBy(payments, ({ date, amount }) => (date === today ? amount : 0)),
+    todaysPayments: payments.filter(({ date }) => date === today),
   };
 }

@@ -44,8 +44,8 @@ function countOverdueInstallments(plan, today) {
 }
 
 /** Returns a row of GET /installments. `dayTotal` is what all the account's plans owe for that day. */
-export function buildInstallmentRow({ account: { plans, ...account }, plan, installment }, today) {
-  const sameDayInstallments = plans
+export function buildInstallmentRow({ account, plan, installment }, today) {
+  const sameDayInstallments = account.plans
     .flatMap((openPlan) => listOwedInstallments(openPlan, today, installment.dueDate))
     .filter(({ dueDate }) => dueDate === installment.dueDate);
   return {
@@ -55,7 +55,7 @@ export function buildInstallmentRow({ account: { plans, ...account }, plan, inst
       ...pick(plan, 'productName', 'months', 'balance', 'arrears', 'amountDue'),
       overdueCount: countOverdueInstallments(plan, today),
     },
-    ...account,
+    ...pick(account, 'customer', 'guarantors', 'lastRemindedAt', 'lastVisit', 'promise'),
   };
 }
 

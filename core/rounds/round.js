@@ -3,6 +3,7 @@ import partition from 'lodash/partition.js';
 import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 import { getBusinessDay } from '../days.js';
+import { hasPermission } from '../roles.js';
 import { getAreaKey } from './areas.js';
 import { buildFollowUpSummary } from './installmentRows.js';
 
@@ -30,14 +31,14 @@ function getPaymentAmount({ plan, outstanding, customer }, amountToCollect) {
 }
 
 /** A payment or a visit finishes an account for the day, unless the visit ended in "come back today". */
-function isDoneToday({ paidToday, lastVisit, promise }, reason, today) {
+function isDoneToday({ todaysPayments, lastVisit, promise }, reason, today) {
   const isVisitedToday = Boolean(lastVisit) && getBusinessDay(lastVisit.visitedAt) === today;
   const needsSecondVisit =
     isVisitedToday &&
     lastVisit.outcome === 'promised' &&
     reason === 'promised_today' &&
     promise.remainingAmount === promise.promisedAmount;
-  return (paidToday > 0 || isVisitedToday) && !needsSecondVisit;
+  return (todaysPayments.length > 0 || isVisitedToday) && !needsSecondVisit;
 }
 
 function buildRoundItem(account, today) {
@@ -55,14 +56,23 @@ function buildRoundItem(account, today) {
     paymentAmount: summary.oldestUnpaid
       ? getPaymentAmount(summary.oldestUnpaid, amountToCollect)
       : 0,
-    paidToday: account.paidToday,
+    paidToday: sumBy(account.todaysPayments, 'amount'),
   };
 }
 
 const hasBrokenPromise = (item) => item.reason === 'broken_promise';
 
-/** Returns the answer of GET /round for the described accounts that match its filter. */
-export function buildRound(accounts, today) {
+/** As on the dashboard, only an owner sees a total of other members' collections. */
+function sumVisibleCollections(accounts, member) {
+  const seesEveryone = hasPermission(member.role, 'viewAllReports');
+  const payments = accounts
+    .flatMap((account) => account.todaysPayments)
+    .filter((payment) => seesEveryone || payment.receivedBy === member.id);
+  return sumBy(payments, 'amount');
+}
+
+/** Returns GET /round, as `member` sees it, for the described accounts that match its filter. */
+export function buildRound(accounts, member, today) {
   const allItems = sortBy(
     accounts.map((account) => buildRoundItem(account, today)).filter(Boolean),
     [
@@ -80,7 +90,7 @@ export function buildRound(accounts, today) {
     date: today,
     items,
     doneCount: doneItems.length,
-    collectedAmount: sumBy(items, 'paidToday'),
+    collectedAmount: sumVisibleCollections(accounts, member),
     remainingAmount: sumBy(remainingItems, 'amountToCollect'),
     isTruncated: allItems.length > items.length,
   };

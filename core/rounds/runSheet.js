@@ -17,7 +17,6 @@ import { VISIT_OUTCOME_LABELS } from './visits.js';
 
 const COLUMNS = [
   { label: 'Customer' },
-  { label: 'Address' },
   { label: 'Status' },
   { label: 'To collect', isNumeric: true },
   { label: 'Collected', isNumeric: true },
@@ -26,18 +25,33 @@ const COLUMNS = [
 // Fixed widths line the areas' tables up, and leave the last column room for handwriting.
 const STYLES = css`
   table {
-    min-width: 170mm;
     table-layout: fixed;
   }
   td {
     overflow-wrap: anywhere;
   }
-  th:nth-child(4),
-  th:nth-child(5) {
-    width: 16%;
+  th:first-child {
+    width: 40%;
+  }
+  th.numeric {
+    width: 18%;
   }
   td:last-child {
     border-left: 0.5pt solid var(--line);
+  }
+  @media screen and (max-width: 640px) {
+    table {
+      zoom: 0.8;
+    }
+    th:first-child {
+      width: 36%;
+    }
+    th.numeric {
+      width: 21%;
+    }
+    .numeric {
+      white-space: normal;
+    }
   }
 `;
 
@@ -59,9 +73,13 @@ function describeUnpaidPromise(promise) {
 function buildRow(item) {
   const { name, mobile, altPhone, address, area } = item.customer;
   const phones = joinParts([formatPhone(mobile), formatPhone(altPhone)]);
+  const location = joinParts([
+    item.reason === 'broken_promise' && renderUserText(area),
+    renderUserText(address),
+  ]);
   return [
-    html`<strong>${renderUserText(name)}</strong><small>${phones}</small>`,
-    joinParts([renderUserText(address), item.reason === 'broken_promise' && renderUserText(area)]),
+    html`<strong>${renderUserText(name)}</strong><small>${phones}</small
+      ><small>${location}</small>`,
     html`${describeStatus(item)}<small>${describeUnpaidPromise(item.promise)}</small>`,
     formatUnlessZero(getRemainingAmount(item)),
     formatUnlessZero(item.paidToday),
@@ -72,9 +90,8 @@ function renderGroup({ title, items }) {
   const totals = [
     formatCount(items.length, 'account'),
     '',
-    '',
     formatRupees(sumBy(items, getRemainingAmount)),
-    formatUnlessZero(sumBy(items, 'paidToday')),
+    '',
   ];
   return renderSection(
     renderUserText(title),
@@ -95,7 +112,6 @@ export function renderRunSheet({ business, round, scope }) {
         ${renderFigures([
           { label: 'Accounts', value: round.items.length },
           { label: 'Done', value: round.doneCount },
-          { label: 'Collected', value: formatRupees(round.collectedAmount) },
           { label: 'Still to collect', value: formatRupees(round.remainingAmount), isTotal: true },
         ])}
         ${round.isTruncated && html`<p>More accounts are due than this sheet holds. Print one sheet for each area.</p>`}

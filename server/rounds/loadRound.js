@@ -42,7 +42,7 @@ export function loadRound(context) {
       CANDIDATE_CONDITIONS.map((buildCondition) => selectCandidateIds(db, context, buildCondition)),
     );
     const accounts = await loadRecoveryAccounts(db, context, uniq(idLists.flat()));
-    const round = buildRound(accounts, context.today);
+    const round = buildRound(accounts, context.member, context.today);
     const hasMoreCandidates = idLists.some((ids) => ids.length > MAX_ROUND_ACCOUNTS);
     return { ...round, isTruncated: round.isTruncated || hasMoreCandidates };
   });

@@ -13,7 +13,7 @@ export function GuarantorContacts({ installment, today }) {
       className="min-h-14 w-full flex-row items-center rounded-xl bg-page py-1.5 pl-3 pr-1"
     >
       <View className="flex-1">
-        <Text variant="small" numberOfLines={1}>
+        <Text variant="small" numberOfLines={2}>
           {joinDetails(['Guarantor', guarantor.name, guarantor.relation])}
         </Text>
         <Text variant="label">{formatPhone(guarantor.mobile) || 'No number'}</Text>

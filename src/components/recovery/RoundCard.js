@@ -55,8 +55,8 @@ export function RoundCard({ item, today }) {
   const isOwing = customer.amountDue > 0 || item.amountToCollect > 0;
   const showsAmountDue =
     customer.amountDue > 0 && (item.paidToday > 0 || progress.amount !== customer.amountDue);
-  const location = joinDetails([
-    customer.address,
+  const caption = joinDetails([
+    isOwing && oldestUnpaid.plan.productName,
     item.reason === 'broken_promise' && customer.area,
   ]);
 
@@ -64,10 +64,12 @@ export function RoundCard({ item, today }) {
     <AccountCard
       {...progress}
       customer={customer}
-      caption={isOwing && oldestUnpaid.plan.productName}
+      caption={caption}
       footer={isOwing && <RoundActions item={item} today={today} />}
     >
-      {location ? <NoteLine icon="location-outline">{location}</NoteLine> : null}
+      {isOwing && customer.address && (
+        <NoteLine icon="location-outline">{customer.address}</NoteLine>
+      )}
       {showsAmountDue && (
         <NoteLine icon="wallet-outline">Still due: {formatRupees(customer.amountDue)}</NoteLine>
       )}

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
+import { usePermission } from '../../hooks/usePermission.js';
 import { Button } from '../Button.js';
 import { Card } from '../Card.js';
 import { Money } from '../Money.js';
@@ -19,6 +20,7 @@ function Figure({ label, amount, tone }) {
 /** How far along the round for `filter` is, with the way to its run sheet. */
 export function RoundProgress({ round, filter }) {
   const navigation = useNavigation();
+  const collectedLabel = usePermission('viewAllReports') ? 'Collected' : 'You collected';
   const accountCount = round.items.length;
   return (
     <Card
@@ -36,7 +38,7 @@ export function RoundProgress({ round, filter }) {
     >
       <View className="flex-row flex-wrap gap-3">
         <Figure label="Still to collect" amount={round.remainingAmount} tone="primary" />
-        <Figure label="Collected" amount={round.collectedAmount} tone="success" />
+        <Figure label={collectedLabel} amount={round.collectedAmount} tone="success" />
       </View>
       <View className="flex-row items-center gap-3">
         <ProgressBar

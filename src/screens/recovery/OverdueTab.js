@@ -9,6 +9,7 @@ export function OverdueTab({ filter, emptyAction }) {
   return (
     <PagedList
       query={query}
+      resetKey={JSON.stringify(filter)}
       header={
         query.items.length > 0 && (
           <ListHeading title="Overdue accounts" caption="Most days late first" query={query} />

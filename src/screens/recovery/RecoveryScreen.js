@@ -3,6 +3,7 @@ import { joinDetails } from '../../components/bidiText.js';
 import { useRecoveryFilter } from '../../components/recovery/useRecoveryFilter.js';
 import { Screen } from '../../components/Screen.js';
 import { SegmentedControl } from '../../components/SegmentedControl.js';
+import { useIsWide } from '../../hooks/useIsWide.js';
 import { useToday } from '../../hooks/useToday.js';
 import { CalendarTab } from './CalendarTab.js';
 import { describeFilter } from './describeFilter.js';
@@ -19,27 +20,34 @@ const TABS = [
 
 export function RecoveryScreen({ navigation, route: { params = {} } }) {
   const today = useToday();
+  const isWide = useIsWide();
   const { filter, setFilter, options } = useRecoveryFilter();
   const emptyAction = useEmptyAction(filter, setFilter);
   const tab = TABS.some(({ value }) => value === params.tab) ? params.tab : 'calendar';
+
+  const tabControl = (
+    <SegmentedControl
+      label="View"
+      options={TABS}
+      value={tab}
+      onChange={(nextTab) => navigation.setParams({ tab: nextTab })}
+      className={isWide && 'w-panel'}
+    />
+  );
 
   return (
     <Screen
       variant="tab"
       title="Recovery"
       subtitle={joinDetails(describeFilter(filter, options.members))}
-      right={<FilterButton filter={filter} options={options} onChange={setFilter} />}
-      width="full"
-      scroll={false}
-      toolbar={
-        <SegmentedControl
-          label="View"
-          options={TABS}
-          value={tab}
-          onChange={(nextTab) => navigation.setParams({ tab: nextTab })}
-          className="max-w-form"
-        />
+      right={
+        <>
+          {isWide && tabControl}
+          <FilterButton filter={filter} options={options} onChange={setFilter} />
+        </>
       }
+      toolbar={!isWide && tabControl}
+      scroll={false}
     >
       {tab === 'calendar' && (
         <CalendarTab

@@ -10,6 +10,7 @@ export function RoundTab({ filter, emptyAction }) {
   return (
     <PagedList
       query={{ ...query, items: rows }}
+      resetKey={JSON.stringify(filter)}
       header={rows.length > 0 && <RoundProgress round={round} filter={filter} />}
       empty={<EmptyRound {...emptyAction} />}
       renderItem={(row) => <RoundRow row={row} today={round.date} />}

@@ -26,7 +26,7 @@ export const recoveryReaders = [
   {
     path: '/round',
     query: roundQuerySchema,
-    read: ({ book, query, today }) => readBookRound(book, query, today),
+    read: ({ book, query, member, today }) => readBookRound(book, query, member, today),
   },
   { path: '/round/filters', read: ({ book }) => readBookRoundFilters(book) },
   {
