@@ -1,3 +1,4 @@
+import omit from 'lodash/omit.js';
 import orderBy from 'lodash/orderBy.js';
 import { getPlanBalance } from './figures.js';
 import { takePage } from './paging.js';
@@ -21,8 +22,8 @@ export function listBookPlans(book, query) {
   }
   const plans = [...book.accounts.values()].flatMap((account) => account.plans);
   const sorted = orderBy(plans.filter(createPlanFilter(query)), 'saleDate', 'desc');
-  return takePage(sorted, query.limit, ({ guarantors: _guarantors, ...plan }) => ({
-    ...plan,
+  return takePage(sorted, query.limit, (plan) => ({
+    ...omit(plan, 'guarantors', 'agreementNumber', 'localPayments'),
     balance: getPlanBalance(plan),
     forgivenAmount: 0,
     closureKind: null,

@@ -68,5 +68,5 @@ export function createQueryResults({ api, queryCache, offlineBook, outbox, membe
     return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
   }
 
-  return { createSelector, subscribe };
+  return { getLocalState, createSelector, subscribe };
 }

@@ -62,9 +62,9 @@ export function createWorkspace(dependencies) {
     queryCache.invalidateAll();
   }
 
-  function handleSyncPage({ more, profileChanged }) {
+  async function handleSyncPage({ more, profileChanged }) {
     if (!more) queryCache.invalidateAll();
-    if (profileChanged) session.reloadProfile().catch(noop);
+    if (profileChanged && !isClosed) await session.reloadProfile();
   }
 
   const sendOutbox = () => opening.then(outbox.sendAll).catch(noop);

@@ -82,6 +82,7 @@ export function createTestDevice(server, { storage = createMemoryStorage(), limi
     getOutboxItems: () => getWorkspace().outbox.getItems(),
     getBook: () => getWorkspace().offlineBook.getBook(),
     signIn: ({ email, password }) => app.session.signIn({ email, password }),
+    reloadProfile: () => app.session.reloadProfile(),
     signOut: () => app.session.signOut(),
     saveChange: (change) => getWorkspace().saveChange(change),
     sendOutbox: () => getWorkspace().reconnect(),

@@ -8,7 +8,10 @@ const PAGE_TIMEOUT_MS = 20_000;
 
 const listIds = (items) => items.map((item) => item.id);
 
-/** Brings `offlineBook` up to the server's state. `onPage(page)` runs for each page with news. */
+/**
+ * Brings `offlineBook` up to the server's state. `onPage(page)` runs for each page that has
+ * changes; if it rejects, the next pull fetches that page again.
+ */
 export function createSyncEngine({ request, offlineBook, outbox, clock, onPage }) {
   const runExclusive = createMutex();
   // Kept across failures, so that an interrupted download resumes.
@@ -30,8 +33,8 @@ export function createSyncEngine({ request, offlineBook, outbox, clock, onPage }
     const params = { since, wait, clientIds, maxAccounts: offlineBook.getMaxAccounts() };
     const timeout = wait * 1000 + PAGE_TIMEOUT_MS;
     const page = await request({ path: '/sync/changes', params, timeout, signal });
+    if (page.cursor !== since) await onPage(page);
     unappliedPages.push({ ...page, accounts: page.accounts.map(unpackAccount) });
-    if (page.cursor !== since) onPage(page);
     return page;
   }
 

@@ -38,8 +38,9 @@ export function createOutboxQueue({ storage, userId, businessId }) {
 
   /** Takes in what other tabs have queued, corrected or discarded. */
   async function reloadItems() {
+    const canAdopt = (item) => item.businessId === businessId && !item.isSubmitting;
     const storedItems = (await itemStorage.loadItems()).filter(
-      (item) => item.businessId === businessId && !item.isSubmitting,
+      (item) => canAdopt(item) || findItem(item.id),
     );
     // An item that another tab has sent stays, because this tab's book may not include it yet.
     const activeItems = getItems().filter((item) => !needsAttention(item));
