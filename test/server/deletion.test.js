@@ -1,0 +1,147 @@
+import assert from 'node:assert/strict';
+import { after, before, describe, test } from 'node:test';
+import { purgeDueBusinesses } from '../../server/deletion/purgeDueBusinesses.js';
+import { addMilliseconds, DAY_MS } from '../../server/durations.js';
+import { assertRefusal } from '../support/assertRefusal.js';
+import { dumpBusiness, findTablesContaining } from '../support/businessRows.js';
+import { listSentMail } from '../support/sentMail.js';
+import { startTestServer } from '../support/testServer.js';
+import { createShop } from '../support/testShop.js';
+import { createStaffedShop } from './accessRules/callers.js';
+import { ACCESS_RULES, prepareRequest } from './accessRules/index.js';
+
+const PATH = '/account/delete-request';
+
+const server = await startTestServer();
+after(server.stop);
+
+const requestDeletion = (user) => user.post(PATH, { password: user.password });
+
+async function purgeAfter(durationMs) {
+  server.clock.advance(durationMs);
+  await purgeDueBusinesses(server.dependencies);
+}
+
+describe("an owner's request", () => {
+  test('needs the password', async () => {
+    const { owner } = await createShop(server);
+    assertRefusal(
+      await owner.request('post', PATH, { password: 'wrong' }),
+      422,
+      'wrong_password',
+      'password',
+    );
+  });
+
+  test('starts a 30-day countdown that every member sees', async () => {
+    const { owner, addMember } = await createShop(server);
+    const agent = await addMember('recovery');
+    await requestDeletion(owner);
+    const expected = addMilliseconds(server.clock.now(), 30 * DAY_MS).toISOString();
+    assert.equal((await agent.get('/me')).business.deleteAt, expected);
+  });
+
+  test('is mailed to every owner', async () => {
+    const { owner, addMember } = await createShop(server);
+    const partner = await addMember('owner');
+    await requestDeletion(owner);
+    const [mail] = await listSentMail(server, partner.email);
+    assert.deepEqual(mail.to.toSorted(), [owner.email, partner.email].sort());
+  });
+
+  test('keeps its date when it is repeated', async () => {
+    const { owner } = await createShop(server);
+    const { deleteAt } = await requestDeletion(owner);
+    server.clock.advance(DAY_MS);
+    assert.equal((await requestDeletion(owner)).deleteAt, deleteAt);
+  });
+
+  test('deletes nothing before the 30 days are over', async () => {
+    const { owner, business } = await createShop(server);
+    await requestDeletion(owner);
+    await purgeAfter(30 * DAY_MS - 1);
+    assert.equal((await owner.get('/business')).id, business.id);
+  });
+
+  test('deletes nothing once it is withdrawn', async () => {
+    const { owner, business } = await createShop(server);
+    await requestDeletion(owner);
+    await owner.delete(PATH);
+    await purgeAfter(31 * DAY_MS);
+    assert.deepEqual(await owner.get('/business'), business);
+  });
+});
+
+describe("a staff member's request", () => {
+  test('removes only the membership', async () => {
+    const { owner, business, addMember } = await createShop(server);
+    const staff = await addMember('staff');
+    await requestDeletion(staff);
+    assert.deepEqual(
+      [(await staff.get('/me')).member, await owner.get('/business')],
+      [null, business],
+    );
+  });
+
+  test('sent twice with its scope does not delete the login', async () => {
+    const staff = await (await createShop(server)).addMember('staff');
+    const body = { password: staff.password, scope: 'membership' };
+    await staff.post(PATH, body);
+    assertRefusal(await staff.request('post', PATH, body), 422, 'membership_changed');
+  });
+
+  test('made again with no business erases the e-mail address from every table', async () => {
+    const { owner, addMember } = await createShop(server);
+    const staff = await addMember('staff');
+    await owner.post('/invites', { role: 'staff', email: staff.email });
+    await requestDeletion(staff);
+    await requestDeletion(staff);
+    assert.deepEqual(await findTablesContaining(server.pool, staff.email), []);
+  });
+});
+
+describe('after the 30 days', () => {
+  let shop, neighbour, shopRows, neighbourRows;
+
+  /** Sends every write that a member can, so that a new table gets rows without a change here. */
+  async function createFilledShop() {
+    const filledShop = await createStaffedShop(server);
+    for (const [routeName, { allow, changesCaller }] of Object.entries(ACCESS_RULES)) {
+      if (routeName.startsWith('GET') || changesCaller || allow.includes('anonymous')) continue;
+      const caller = filledShop.callers[allow[0]];
+      await caller.request(...(await prepareRequest(routeName, filledShop, caller)));
+    }
+    return filledShop;
+  }
+
+  before(async () => {
+    [shop, neighbour] = await Promise.all([createFilledShop(), createFilledShop()]);
+    shopRows = await dumpBusiness(server.pool, shop.business.id);
+    neighbourRows = await dumpBusiness(server.pool, neighbour.business.id);
+    await requestDeletion(shop.owner);
+    await purgeAfter(30 * DAY_MS);
+  });
+
+  test('the business had rows in every business table', () => {
+    assert.deepEqual(
+      Object.keys(shopRows).filter((table) => shopRows[table].length === 0),
+      [],
+    );
+  });
+
+  test('no table holds anything of the business', async () => {
+    assert.deepEqual(await findTablesContaining(server.pool, shop.business.id), []);
+  });
+
+  test("no table holds the owner's login", async () => {
+    assert.deepEqual(await findTablesContaining(server.pool, shop.owner.session.user.id), []);
+  });
+
+  test('its staff keep a login with no business', async () => {
+    assert.equal((await shop.callers.staff.get('/me')).business, null);
+  });
+
+  test('its neighbour is untouched', async () => {
+    assert.deepEqual(await dumpBusiness(server.pool, neighbour.business.id), neighbourRows);
+  });
+});

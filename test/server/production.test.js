@@ -1,0 +1,157 @@
+import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtemp, readFile, rm } from 'node:fs/promises';
+import https from 'node:https';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { after, before, describe, test } from 'node:test';
+import { startMailListener } from '../../dev/runner/startMailListener.js';
+import { createLogger, logError } from '../../server/createLogger.js';
+import { runTransaction } from '../../server/database/runTransaction.js';
+import { assertRefusal } from '../support/assertRefusal.js';
+import { spawnServer, startServerProcess } from '../support/serverProcess.js';
+import { startTcpProxy } from '../support/tcpProxy.js';
+import { createTestDatabase } from '../support/testDatabase.js';
+import { createShop } from '../support/testShop.js';
+
+const database = await createTestDatabase();
+after(database.drop);
+const stoppedMailListener = await startMailListener(() => {});
+await stoppedMailListener.stop();
+const SETTINGS = { DATABASE_URL: database.databaseUrl, SMTP_URL: stoppedMailListener.url };
+
+test('it refuses to start with a short secret, and names the setting', async () => {
+  const serverProcess = spawnServer({ ...SETTINGS, AUTH_SECRET: 'short' });
+  assert.equal(await serverProcess.exitCode, 1);
+  assert.ok(serverProcess.outputLines.includes('AUTH_SECRET must have at least 32 characters'));
+});
+
+test('it serves HTTPS with TLS_CERT and TLS_KEY', async (t) => {
+  const directory = await mkdtemp(path.join(tmpdir(), 'qistwar-tls-'));
+  t.after(() => rm(directory, { recursive: true }));
+  const opensslArguments =
+    'req -x509 -newkey ed25519 -nodes -keyout key.pem -out cert.pem -subj /CN=test -addext subjectAltName=IP:127.0.0.1';
+  execFileSync('openssl', opensslArguments.split(' '), { cwd: directory, stdio: 'ignore' });
+  const [TLS_CERT, TLS_KEY] = ['cert.pem', 'key.pem'].map((name) => path.join(directory, name));
+  const server = await startServerProcess({
+    ...SETTINGS,
+    PUBLIC_URL: 'https://127.0.0.1',
+    TLS_CERT,
+    TLS_KEY,
+  });
+  t.after(() => server.stop());
+
+  const [response] = await once(
+    https.get(`${server.apiUrl}/health`, { ca: await readFile(TLS_CERT) }),
+    'response',
+  );
+  assert.equal(response.resume().statusCode, 200);
+});
+
+describe('with a service down', () => {
+  let databaseProxy, server, shop;
+
+  before(async () => {
+    const url = new URL(database.databaseUrl);
+    databaseProxy = await startTcpProxy({ host: url.hostname, port: url.port || 5432 });
+    url.host = `127.0.0.1:${databaseProxy.port}`;
+    server = await startServerProcess({ ...SETTINGS, DATABASE_URL: url.href });
+    shop = await createShop(server);
+  });
+
+  after(async () => {
+    await server.stop();
+    await databaseProxy.stop();
+  });
+
+  test('an invite is made although its mail fails', async () => {
+    const invite = await shop.owner.post('/invites', { role: 'staff', email: 'sana@example.test' });
+    assert.equal(invite.emailStatus, 'failed');
+  });
+
+  test('a request gets 503 while the database is unreachable', async (t) => {
+    await databaseProxy.stop();
+    t.after(databaseProxy.restart);
+    assertRefusal(await shop.owner.request('get', '/customers'), 503, 'database_unavailable');
+  });
+
+  test('writes work again once the database is back', async () => {
+    await databaseProxy.stop();
+    await shop.owner.request('get', '/customers');
+    await databaseProxy.restart();
+    assert.equal((await shop.addPayment(await shop.addPlan(), 500)).balanceAfter, 59_500);
+  });
+});
+
+describe('on SIGTERM', () => {
+  let server, shop, customer, payment, poll, exitCode;
+
+  async function waitForBlockedQuery() {
+    const findBlockedQuery = () =>
+      database.pool.query(
+        "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
+      );
+    while ((await findBlockedQuery()).rowCount === 0);
+  }
+
+  before(async () => {
+    server = await startServerProcess(SETTINGS);
+    shop = await createShop(server);
+    customer = await shop.addCustomer();
+    await shop.owner.get(`/customers?q=${customer.cnic}`);
+    await shop.owner.request('get', `/customers/${customer.mobile}`);
+    const plan = await shop.addPlan();
+    // Another business's poll, so that the payment is not what ends it.
+    const neighbour = (await createShop(server)).owner;
+    const { cursor } = await neighbour.get('/sync/changes');
+    poll = neighbour.request('get', `/sync/changes?since=${cursor}&wait=25`);
+
+    await runTransaction(database.pool, async (db) => {
+      await db.query('SELECT FROM accounts WHERE customer_id = $1 FOR UPDATE', [plan.customerId]);
+      payment = shop.addPayment(plan, 500);
+      await waitForBlockedQuery();
+      server.stop();
+      await server.waitForLog('Finishing open requests');
+    });
+    exitCode = await server.exitCode;
+  });
+
+  after(() => server.stop('SIGKILL'));
+
+  test('a payment in progress is answered', async () => {
+    assert.equal((await payment).balanceAfter, 59_500);
+  });
+
+  test('a long poll is answered', async () => {
+    assert.equal((await poll).status, 200);
+  });
+
+  test('the process exits with 0', () => {
+    assert.equal(exitCode, 0);
+  });
+
+  test('the log has the requests, but no CNIC, phone, e-mail address or token', () => {
+    const log = server.outputLines.join('\n');
+    const { email, password, session } = shop.owner;
+    const secrets = [
+      customer.cnic,
+      customer.mobile.slice(-10),
+      email,
+      password,
+      session.accessToken,
+    ];
+    assert.match(log, /"route":"\/payments","status":201/);
+    assert.deepEqual(
+      secrets.filter((secret) => log.includes(secret)),
+      [],
+    );
+  });
+});
+
+test("personal data in an error's message is masked in the log", () => {
+  const lines = [];
+  const logger = createLogger({ write: (line) => lines.push(line) });
+  logError(logger, new Error('35202-1234567-1, 0300 1234567, <ali@example.test>'), 'Failed');
+  assert.match(JSON.parse(lines[0]).stack, /^Error: \[masked\], \[masked\], <\[masked\]>\n/);
+});
