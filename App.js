@@ -8,9 +8,11 @@ import { ErrorBoundary } from './src/components/shell/ErrorBoundary.js';
 import { ServicesContext } from './src/hooks/useServices.js';
 import { AppNavigation } from './src/navigation/AppNavigation.js';
 import { fontAssets } from './src/styles/fontAssets.js';
+import { registerUrduFont } from './src/styles/registerUrduFont';
 
 // StackContainer hides the splash screen once the session is restored.
 SplashScreen.preventAutoHideAsync();
+registerUrduFont();
 
 /** The root component. `services` holds the optional `push` and `subscriptions` providers. */
 export function App({ services }) {

@@ -1,6 +1,6 @@
 const mapValues = require('lodash/mapValues');
 const nativewindPreset = require('nativewind/preset');
-const { colors, fontFamilies } = require('./src/styles/tokens.json');
+const { colors, fontFamilies, urduFontFamily } = require('./src/styles/tokens.json');
 
 module.exports = {
   content: { relative: true, files: ['./App.js', './src/**/*.js'] },
@@ -10,7 +10,12 @@ module.exports = {
   corePlugins: { fontWeight: false },
   theme: {
     colors,
-    fontFamily: mapValues(fontFamilies, (family) => [family, 'system-ui', 'sans-serif']),
+    fontFamily: mapValues(fontFamilies, (family) => [
+      family,
+      urduFontFamily,
+      'system-ui',
+      'sans-serif',
+    ]),
     fontSize: {
       xs: ['12px', '16px'],
       sm: ['14px', '20px'],

@@ -1,4 +1,4 @@
-import { KeyboardAvoidingView } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { ConfirmationHost } from './ConfirmationHost.js';
 import { ToastHost } from './ToastHost.js';
 
@@ -11,9 +11,11 @@ const FILL_STYLE = { flex: 1 };
 export function KitRoot({ children }) {
   return (
     <KeyboardAvoidingView behavior="padding" style={FILL_STYLE}>
-      {children}
-      <ConfirmationHost />
-      <ToastHost />
+      <View className="flex-1">
+        {children}
+        <ConfirmationHost />
+        <ToastHost />
+      </View>
     </KeyboardAvoidingView>
   );
 }

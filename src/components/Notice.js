@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { TONES } from '../styles/tones.js';
+import { isolatePhrases } from './bidiText.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 
@@ -24,12 +25,12 @@ export function Notice({ tone = 'primary', icon, title, message, className, chil
         <View className="flex-1 gap-0.5">
           {title ? (
             <Text variant="label" tone={tone} className="font-semibold">
-              {title}
+              {isolatePhrases(title)}
             </Text>
           ) : null}
           {message ? (
             <Text variant="caption" tone={tone}>
-              {message}
+              {isolatePhrases(message)}
             </Text>
           ) : null}
         </View>

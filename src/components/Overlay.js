@@ -39,9 +39,9 @@ export function Overlay({ label, onClose, onBackdropPress, className, children }
                   />
                 )}
               </View>
+              <ToastHost />
             </SafeAreaView>
           </KeyboardAvoidingView>
-          <ToastHost />
         </View>
       </SafeAreaProvider>
     </Modal>

@@ -26,8 +26,7 @@ function describeError(error) {
 
 /** Renders `children(data)`, or else the query's loading or error state, styled by `className`. */
 export function QueryView({ query, skeletonRowCount, className, children }) {
-  const isRemoved = query.error?.status === 404;
-  if (query.data && !isRemoved) return children(query.data);
+  if (query.data) return children(query.data);
   return (
     <View className={twMerge('grow', className)}>
       {query.error ? (

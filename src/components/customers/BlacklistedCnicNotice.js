@@ -1,4 +1,3 @@
-import { isolateText } from '../bidiText.js';
 import { Notice } from '../Notice.js';
 
 const EFFECTS_BY_KIND = {
@@ -15,7 +14,7 @@ export function BlacklistedCnicNotice({ kind, reason }) {
       tone={tone}
       icon="ban"
       title="This CNIC is blacklisted"
-      message={`Reason: ${isolateText(reason)}\n${text}`}
+      message={`Reason: ${reason}\n${text}`}
     />
   );
 }

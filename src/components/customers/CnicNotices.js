@@ -2,7 +2,6 @@ import { parseCnic } from '@qistwar/core/cnic.js';
 import { personEntries } from '@qistwar/core/schemas/customer.js';
 import { useWatch } from 'react-hook-form';
 import { useQuery } from '../../hooks/useQuery.js';
-import { isolateText } from '../bidiText.js';
 import { Button } from '../Button.js';
 import { Notice } from '../Notice.js';
 import { BlacklistedCnicNotice } from './BlacklistedCnicNotice.js';
@@ -15,7 +14,7 @@ function MatchNotice({ kind, match, tone, actionLabel, onAction }) {
     <Notice
       tone={tone}
       title={`Already a ${kind}`}
-      message={`This number belongs to ${isolateText(match.name)}.`}
+      message={`This number belongs to ${match.name}.`}
     >
       {onAction && (
         <Button

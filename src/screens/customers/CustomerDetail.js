@@ -4,6 +4,7 @@ import { QueryView } from '../../components/QueryView.js';
 import { CustomerRecoveryCard } from '../../components/recovery/CustomerRecoveryCard.js';
 import { CustomerTimeline } from '../../components/recovery/CustomerTimeline.js';
 import { ScrollBody } from '../../components/ScrollBody.js';
+import { useRefusedItems } from '../../hooks/useOutbox.js';
 import { useQuery } from '../../hooks/useQuery.js';
 import { CustomerGuarantorsCard } from './CustomerGuarantorsCard.js';
 import { CustomerNotices } from './CustomerNotices.js';
@@ -11,6 +12,7 @@ import { CustomerOwnerActions } from './CustomerOwnerActions.js';
 import { CustomerPaymentsCard } from './CustomerPaymentsCard.js';
 import { CustomerPlansCard } from './CustomerPlansCard.js';
 import { CustomerSummaryCard } from './CustomerSummaryCard.js';
+import { RefusedCustomerState } from './RefusedCustomerState.js';
 import { RiskCard } from './RiskCard.js';
 
 function CustomerSections({ customer, onDeleted }) {
@@ -43,6 +45,9 @@ function CustomerSections({ customer, onDeleted }) {
 /** A customer's page, as a screen of its own or beside the list. */
 export function CustomerDetail({ customerId, onDeleted }) {
   const query = useQuery(`/customers/${customerId}`);
+  const refusedItem = useRefusedItems().find(({ payload }) => payload.clientId === customerId);
+  if (refusedItem) return <RefusedCustomerState outboxItem={refusedItem} />;
+
   return (
     <ScrollBody width="wide" onRefresh={query.refresh} isRefreshing={query.isRefreshing}>
       <QueryView query={query}>

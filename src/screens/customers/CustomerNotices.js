@@ -29,8 +29,8 @@ export function CustomerNotices({ customer }) {
       {customer.isIncomplete && canEdit && (
         <Notice
           tone="warning"
-          title="Needed before a new sale"
-          message={`Add the ${listMissingProfileFields(customer).join(', ')}.`}
+          title="Details needed before a new sale"
+          message={`Missing: ${listMissingProfileFields(customer).join(', ')}.`}
         >
           <Button
             variant="inverse"

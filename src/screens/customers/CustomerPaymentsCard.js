@@ -1,8 +1,17 @@
+import { formatRupees } from '@qistwar/core/money.js';
 import { useNavigation } from '@react-navigation/native';
+import sumBy from 'lodash/sumBy.js';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { PaymentList } from '../../components/plans/PaymentList.js';
 import { Text } from '../../components/Text.js';
+
+function describeEmptyHistory({ plans, isFromBook }) {
+  if (isFromBook) return 'Earlier payments show when you are online.';
+  const openingAmount = sumBy(plans, 'openingAmount');
+  if (openingAmount === 0) return 'No payments yet.';
+  return `${formatRupees(openingAmount)} was paid before Qistwar, and nothing since.`;
+}
 
 export function CustomerPaymentsCard({ customer }) {
   const navigation = useNavigation();
@@ -24,9 +33,7 @@ export function CustomerPaymentsCard({ customer }) {
       }
     >
       {payments.length === 0 ? (
-        <Text variant="caption">
-          {customer.isFromBook ? 'Earlier payments show when you are online.' : 'No payments yet.'}
-        </Text>
+        <Text variant="caption">{describeEmptyHistory(customer)}</Text>
       ) : (
         <PaymentList payments={payments} showsProduct={customer.plans.length > 1} />
       )}

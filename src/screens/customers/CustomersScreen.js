@@ -61,7 +61,7 @@ export function CustomersScreen({ navigation, route }) {
     onEscape: clearSearch,
   });
   const isFiltered = searchTerm !== '' || filter !== 'all';
-  const hasNoCustomers = !isFiltered && query.data?.items.length === 0;
+  const hasNoCustomers = !isFiltered && customerCount === 0;
 
   return (
     <Screen
@@ -81,22 +81,24 @@ export function CustomersScreen({ navigation, route }) {
         </>
       }
       toolbar={
-        <View className={isWide ? 'flex-row items-center gap-5' : 'gap-3'}>
-          <SearchField
-            label="Search customers"
-            placeholder="Name, CNIC, phone, khata, IMEI"
-            className={isWide ? 'w-[340px]' : ''}
-            {...fieldProps}
-            {...keyboardProps}
-          />
-          <PillFilter
-            label="Filter"
-            options={FILTER_OPTIONS}
-            value={filter}
-            onChange={setFilter}
-            className={isWide ? 'flex-1' : ''}
-          />
-        </View>
+        !hasNoCustomers && (
+          <View className={isWide ? 'flex-row items-center gap-5' : 'gap-3'}>
+            <SearchField
+              label="Search customers"
+              placeholder="Name, CNIC, phone, khata, IMEI"
+              className={isWide ? 'w-[340px]' : ''}
+              {...fieldProps}
+              {...keyboardProps}
+            />
+            <PillFilter
+              label="Filter"
+              options={FILTER_OPTIONS}
+              value={filter}
+              onChange={setFilter}
+              className={isWide ? 'flex-1' : ''}
+            />
+          </View>
+        )
       }
     >
       <SplitView

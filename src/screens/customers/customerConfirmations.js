@@ -37,7 +37,7 @@ export function confirmRemoveFromBlacklist(customerId, name) {
     dialog: {
       title: 'Remove from the blacklist?',
       message: `${isolateText(name)} will be able to buy on installments again.`,
-      confirmLabel: 'Remove',
+      confirmLabel: 'Remove from blacklist',
       icon: 'checkmark-circle-outline',
     },
     successMessage: 'Removed from the blacklist',

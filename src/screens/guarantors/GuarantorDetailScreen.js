@@ -33,7 +33,9 @@ export function GuarantorDetailScreen({ navigation, route }) {
                 <Money amount={guarantor.totalAtStake} variant="display" />
                 <Text variant="caption">Still unpaid on the plans they guarantee</Text>
               </View>
-              <CallButton mobile={guarantor.mobile} name={guarantor.name} size="regular" />
+              {guarantor.mobile ? (
+                <CallButton mobile={guarantor.mobile} name={guarantor.name} size="regular" />
+              ) : null}
             </Card>
             <GuaranteedCustomersCard customers={guarantor.customers} />
             <ProfileCard person={guarantor} />

@@ -62,5 +62,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 360, height: 100 }),
 }));
 
+jest.mock('@react-native-community/datetimepicker', () => ({
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+
 // Only Metro can compile the style sheet.
 jest.mock('../../../src/styles/global.css', () => ({}));

@@ -1,0 +1,2 @@
+/** Android's system fonts cover Urdu. */
+export function registerUrduFont() {}
