@@ -1,3 +1,4 @@
+import partition from 'lodash/partition.js';
 import { GUARANTOR_FIELDS } from './fields.js';
 
 const CONTACT_MEANINGS = ['cnic', 'mobile'];
@@ -36,8 +37,17 @@ export function assignPersonColumns(matches) {
     if (person === 'guarantor') {
       return GUARANTOR_FIELDS.includes(lastPerson) ? lastPerson : findFreeGuarantor(meaning);
     }
-    const followsName = isFree('name') || (isBesideName && CONTACT_MEANINGS.includes(meaning));
-    return !followsName && isFree(CUSTOMER_FIELDS[meaning]) ? CUSTOMER_FIELDS : lastPerson;
+    const [guarantorMatches, otherMatches] = partition(
+      matches.filter((match) => match?.meaning === meaning),
+      (match) => match.person === 'guarantor',
+    );
+    const followsName = isBesideName && CONTACT_MEANINGS.includes(meaning);
+    // Where "Zamin CNIC" exists, a lone "CNIC" is the customer's wherever it stands.
+    const isCustomers =
+      otherMatches.length === 1
+        ? !followsName || guarantorMatches.length > 0
+        : !followsName && !isFree('name');
+    return isCustomers && isFree(CUSTOMER_FIELDS[meaning]) ? CUSTOMER_FIELDS : lastPerson;
   }
 
   function findField(match, nextMatch) {

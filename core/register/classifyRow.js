@@ -17,8 +17,10 @@ const hasWordFrom = (wordSet, cells) =>
   cells.some((cell) => splitWords(cell).some((word) => wordSet.has(word)));
 
 /** An agent's heading, a note, or a numbered line whose formulas all show 0. */
-function isCaption(cells) {
-  const filledCells = cells.filter((cell) => !isBlankCell(cell) && parseAmount(cell) !== 0);
+function isCaption(cells, cellsByField) {
+  const isFilled = (cell) => !isBlankCell(cell) && parseAmount(cell) !== 0;
+  if (!Object.values(cellsByField).some(isFilled)) return true;
+  const filledCells = cells.filter(isFilled);
   if (filledCells.length <= 1 || hasWordFrom(sectionWords, filledCells.slice(0, 1))) return true;
   return filledCells.length <= MAX_CELLS_IN_CAPTION && !filledCells.some(hasDigit);
 }
@@ -33,7 +35,7 @@ export function classifyRow(cells, cellsByField) {
   if (hasMobile && hasFigure) return 'account';
   if (!hasFigure) {
     if (!hasMobile && isHeaderRow(cells)) return 'header';
-    return isCaption(cells) ? 'caption' : 'account';
+    return isCaption(cells, cellsByField) ? 'caption' : 'account';
   }
   if (DATE_FIELDS.some((field) => parseRegisterDay(cellsByField[field] ?? ''))) return 'account';
   const hasOnlyFigures = Object.keys(cellsByField).every((field) => FIGURE_FIELDS.includes(field));

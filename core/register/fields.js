@@ -65,8 +65,6 @@ export const GUARANTOR_FIELDS = [1, 2].map((number) => ({
 
 export const DATE_FIELDS = ['saleDate', 'firstDueDate'];
 
-export const DATE_ORDER_LABELS = { day_first: 'Day first', month_first: 'Month first' };
-
 export const FIGURE_FIELDS = [
   'cashPrice',
   'totalPayable',

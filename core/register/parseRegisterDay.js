@@ -1,4 +1,5 @@
-import { addDays, parseDay } from '../days.js';
+import partition from 'lodash/partition.js';
+import { addDays, isDay, parseDay } from '../days.js';
 import { normalizeDigits } from '../digits.js';
 
 const MONTH_NAMES = [
@@ -56,20 +57,38 @@ export function parseRegisterDay(cell, dateOrder = 'day_first') {
   const parts = text.match(/\d+|[^\d\s/\\.,'،۔-]+/g) ?? [];
   if (parts.length !== 3) return null;
   const [first, second, third] = parts;
-  if (/^\d{4}$/.test(first)) return buildDay(third, second, first);
+  if (/^\d{4}$/.test(first)) {
+    return dateOrder === 'swapped'
+      ? buildDay(second, third, first)
+      : buildDay(third, second, first);
+  }
   const isMonthFirst =
     findMonthNumber(first) > 0 || (dateOrder === 'month_first' && findMonthNumber(second) === 0);
   return isMonthFirst ? buildDay(second, first, third) : buildDay(first, second, third);
 }
 
-/** True if some of `cells` exist only month first (05/18/2026) and none exists only day first. */
-export function suggestsMonthFirst(cells) {
+/**
+ * Returns the date order other than day first that a column's `cells` point to, or null.
+ *
+ * 'month_first': some date exists only that way (05/18/2026), and none exists only day first.
+ * 'swapped': Excel with US settings stores a typed 05/03/2026 as 3 May, and leaves 25/03/2026 as
+ * text. So every stored date has a day up to 12, and every text one a day over 12.
+ */
+export function findSuspectedDateOrder(cells) {
   const existsOnlyAs = (dateOrder, otherOrder) => (cell) =>
     !parseRegisterDay(cell, otherOrder) && parseRegisterDay(cell, dateOrder);
-  return (
-    !cells.some(existsOnlyAs('day_first', 'month_first')) &&
-    cells.some(existsOnlyAs('month_first', 'day_first'))
+  const isOnlyDayFirst = existsOnlyAs('day_first', 'month_first');
+  if (!cells.some(isOnlyDayFirst)) {
+    return cells.some(existsOnlyAs('month_first', 'day_first')) ? 'month_first' : null;
+  }
+  const [storedDays, textDays] = partition(
+    cells.filter((cell) => parseRegisterDay(cell)),
+    isDay,
   );
+  const isSwappable = (day) => parseRegisterDay(day, 'swapped');
+  const isSwapped =
+    storedDays.length > 0 && storedDays.every(isSwappable) && textDays.every(isOnlyDayFirst);
+  return isSwapped ? 'swapped' : null;
 }
 
 /** Formats a day as `05-Mar-2026`, which a spreadsheet of any locale reads and saves unchanged. */

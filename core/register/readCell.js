@@ -45,6 +45,9 @@ const createSchemaReader = (schema) => (cell) => {
 
 const treatZeroAsBlank = (read) => (cell) => (ZEROS.test(cell) || NIL.test(cell) ? {} : read(cell));
 
+/** A number format applied to a whole sheet turns a phone into 3,001,234,567.00. */
+const removeNumberFormat = (cell) => cell.replace(ZERO_DECIMALS, '').replace(/,(?=\d{3}\b)/g, '');
+
 function readName(cell) {
   return hasLetter(cell)
     ? createSchemaReader(personEntries.name)(cell)
@@ -52,7 +55,7 @@ function readName(cell) {
 }
 
 function readCnic(cell) {
-  const value = parseCnic(cell.replace(ZERO_DECIMALS, ''));
+  const value = parseCnic(removeNumberFormat(cell));
   if (!value) return { cause: 'does not have 13 digits.' };
   // 3.52021E+12, once saved as a number again, is 3520210000000.
   return /^\d{5}[1-9]0{7}$/.test(cell) ? { cause: ROUNDED_CAUSE } : { value };
@@ -60,7 +63,7 @@ function readCnic(cell) {
 
 /** Reads one or two numbers into `{ mobile, altPhone }`, either of which may be undefined. */
 function readPhones(cell) {
-  const single = parsePhone(cell.replace(ZERO_DECIMALS, ''));
+  const single = parsePhone(removeNumberFormat(cell));
   const phones = single ? [single] : cell.split(/\s*[/,;&،]\s*| (?=03\d\d)/).map(parsePhone);
   if (phones.includes(null)) return { cause: 'is not a phone number like 0300-1234567.' };
   if (phones.length > 2) return { cause: 'has more than two numbers.' };
@@ -93,14 +96,15 @@ function readMonths(cell) {
   return createSchemaReader(termEntries.months)(yearCount ? yearCount * MONTHS_PER_YEAR : months);
 }
 
-/** `dateOrder` is null while the file seems to be month first and the owner has not said so. */
-function readDay(cell, dateOrder) {
-  const value = parseRegisterDay(cell, dateOrder ?? 'day_first');
-  if (dateOrder === null && value !== parseRegisterDay(cell, 'month_first')) {
-    return { cause: 'may have the month first. Choose how the dates in this file are written.' };
+/** `dateOrders` has two entries while the file's order is in doubt and the owner has not chosen. */
+function readDay(cell, dateOrders) {
+  const [value, ...otherValues] = dateOrders.map((order) => parseRegisterDay(cell, order));
+  if (otherValues.some((otherValue) => otherValue !== value)) {
+    return { cause: 'may have its day and month swapped. Choose how the dates are written.' };
   }
-  const example = dateOrder === 'month_first' ? '03/25/2026' : '25/03/2026';
-  return value ? { value } : { cause: `is not a real date like ${example}.` };
+  if (value) return { value };
+  const existsSwapped = parseRegisterDay(cell) ?? parseRegisterDay(cell, 'month_first');
+  return { cause: existsSwapped ? 'has its day and month swapped.' : 'is not a real date.' };
 }
 
 function readCategory(cell) {
@@ -143,8 +147,8 @@ const READER_BY_FIELD = {
 };
 
 /** Reads a non-blank cell. Returns `{ value }`, or `{ problem }` with a sentence for the owner. */
-export function readCell(field, cell, dateOrder) {
+export function readCell(field, cell, dateOrders) {
   const damage = CAUSE_BY_PATTERN.find(([pattern]) => pattern.test(cell));
-  const { value, cause } = damage ? { cause: damage[1] } : READER_BY_FIELD[field](cell, dateOrder);
+  const { value, cause } = damage ? { cause: damage[1] } : READER_BY_FIELD[field](cell, dateOrders);
   return cause ? { problem: `${FIELD_LABELS[field]} “${shortenCell(cell)}” ${cause}` } : { value };
 }

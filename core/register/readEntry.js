@@ -18,11 +18,11 @@ const REQUIREMENTS = [
 ];
 
 /** Returns the row's values by field, or throws a RuleError that names every faulty cell. */
-function readValues(cellsByField, dateOrder) {
+function readValues(cellsByField, dateOrders) {
   const values = {};
   const problemByField = {};
   for (const [field, cell] of Object.entries(cellsByField)) {
-    const { value, problem } = readCell(field, cell, dateOrder);
+    const { value, problem } = readCell(field, cell, dateOrders);
     if (problem) problemByField[field] = problem;
     else values[field] = value;
   }
@@ -115,11 +115,11 @@ function buildProduct(values) {
 
 /**
  * Reads one account row into `{ customer, agentName, guarantors, plan, warning }`, or throws a
- * RuleError. `settings` is `{ today, dateOrder, hasNoAdvance, paidIncludesAdvance }`.
+ * RuleError. `settings` is `{ today, dateOrders, hasNoAdvance, paidIncludesAdvance }`.
  * `onQuestion(optionName)` is called for each option on which this row's result depends.
  */
 export function readEntry(cellsByField, settings, onQuestion) {
-  const values = readValues(cellsByField, settings.dateOrder);
+  const values = readValues(cellsByField, settings.dateOrders);
   if (isAdvanceUndetermined(values)) {
     onQuestion('hasNoAdvance');
     if (settings.hasNoAdvance) values.advance = 0;

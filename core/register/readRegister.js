@@ -3,7 +3,7 @@ import { getCellsByField, isBlankCell, shortenCell } from './cells.js';
 import { classifyRow } from './classifyRow.js';
 import { DATE_FIELDS, listMissingColumns } from './fields.js';
 import { createTooManyRowsError, MAX_ACCOUNT_ROWS } from './limits.js';
-import { suggestsMonthFirst } from './parseRegisterDay.js';
+import { findSuspectedDateOrder } from './parseRegisterDay.js';
 import { readEntry } from './readEntry.js';
 import { validateRepeatedHeader } from './readTable.js';
 
@@ -26,11 +26,11 @@ function separateRows({ rows, columns }) {
   return { accountRows, skippedRows };
 }
 
-function isDateOrderInDoubt(rows, columns) {
+function listDateCells(rows, columns) {
   const dateCells = columns
     .filter(({ field }) => DATE_FIELDS.includes(field))
     .flatMap(({ index }) => rows.map(({ cells }) => cells[index] ?? ''));
-  return suggestsMonthFirst([...new Set(dateCells)]);
+  return [...new Set(dateCells)];
 }
 
 function validateRowWidth(cells, columns) {
@@ -42,23 +42,25 @@ function validateRowWidth(cells, columns) {
 
 /**
  * Reads the rows of a table from readTable. Returns `entries` (see readEntry, plus `row`),
- * `problems` and `skippedRows` (each `{ row, message }`), the `dateOrder` used, and `questions`:
- * the names of the options whose answer changes how this file is read.
+ * `problems` and `skippedRows` (each `{ row, message }`), the `dateOrders` tried, the
+ * `suspectedDateOrder`, and `questions`: the options whose answer changes how this file is read.
  */
 export function readRegister(table, options, today) {
   const { columns, headerRow } = table;
   const missingColumns = listMissingColumns(columns);
   if (missingColumns.length > 0) {
     const problem = { row: headerRow, message: `No column holds ${missingColumns.join('; ')}.` };
-    return { entries: [], problems: [problem], skippedRows: [], questions: [], dateOrder: null };
+    return { entries: [], problems: [problem], skippedRows: [], questions: [] };
   }
 
   const { accountRows, skippedRows } = separateRows(table);
-  const isInDoubt = isDateOrderInDoubt(accountRows, columns);
-  const dateOrder = options.dateOrder ?? (isInDoubt ? null : 'day_first');
-  const questions = new Set(isInDoubt ? ['dateOrder'] : []);
+  const suspectedDateOrder = findSuspectedDateOrder(listDateCells(accountRows, columns));
+  const dateOrders = options.dateOrder
+    ? [options.dateOrder]
+    : ['day_first', suspectedDateOrder].filter(Boolean);
+  const questions = new Set(suspectedDateOrder ? ['dateOrder'] : []);
   const addQuestion = (optionName) => questions.add(optionName);
-  const settings = { ...options, dateOrder, today };
+  const settings = { ...options, dateOrders, today };
   const entries = [];
   const problems = [];
   for (const { number, cells } of accountRows) {
@@ -71,5 +73,12 @@ export function readRegister(table, options, today) {
       problems.push({ row: number, message: error.message });
     }
   }
-  return { entries, problems, skippedRows, questions: [...questions], dateOrder };
+  return {
+    entries,
+    problems,
+    skippedRows,
+    questions: [...questions],
+    dateOrders,
+    suspectedDateOrder,
+  };
 }

@@ -42,9 +42,9 @@ function buildHeading({ field, heading }) {
 }
 
 /** Rewrites what a spreadsheet would damage on opening a CSV file: long numbers and dates. */
-function protectCell(cell, field, dateOrder) {
+function protectCell(cell, field, dateOrders) {
   if (DATE_FIELDS.includes(field)) {
-    const { value } = readCell(field, cell, dateOrder);
+    const { value } = readCell(field, cell, dateOrders);
     return value ? formatDayWithMonthName(value) : cell;
   }
   if (!/^\+?\d+$/.test(cell)) return cell;
@@ -54,7 +54,7 @@ function protectCell(cell, field, dateOrder) {
 }
 
 /** Returns the heading row and the rows of `table` that have a problem, each with its message. */
-export function buildProblemRows(table, problems, dateOrder) {
+export function buildProblemRows(table, problems, dateOrders) {
   const messageByRow = new Map(problems.map(({ row, message }) => [row, message]));
   // A file that was mended once already has the note columns.
   const isKept = (_, index) => !NOTE_HEADINGS.includes(table.columns[index]?.heading);
@@ -64,7 +64,7 @@ export function buildProblemRows(table, problems, dateOrder) {
       messageByRow.get(number),
       number,
       ...cells
-        .map((cell, index) => protectCell(cell, table.columns[index]?.field ?? '', dateOrder))
+        .map((cell, index) => protectCell(cell, table.columns[index]?.field ?? '', dateOrders))
         .filter(isKept),
     ]);
   return [[...NOTE_HEADINGS, ...table.columns.map(buildHeading).filter(isKept)], ...rows];

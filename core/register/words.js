@@ -1,11 +1,8 @@
 import { normalizeForSearch } from '../search.js';
 
-// Latin and Arabic-script letters.
-const LETTERS = 'a-z\\u00c0-\\u024f\\u0621-\\u064a\\u066e-\\u06d3';
-const LETTER_PATTERN = new RegExp(`[${LETTERS}]`, 'i');
-const WORD_PATTERN = new RegExp(`1st|2nd|\\d+|[${LETTERS}]+`, 'g');
+const WORD_PATTERN = /1st|2nd|\d+|\p{L}+/gu;
 
-export const hasLetter = (text) => LETTER_PATTERN.test(text);
+export const hasLetter = (text) => /\p{L}/u.test(text);
 
 /** Splits text into normalized words and numbers: `Father'sName2` gives father, name, 2. */
 export function splitWords(text) {

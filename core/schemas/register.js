@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { DATE_ORDER_LABELS, FIELD_LABELS } from '../register/fields.js';
+import { FIELD_LABELS } from '../register/fields.js';
 import { MAX_COLUMNS } from '../register/limits.js';
 import { clientIdField, createChoiceField, createIntegerField, makeOptional } from './fields.js';
 
@@ -24,7 +24,9 @@ const optionEntries = {
   ),
   hasNoAdvance: v.optional(v.boolean('hasNoAdvance must be true or false.')),
   paidIncludesAdvance: v.optional(v.boolean('paidIncludesAdvance must be true or false.')),
-  dateOrder: v.optional(createChoiceField('how the dates are written', DATE_ORDER_LABELS)),
+  dateOrder: v.optional(
+    v.picklist(['day_first', 'month_first', 'swapped'], 'Choose how the dates are written.'),
+  ),
 };
 
 /** The text fields of an import's multipart body. */

@@ -27,6 +27,7 @@ export function presentReport(layout, register, match) {
     ...layout,
     missingColumns: listMissingColumns(layout.columns),
     questions: register.questions,
+    suspectedDateOrder: register.suspectedDateOrder ?? null,
     ...summarizeSales(match.sales),
     alreadyImported: match.repeatedCount,
     sampleAccounts: match.sales.slice(0, SAMPLE_ACCOUNT_COUNT).map((sale) => ({

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { RuleError } from '@qistwar/core/errors.js';
 import { buildSheetRow } from '@qistwar/core/register/cells.js';
 import { createTooManyRowsError, MAX_SHEET_ROWS } from '@qistwar/core/register/limits.js';
@@ -8,6 +9,8 @@ function convertSheet({ sheet, data }) {
   const rows = [];
   for (let index = 0; index < data.length; index += 1) {
     const row = buildSheetRow(data[index], index + 1);
+    // Released at once, so that the sheet is never in memory twice.
+    data[index] = null;
     if (row && rows.push(row) > MAX_SHEET_ROWS) throw createTooManyRowsError();
   }
   return { name: sheet, rows };
@@ -17,7 +20,10 @@ function convertSheet({ sheet, data }) {
 export async function readWorkbook(buffer) {
   try {
     await validateWorkbookSize(buffer);
-    return (await readXlsxFile(buffer)).map(convertSheet);
+    const sheets = await readXlsxFile(buffer);
+    // The library's streams hold the unpacked XML until the event loop turns.
+    await setImmediate();
+    return sheets.map(convertSheet);
   } catch (error) {
     if (error instanceof RuleError) throw error;
     const message =

@@ -39,6 +39,6 @@ export const registerTasks = {
     const table = readTable(await readSheets(context.fileBytes), context.options);
     const register = readRegister(table, context.options, context.today);
     const problems = listProblems(register, await matchWithoutSaving(context, register));
-    return buildCsvFile(buildProblemRows(table, problems, register.dateOrder));
+    return buildCsvFile(buildProblemRows(table, problems, register.dateOrders));
   },
 };

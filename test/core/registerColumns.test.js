@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { correctColumns, FIELD_LABELS } from '@qistwar/core/register/fields.js';
 import { guessColumns } from '@qistwar/core/register/guessColumns.js';
+import fc from 'fast-check';
+import { PROPERTY_OPTIONS } from '../support/planFixtures.js';
 
 /** Takes headings, or `[heading, ...samples]`. */
 function guessFields(...columns) {
@@ -131,4 +133,27 @@ test('a correction takes its field away from the column that had it', () => {
     corrected.map(({ field }) => field),
     [null, 'balance'],
   );
+});
+
+test('the order of columns does not matter where no heading repeats', () => {
+  const fieldByHeading = {
+    Name: 'name',
+    Mobile: 'mobile',
+    CNIC: 'cnic',
+    Item: 'productName',
+    Zamin: 'guarantor1Name',
+    'Zamin Phone': 'guarantor1Mobile',
+    'Zamin CNIC': 'guarantor1Cnic',
+    Address: 'address',
+    Agent: 'agentName',
+  };
+  const allHeadings = Object.keys(fieldByHeading);
+  const orders = fc.shuffledSubarray(allHeadings, { minLength: allHeadings.length });
+  const property = fc.property(orders, (headings) => {
+    assert.deepEqual(
+      guessFields(...headings),
+      headings.map((heading) => fieldByHeading[heading]),
+    );
+  });
+  fc.assert(property, PROPERTY_OPTIONS);
 });

@@ -44,6 +44,7 @@ const PROBLEM_CASES = [
   [{ Name: '-do-' }, /points to another row/],
   [{ Name: 'A'.repeat(101) }, /100 characters or fewer/],
   [{ Item: 'LED\u000043' }, /hidden character/],
+  [{ Date: '31/04/2026' }, /is not a real date/],
   [{ Date: '' }, /sale date is missing/],
   [{ Date: '16/01/2027' }, /cannot be after today/],
   [{ Balance: '' }, /balance, or what was paid, is missing/],
@@ -133,4 +134,25 @@ test('reads the month first when the owner says so', async () => {
 test('splits two numbers in the mobile cell', async () => {
   const { customer } = await readEntry({ Mobile: '042-35761234, 0300 0000101' });
   assert.deepEqual([customer.mobile, customer.altPhone], ['+923000000101', '+924235761234']);
+});
+
+test('names the cause for one month-first date among day-first ones', async () => {
+  const csv = buildRegisterCsv({}, { Date: '25/03/2026' }, { Date: '05/18/2026' });
+  const { problems } = await readRegisterFile(csv);
+  assert.deepEqual(problems, [
+    { row: 4, message: 'Sale date “05/18/2026” has its day and month swapped.' },
+  ]);
+});
+
+test('asks about dates that Excel seems to have swapped, and swaps them back', async () => {
+  const csv = buildRegisterCsv({ Date: '2026-05-03' }, { Date: '25/03/2026' });
+  const listSaleDates = ({ entries }) => entries.map(({ plan }) => plan.saleDate);
+  assert.deepEqual(listSaleDates(await readRegisterFile(csv)), ['2026-03-25']);
+  const answered = await readRegisterFile(csv, { dateOrder: 'swapped' });
+  assert.deepEqual(listSaleDates(answered), ['2026-03-05', '2026-03-25']);
+});
+
+test('reads a phone and a CNIC that a number format has grouped', async () => {
+  const { customer } = await readEntry({ Mobile: '3,000,000,101.00', CNIC: '3,520,200,001,011' });
+  assert.deepEqual([customer.mobile, customer.cnic], ['+923000000101', '3520200001011']);
 });

@@ -24,8 +24,8 @@ async function readAccounts(content, options) {
 }
 
 async function buildProblemFile(content, options) {
-  const { table, problems, dateOrder } = await readRegisterFile(content, options);
-  return buildCsvFile(buildProblemRows(table, problems, dateOrder));
+  const { table, problems, dateOrders } = await readRegisterFile(content, options);
+  return buildCsvFile(buildProblemRows(table, problems, dateOrders));
 }
 
 test('reads the same accounts from the register as a shop keeps it', async () => {

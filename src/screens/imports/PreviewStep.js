@@ -37,11 +37,7 @@ export function PreviewStep({ flow }) {
       }
       footer={footer}
     >
-      <QuestionsCard
-        questions={report.questions}
-        options={upload.options}
-        onChange={flow.applyOptions}
-      />
+      <QuestionsCard report={report} options={upload.options} onChange={flow.applyOptions} />
       <ReportFigures report={report} />
       <ProblemsCard report={report} upload={upload} />
       <RowNotesCard

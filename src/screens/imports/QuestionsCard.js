@@ -1,4 +1,3 @@
-import { DATE_ORDER_LABELS } from '@qistwar/core/register/fields.js';
 import { Card } from '../../components/Card.js';
 import { Checkbox } from '../../components/Checkbox.js';
 import { ChoiceGroup } from '../../components/form/ChoiceGroup.js';
@@ -9,8 +8,19 @@ const CONFIRMATION_LABELS = {
   paidIncludesAdvance: 'The amounts paid include the advance',
 };
 
+const DATE_QUESTION_BY_SUSPECTED_ORDER = {
+  month_first: {
+    hint: '05/03/2026 is 5 March with the day first, and 3 May with the month first.',
+    options: toOptions({ day_first: 'Day first', month_first: 'Month first' }),
+  },
+  swapped: {
+    hint: 'Excel with American settings takes a typed 05/03/2026 as 3 May. Choose one, then compare the sale dates below with your register.',
+    options: toOptions({ swapped: 'Swap day and month back', day_first: 'Keep as Excel has them' }),
+  },
+};
+
 /** Asks what the file leaves open. `questions` names the options, and `onChange` gets one of them. */
-export function QuestionsCard({ questions, options, onChange }) {
+export function QuestionsCard({ report: { questions, suspectedDateOrder }, options, onChange }) {
   if (questions.length === 0) return null;
   const confirmations = Object.keys(CONFIRMATION_LABELS).filter((name) => questions.includes(name));
   return (
@@ -18,8 +28,7 @@ export function QuestionsCard({ questions, options, onChange }) {
       {questions.includes('dateOrder') && (
         <ChoiceGroup
           label="How are the dates written?"
-          hint="05/03/2026 is 5 March with the day first, and 3 May with the month first."
-          options={toOptions(DATE_ORDER_LABELS)}
+          {...DATE_QUESTION_BY_SUSPECTED_ORDER[suspectedDateOrder]}
           value={options.dateOrder}
           onChange={(dateOrder) => onChange({ dateOrder })}
         />

@@ -26,6 +26,8 @@ export function StepPage({ flow, icon, tone, title, description, footer, childre
         stepIndex > 0 && upload.file.name,
       ])}
       onBack={goToPreviousStep}
+      // A step's body may hold no control, and the keyboard must still be able to scroll it.
+      tabIndex={0}
       toolbar={<StepIndicator steps={STEPS} stepIndex={stepIndex} />}
       footer={
         footer && (
