@@ -1,24 +1,17 @@
-import { addDays, getBusinessDay, getDayStart } from '@qistwar/core/days.js';
+import { getBusinessDay } from '@qistwar/core/days.js';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
+
+// One timer set for midnight would be wrong after the phone sleeps or its clock is corrected.
+const CHECK_INTERVAL_MS = 10_000;
 
 const getToday = () => getBusinessDay(Date.now());
 
 function subscribeToDayChange(onChange) {
-  let timer;
-  function scheduleCheck() {
-    clearTimeout(timer);
-    timer = setTimeout(checkDay, getDayStart(addDays(getToday(), 1)) - Date.now());
-  }
-  function checkDay() {
-    onChange();
-    scheduleCheck();
-  }
-  scheduleCheck();
-  // Timers stop while the phone sleeps, so the day is checked on return too.
-  const subscription = AppState.addEventListener('change', checkDay);
+  const timer = setInterval(onChange, CHECK_INTERVAL_MS);
+  const subscription = AppState.addEventListener('change', onChange);
   return () => {
-    clearTimeout(timer);
+    clearInterval(timer);
     subscription.remove();
   };
 }

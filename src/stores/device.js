@@ -7,8 +7,7 @@ import { systemClock } from '../services/systemClock.js';
 import { tokenStorage } from '../services/tokenStorage';
 import { createDevice } from './createDevice.js';
 
-/** The app's one data layer. */
-export const device = createDevice({
+export const DEVICE_DEPENDENCIES = {
   api: apiClient,
   tokenStorage,
   cacheStorage,
@@ -16,4 +15,7 @@ export const device = createDevice({
   createPhotoPart,
   clock: systemClock,
   limits: STORAGE_LIMITS,
-});
+};
+
+/** The app's one data layer. */
+export const device = createDevice(DEVICE_DEPENDENCIES);

@@ -1,3 +1,4 @@
+import { EventEmitter, once } from 'node:events';
 import mapValues from 'lodash/mapValues.js';
 import { createAxiosAdapter } from './createAxiosAdapter.js';
 import { dispatchRequest } from './dispatchRequest.js';
@@ -26,12 +27,18 @@ export function createFakeApi({ clock = { now: () => new Date() } } = {}) {
     usersByRefreshToken: new Map(),
   };
   const appRequests = [];
+  const events = new EventEmitter().setMaxListeners(0);
+  let writeCount = 0;
   let isOffline = false;
 
   async function sendRequest(request) {
     const response = await dispatchRequest(state, parseRequest(request)).catch(
       convertErrorToResponse,
     );
+    if (request.method !== 'get') {
+      writeCount += 1;
+      events.emit('write');
+    }
     return { status: response.status, body: cloneAsJson(response.body) };
   }
 
@@ -61,6 +68,9 @@ export function createFakeApi({ clock = { now: () => new Date() } } = {}) {
     setOffline(nextIsOffline) {
       isOffline = nextIsOffline;
     },
+
+    getWriteCount: () => writeCount,
+    waitForWrite: () => once(events, 'write'),
 
     expireAccessTokens: () => state.usersByAccessToken.clear(),
   };

@@ -91,7 +91,7 @@ function createPersonRoute({ recordName, schema, describePerson }) {
       const message = `A ${recordName} with this CNIC already exists.`;
       throw createConflictError('cnic_exists', 'cnic', message);
     }
-    const id = randomUUID();
+    const id = recordName === 'customer' ? body.clientId : randomUUID();
     const audit = { createdBy: member.id, createdAt: now, updatedAt: now };
     shop[tableName].push({ id, ...pickFields(body, schema.entries), ...audit });
     return describePerson(context, id);

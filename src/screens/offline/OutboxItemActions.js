@@ -19,7 +19,7 @@ export function OutboxItemActions({ item }) {
     const isConfirmed = await confirmAction({
       title: 'Discard this change?',
       message: 'It was never saved in the shop, and will be removed from this device.',
-      confirmLabel: 'Discard',
+      confirmLabel: 'Discard change',
       tone: 'danger',
       icon: 'trash-outline',
     });
