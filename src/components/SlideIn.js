@@ -1,16 +1,16 @@
-import { useEffect } from 'react';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useState } from 'react';
+import { View } from 'react-native';
 
-const DURATION_MS = 180;
+let animationModule = null;
 
-/** Moves its children into position on mount, from `offsetY` points below. */
-export function SlideIn({ offsetY, style, children }) {
-  const translateY = useSharedValue(offsetY);
-  const animatedStyle = useAnimatedStyle(() => ({ transform: [{ translateY: translateY.get() }] }));
+/** Reanimated is a fifth of the portal's JavaScript, so it is loaded after sign-in. */
+export async function loadSlideAnimation() {
+  animationModule = await import('./AnimatedSlideIn.js');
+}
 
-  useEffect(() => {
-    translateY.set(withTiming(0, { duration: DURATION_MS }));
-  }, [translateY]);
-
-  return <Animated.View style={[style, animatedStyle]}>{children}</Animated.View>;
+/** An AnimatedSlideIn, or a plain View when it mounts before `loadSlideAnimation` has finished. */
+export function SlideIn({ offsetY, ...viewProps }) {
+  const [AnimatedSlideIn] = useState(() => animationModule?.AnimatedSlideIn);
+  if (!AnimatedSlideIn) return <View {...viewProps} />;
+  return <AnimatedSlideIn offsetY={offsetY} {...viewProps} />;
 }

@@ -1,5 +1,7 @@
+import noop from 'lodash/noop.js';
 import { useEffect, useMemo, useState } from 'react';
 import { Platform } from 'react-native';
+import { loadSlideAnimation } from '../components/SlideIn.js';
 import { createMemberLinking } from './linking.js';
 import { MemberLayout } from './MemberLayout.js';
 import { getRoleRoutes } from './routes/index.js';
@@ -17,6 +19,7 @@ export function MemberNavigation({ role, initialPath, onReady }) {
   useEffect(() => {
     // A browser tab must hold every screen before it goes offline. The Android bundle already does.
     if (Platform.OS === 'web') prefetchScreens([...tabRoutes, ...stackRoutes]);
+    loadSlideAnimation().catch(noop);
   }, [tabRoutes, stackRoutes]);
 
   return (

@@ -1,5 +1,6 @@
 import { ROLE_LABELS } from '@qistwar/core/labels.js';
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { View } from 'react-native';
 import { Avatar } from '../components/Avatar.js';
 import { Icon } from '../components/Icon.js';
@@ -48,6 +49,16 @@ function MemberSummary() {
 /** The tabs of the wide layout. `stackState` and `navigation` belong to the member's stack. */
 export function NavigationRail({ routes, stackState, navigation }) {
   const selectedName = getFocusedRouteNameFromRoute(stackState.routes[0]) ?? 'Home';
+  const requestedTab = stackState.routes[0].params?.requestedTab;
+
+  // Closing the pushed screens and changing the tab are separate updates. As one, they would replace
+  // the browser's first history entry, and Back would leave the portal and sign the user out.
+  useEffect(() => {
+    if (!requestedTab) return undefined;
+    const timer = setTimeout(() => navigation.navigate('Tabs', { screen: requestedTab }));
+    return () => clearTimeout(timer);
+  }, [navigation, requestedTab]);
+
   return (
     <View role="navigation" className="w-56 border-r border-line bg-card">
       <View className="px-5 py-4">
@@ -59,7 +70,7 @@ export function NavigationRail({ routes, stackState, navigation }) {
             key={route.name}
             route={route}
             isSelected={route.name === selectedName}
-            onPress={() => navigation.popTo('Tabs', { screen: route.name })}
+            onPress={() => navigation.popTo('Tabs', { requestedTab: route.name })}
           />
         ))}
       </View>

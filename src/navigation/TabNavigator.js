@@ -1,9 +1,13 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { enableScreens } from 'react-native-screens';
 import { Icon } from '../components/Icon.js';
 import { useIsWide } from '../hooks/useIsWide.js';
 import { colors, fontFamilies } from '../styles/theme.js';
 import { LazyScreen } from './LazyScreen.js';
+
+// Off by default on web, where the keyboard would then reach the controls of hidden tabs.
+enableScreens();
 
 const Tab = createBottomTabNavigator();
 

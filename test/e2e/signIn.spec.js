@@ -1,4 +1,4 @@
-import { expectAccessible, getButton, getField, signIn, submitSignIn } from './support/actions.js';
+import { expectAccessible, getButton, getField, signIn } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
 
 test('Acceptance check 1: New business', { tag: '@responsive' }, async ({ page }) => {

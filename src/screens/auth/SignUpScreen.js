@@ -4,6 +4,7 @@ import { EmailField } from '../../components/form/EmailField.js';
 import { PasswordField } from '../../components/form/PasswordField.js';
 import { TextField } from '../../components/form/TextField.js';
 import { useSchemaForm } from '../../components/form/useSchemaForm.js';
+import { openPrivacyPolicy } from '../../components/shell/openPrivacyPolicy.js';
 import { signUp } from '../../stores/sessionActions.js';
 import { AuthPage } from './AuthPage.js';
 import { SubmitButton } from './SubmitButton.js';
@@ -42,10 +43,11 @@ export function SignUpScreen({ navigation }) {
       />
       <SubmitButton form={form} title="Create account" />
       <Button
-        variant="ghost"
+        variant="tint"
         title="I already have an account"
         onPress={() => navigation.popTo('SignIn')}
       />
+      <Button variant="ghost" size="small" title="Privacy policy" onPress={openPrivacyPolicy} />
     </AuthPage>
   );
 }

@@ -19,7 +19,7 @@ export function DashboardFigures({ dashboard }) {
         value={formatRupees(dueToday.amount)}
         caption={formatCount(dueToday.count, 'installment')}
         tone="warning"
-        onPress={() => navigation.navigate('Recovery', { tab: 'calendar', date: today })}
+        onPress={() => navigation.navigate('Recovery', { tab: 'calendar' })}
       />
       <FigureCard
         label="Overdue"

@@ -1,5 +1,6 @@
 import { formatDay } from '@qistwar/core/days.js';
 import { joinDetails } from '../../components/bidiText.js';
+import { HeldPaymentsNotice } from '../../components/offline/HeldPaymentsNotice.js';
 import { QueryView } from '../../components/QueryView.js';
 import { Screen } from '../../components/Screen.js';
 import { DeletionNotice } from '../../components/settings/DeletionNotice.js';
@@ -9,6 +10,7 @@ import { useSessionStore } from '../../stores/sessionStore.js';
 import { DashboardFigures } from './DashboardFigures.js';
 import { FirstCustomerCard } from './FirstCustomerCard.js';
 import { QuickActions } from './QuickActions.js';
+import { TodaysWork } from './TodaysWork.js';
 
 export function HomeScreen() {
   const { business, member } = useSessionStore();
@@ -25,11 +27,14 @@ export function HomeScreen() {
       isRefreshing={query.isRefreshing}
     >
       <DeletionNotice />
+      <HeldPaymentsNotice />
       <QueryView query={query}>
         {(dashboard) => (
           <>
+            {!dashboard.hasCustomers && <FirstCustomerCard />}
             <DashboardFigures dashboard={dashboard} />
-            {dashboard.hasCustomers ? <QuickActions /> : <FirstCustomerCard />}
+            {dashboard.hasCustomers && <QuickActions />}
+            {dashboard.hasCustomers && <TodaysWork role={member.role} />}
           </>
         )}
       </QueryView>

@@ -8,7 +8,7 @@ import { usePermission } from '../../hooks/usePermission.js';
 import { colors } from '../../styles/theme.js';
 
 function QuickAction({ title, icon, isPrimary, onPress }) {
-  const layoutClasses = useIsWide() ? 'min-h-14 flex-row gap-2' : 'gap-1';
+  const layoutClasses = useIsWide() ? 'min-h-14 basis-0 flex-row gap-2' : 'gap-1';
   const colorClasses = isPrimary ? 'border-primary bg-primary' : 'border-line bg-card';
   return (
     <Touchable
