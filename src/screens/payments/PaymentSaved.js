@@ -58,7 +58,7 @@ export function PaymentSaved({ plan, payment }) {
 
   return (
     <Screen title="Payment saved" subtitle={plan.customer.name} width="form">
-      <View ref={summaryRef} tabIndex={-1} className="outline-none">
+      <View ref={summaryRef} tabIndex={-1} className="web:outline-none">
         <ReceiptSummary receipt={receipt} isPending={payment.isPending} />
       </View>
       <MessageButton

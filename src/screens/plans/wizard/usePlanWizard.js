@@ -24,8 +24,7 @@ async function createPlan(body, navigation) {
   } else {
     showToast('Sale saved');
   }
-  navigation.replace('PlanDetail', { planId: plan.id });
-  navigation.navigate('Agreement', { planId: plan.id });
+  navigation.replace('Agreement', { planId: plan.id });
 }
 
 /** One form for all five steps. Submitting it validates the current step and moves on. */

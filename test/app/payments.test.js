@@ -1,0 +1,137 @@
+import { addDays, getBusinessDay } from '@qistwar/core/days.js';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { fillFields, pressButton, pressControl } from './support/actions.js';
+import { createFakeShop, renderApp } from './support/renderApp.js';
+
+const today = getBusinessDay(Date.now());
+let api, shop, plan;
+
+beforeEach(async () => {
+  ({ api, shop } = await createFakeShop());
+  plan = await shop.addPlan();
+});
+
+const openPayment = (params = { planId: plan.id }) =>
+  renderApp({ api, user: shop.owner, route: 'RecordPayment', params });
+const findAmountField = () => screen.findByLabelText('Amount');
+const listPayments = async () => (await shop.owner.get('/payments')).items;
+
+async function savePayment() {
+  await pressButton('Save payment');
+  await screen.findByText('Payment saved');
+}
+
+describe('finding the plan', () => {
+  test("a customer's only open plan opens at once", async () => {
+    await openPayment({});
+    await pressButton(/Imran Yousaf/);
+    expect(await findAmountField()).toHaveDisplayValue('10,000');
+  });
+
+  test('a customer with two open plans is asked which', async () => {
+    const { customerId } = plan;
+    await shop.addPlan({ customerId, productName: 'Haier fridge', months: 12 });
+    await openPayment({ customerId });
+    await pressButton(/Haier fridge/);
+    expect(await findAmountField()).toHaveDisplayValue('5,000');
+  });
+
+  test('a paid-off plan offers no form', async () => {
+    await shop.addPayment(plan, 60_000);
+    await openPayment();
+    expect(await screen.findByText('Nothing to pay')).toBeOnTheScreen();
+  });
+});
+
+describe('the amount', () => {
+  test('is filled in with everything that is due', async () => {
+    const latePlan = await shop.addPlan({ firstDueDate: addDays(today, -40) });
+    await shop.addPayment(latePlan, 4_000);
+    await openPayment({ planId: latePlan.id });
+    expect(await findAmountField()).toHaveDisplayValue('16,000');
+  });
+
+  test('follows the fresh plan when the cached one is out of date', async () => {
+    await openPayment();
+    await fillFields({ Amount: '4000' });
+    await savePayment();
+    await pressButton('Next payment');
+    await pressButton(/Imran Yousaf/);
+    await waitFor(() => expect(screen.getByLabelText('Amount')).toHaveDisplayValue('6,000'));
+  });
+
+  test('shows its allocation before saving', async () => {
+    await openPayment();
+    await fillFields({ Amount: '26000' });
+    expect(screen.getByLabelText('Allocation')).toHaveTextContent(
+      /Installments 1 and 2.*Rs 20,000.*Rs 4,000 still to pay.*Rs 6,000.*Rs 34,000/,
+    );
+  });
+
+  test('is not sent when it exceeds the balance', async () => {
+    await openPayment();
+    await fillFields({ Amount: '60001' });
+    await pressButton('Save payment');
+    expect(screen.getByText('Rs 60,001 exceeds balance of Rs 60,000.')).toBeOnTheScreen();
+    expect(api.listRequests('post', '/payments')).toEqual([]);
+  });
+
+  test('is kept when the server refuses it', async () => {
+    await openPayment();
+    await fillFields({ Amount: '60000' });
+    await shop.addPayment(plan, 10_000);
+    await pressButton('Save payment');
+    expect(await screen.findByText('Rs 60,000 exceeds balance of Rs 50,000.')).toBeOnTheScreen();
+    expect(await findAmountField()).toHaveDisplayValue('60,000');
+  });
+});
+
+describe('the transaction reference', () => {
+  test('warns when it was used before', async () => {
+    await shop.addPayment(plan, 500, { method: 'mobile_wallet', reference: 'TX77' });
+    await openPayment();
+    await pressControl('radio', 'Mobile wallet');
+    await fillFields({ 'Transaction reference': 'TX77' });
+    expect(await screen.findByText(/^Rs 500 from Imran Yousaf/)).toBeOnTheScreen();
+  });
+
+  test('is dropped when the method changes back to cash', async () => {
+    await openPayment();
+    await pressControl('radio', 'Bank transfer');
+    await fillFields({ 'Transaction reference': 'TX77' });
+    await pressControl('radio', 'Cash');
+    await savePayment();
+    expect(await listPayments()).toMatchObject([{ method: 'cash', reference: null }]);
+  });
+});
+
+describe('saving', () => {
+  test('twice saves once', async () => {
+    await openPayment();
+    const amountField = await findAmountField();
+    await act(async () => {
+      fireEvent(amountField, 'submitEditing');
+      fireEvent(amountField, 'submitEditing');
+    });
+    await screen.findByText('Payment saved');
+    expect(api.listRequests('post', '/payments')).toHaveLength(1);
+  });
+
+  test('offers a WhatsApp receipt with the new balance', async () => {
+    Linking.openURL.mockResolvedValue();
+    await openPayment();
+    await savePayment();
+    await pressButton('Send receipt on WhatsApp');
+    expect(decodeURIComponent(Linking.openURL.mock.lastCall[0])).toMatch(/^whatsapp:.*Rs 50,000/s);
+  });
+
+  test('offline shows the new balance, marked as not yet sent', async () => {
+    await openPayment();
+    await fillFields({ Amount: '15000' });
+    api.setOffline(true);
+    await savePayment();
+    expect(screen.getByText('Rs 45,000')).toBeOnTheScreen();
+    expect(screen.getByText(/^Saved on this device/)).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,51 @@
+import { expectAccessible, getButton, getField, signIn } from './support/actions.js';
+import { expect, test } from './support/fixtures.js';
+import { expectPlanBalance, getInstallmentRows } from './support/planActions.js';
+
+test('Acceptance check 3: Partial payment', { tag: '@responsive' }, async ({ page, shop }) => {
+  const plan = await shop.addPlan();
+  await signIn(page, shop.owner, `/plans/${plan.id}`);
+  await getButton(page, 'Record payment').click();
+  await getField(page, 'Amount').fill('15000');
+  await expect(page.getByRole('group', { name: 'Allocation' })).toContainText('Rs 45,000');
+  await expectAccessible(page);
+  await getButton(page, 'Save payment').click();
+  await getButton(page, 'Done').click();
+
+  await expectPlanBalance(page, 'Rs 45,000');
+  await expect(getInstallmentRows(page).nth(0)).toHaveText(/Paid$/);
+  await expect(getInstallmentRows(page).nth(1)).toHaveText(/Rs 5,000 paidPartial$/);
+  await expectAccessible(page);
+});
+
+test('Acceptance check 4: Overpayment', { tag: '@responsive' }, async ({ page, shop }) => {
+  const plan = await shop.addPlan();
+  await shop.addPayment(plan, 15_000);
+  await signIn(page, shop.owner, `/payments/new?planId=${plan.id}`);
+  const amountField = getField(page, 'Amount');
+  await amountField.fill('50000');
+  await getButton(page, 'Save payment').click();
+
+  await expect(amountField).toBeFocused();
+  await expect(amountField).toHaveAccessibleDescription('Rs 50,000 exceeds balance of Rs 45,000.');
+  expect((await shop.owner.get(`/plans/${plan.id}`)).balance).toBe(45_000);
+});
+
+test('a payment is taken from the keyboard alone', { tag: '@desktop' }, async ({ page, shop }) => {
+  await shop.addCustomer({ name: 'Adnan Sheikh' });
+  const plan = await shop.addPlan({ khataNumber: 'K-42' });
+  await signIn(page, shop.owner, '/payments/new');
+
+  await expect(getField(page, 'Search customers')).toBeFocused();
+  await page.keyboard.type('k42');
+  await page.keyboard.press('Enter');
+  await expect(getField(page, 'Amount')).toBeFocused();
+  await expect(getField(page, 'Amount')).toHaveJSProperty('selectionStart', 0);
+  await page.keyboard.type('7500');
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('heading', { name: 'Payment saved' })).toBeVisible();
+  await page.keyboard.press('Tab');
+
+  await expect(getButton(page, 'Send receipt on WhatsApp')).toBeFocused();
+  expect((await shop.owner.get(`/plans/${plan.id}`)).balance).toBe(52_500);
+});

@@ -1,0 +1,25 @@
+import { expect } from '@playwright/test';
+import { getButton, getField } from './actions.js';
+
+/** Types into the fields of `scope` (a page or a dialog), given as `{ label: text }`. */
+export async function fillFields(scope, textsByLabel) {
+  for (const [label, text] of Object.entries(textsByLabel)) await getField(scope, label).fill(text);
+}
+
+/** Takes the wizard from its product step to its guarantor step with the standard plan's terms. */
+export async function enterStandardSale(page) {
+  await getField(page, 'Product name').fill('Galaxy A15');
+  await getButton(page, 'Next').click();
+  await fillFields(page, { 'Cash price': '60000', Advance: '10000', Markup: '20' });
+  await page.getByRole('radio', { name: '6 months, Rs 10,000' }).click();
+  await getButton(page, 'Next').click();
+}
+
+export const getInstallmentRows = (page) =>
+  page.getByRole('list', { name: 'Installments' }).getByRole('listitem');
+
+export async function expectPlanBalance(page, amountText) {
+  await expect(
+    page.getByRole('heading', { name: `Balance ${amountText}`, exact: true }),
+  ).toBeVisible();
+}
