@@ -3,6 +3,8 @@ import { createStore } from 'zustand/vanilla';
 import { isRefusal } from '../services/apiError.js';
 
 const MAX_ENTRY_COUNT = 200;
+// Some responses, such as the list of signed-in devices, change without an entry in the change feed.
+const MAX_AGE_ON_FOCUS_MS = 30_000;
 
 function appendPage(list, page) {
   // A row whose sort key changed between two requests can be on both pages.
@@ -13,9 +15,9 @@ function appendPage(list, page) {
 /**
  * The last response to each GET, in memory. `store` holds `entries` by key and `revision`, which
  * every change raises. An entry `{ data, error, pageCount, revision, outboxRevision }` is stale when
- * its `revision` is older; `outboxRevision` is `getOutboxRevision()` when `data` was requested.
+ * its `revision` differs; `outboxRevision` is `getOutboxRevision()` when `data` was requested.
  */
-export function createQueryCache({ request, getOutboxRevision }) {
+export function createQueryCache({ request, getOutboxRevision, clock }) {
   const store = createStore(() => ({ entries: new Map(), revision: 0 }));
   const loadsByKey = new Map();
   const observerCountByKey = new Map();
@@ -39,7 +41,14 @@ export function createQueryCache({ request, getOutboxRevision }) {
     try {
       if (entry?.revision !== revision || entry.error) {
         const data = await request({ path, params });
-        entry = { data, error: null, pageCount: 1, revision, outboxRevision };
+        entry = {
+          data,
+          error: null,
+          pageCount: 1,
+          revision,
+          outboxRevision,
+          loadedAt: clock.now(),
+        };
       }
       while (entry.pageCount < pageCount && entry.data.nextCursor) {
         const page = await request({ path, params: { ...params, cursor: entry.data.nextCursor } });
@@ -69,6 +78,9 @@ export function createQueryCache({ request, getOutboxRevision }) {
 
   /** Loads `query` now and after each change, until the returned function is called. */
   function watchQuery(query) {
+    const entry = getEntry(query.key);
+    const isOld = query.pageCount === 1 && clock.now() - entry?.loadedAt > MAX_AGE_ON_FOCUS_MS;
+    if (isOld || entry?.error) setEntry(query.key, { ...entry, revision: null });
     loadQuery(query);
     return store.subscribe(({ revision }, previous) => {
       if (revision !== previous.revision) loadQuery(query);

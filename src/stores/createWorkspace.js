@@ -46,7 +46,7 @@ export function createWorkspace(dependencies) {
     onSaved: handleItemSaved,
   });
   const getOutboxRevision = () => outbox.store.getState().revision;
-  const queryCache = createQueryCache({ request, getOutboxRevision });
+  const queryCache = createQueryCache({ request, getOutboxRevision, clock });
   const queryResults = createQueryResults({ api, queryCache, offlineBook, outbox, member });
   const syncEngine = createSyncEngine({
     request,

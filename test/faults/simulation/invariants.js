@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { summarizeAccount } from '@qistwar/core/book/figures.js';
+import { describeFollowUp } from '@qistwar/core/rounds/followUp.js';
 import sortBy from 'lodash/sortBy.js';
 import { queryRows } from '../../../server/database/query.js';
 import { signInDevice } from '../../support/testDevice.js';
@@ -42,12 +43,21 @@ export async function assertPaymentsAccountedFor({ server, payments }) {
   };
 }
 
+// A follow-up lists the payments of the day on which it was synced, so its state is what is compared.
+function describeAccounts(accounts, today) {
+  return sortBy([...accounts.values()], 'customer.id').map((account) => ({
+    ...account,
+    followUp: describeFollowUp(account.followUp, today),
+  }));
+}
+
 /** Each stored book equals a new download, whose balances equal the server's. Returns its size. */
 export async function assertBooksEqualServer({ server, shop, actors }) {
+  const today = server.clock.getToday();
   const expectedAccounts = (await signInDevice(server, shop.owner)).getBook().accounts;
   const bookBalances = [...expectedAccounts].map(([customerId, account]) => ({
     customerId,
-    balance: summarizeAccount(account, server.clock.getToday()).balance,
+    balance: summarizeAccount(account, today).balance,
   }));
   const serverBalances = await queryRows(server.pool, 'SELECT customer_id, balance FROM accounts');
   assert.deepEqual(sortBy(bookBalances, 'customerId'), sortBy(serverBalances, 'customerId'));
@@ -55,7 +65,10 @@ export async function assertBooksEqualServer({ server, shop, actors }) {
   for (const { device } of actors) {
     device.disconnect();
     await device.restart();
-    assert.deepEqual(device.getBook().accounts, expectedAccounts);
+    assert.deepEqual(
+      describeAccounts(device.getBook().accounts, today),
+      describeAccounts(expectedAccounts, today),
+    );
   }
   return expectedAccounts.size;
 }

@@ -32,6 +32,8 @@ function incrementCount(counts, name) {
 
 /** A world is one shop. An actor is one of its devices, with a plan that no other device pays. */
 async function createWorld(server, seed) {
+  // Late in the day, so that a short run also passes midnight.
+  server.clock.setTime(`${server.clock.getToday()}T23:00:00+05:00`);
   const shop = await createShop(server);
   const staff = await shop.addMember('staff');
   const agent = await shop.addMember('recovery');

@@ -57,7 +57,12 @@ export async function rejoinShop({ shop, removableUser }) {
 }
 
 export const SHOP_OPERATIONS = [
-  { name: 'new plan', weight: 600, run: replaceFinishedPlan },
+  { name: 'new plan', weight: 590, run: replaceFinishedPlan },
+  {
+    name: 'overdue check',
+    weight: 10,
+    run: (_, { shop }) => shop.owner.post('/sync/overdue-check'),
+  },
   { name: 'close a plan', weight: 30, run: closePlan },
   { name: 'delete a payment', weight: 80, run: deletePayment },
   { name: 'resolve a held payment', weight: 180, run: resolveHeldPayment },

@@ -1,0 +1,109 @@
+import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { test } from 'node:test';
+import { create as createAxios } from 'axios';
+import { ApiError, createOfflineError } from '../../src/services/apiError.js';
+import { createApiClient } from '../../src/services/createApiClient.js';
+import { createQueryCache } from '../../src/stores/createQueryCache.js';
+import { createTestClock } from '../support/testClock.js';
+
+const QUERY = { key: 'list', path: '/list', params: {}, pageCount: 1 };
+
+/** A cache over a list with one row a page. Setting `source.error` fails its requests. */
+function createListCache() {
+  const source = { ids: ['a', 'b', 'c'], requestCount: 0, error: null };
+  const clock = createTestClock();
+  async function request({ params: { cursor = 0 } }) {
+    source.requestCount += 1;
+    if (source.error) throw source.error;
+    const nextCursor = cursor + 1 < source.ids.length ? cursor + 1 : null;
+    return { items: [{ id: source.ids[cursor] }], nextCursor };
+  }
+  const cache = createQueryCache({ request, clock, getOutboxRevision: () => 0 });
+  const listIds = () =>
+    cache.store
+      .getState()
+      .entries.get(QUERY.key)
+      .data?.items.map(({ id }) => id);
+
+  async function visitScreen() {
+    const stopWatching = cache.watchQuery(QUERY);
+    await cache.loadQuery(QUERY);
+    stopWatching();
+  }
+
+  return { cache, source, clock, listIds, visitScreen };
+}
+
+test('a server that does not respond in time counts as offline', async (testContext) => {
+  const hangingServer = createServer().listen(0, '127.0.0.1');
+  await once(hangingServer, 'listening');
+  testContext.after(() => hangingServer.close());
+  const baseURL = `http://127.0.0.1:${hangingServer.address().port}`;
+  const api = createApiClient({ http: createAxios({ baseURL, proxy: false }) });
+
+  await assert.rejects(api.request({ path: '/health', timeout: 20 }), { isOffline: true });
+
+  assert.equal(api.store.getState().isOnline, false);
+});
+
+test('a screen out of focus fetches nothing until it is focused again', async () => {
+  const { cache, source, visitScreen } = createListCache();
+  await visitScreen();
+
+  cache.invalidateAll();
+  cache.invalidateAll();
+  assert.equal(source.requestCount, 1);
+
+  await visitScreen();
+  assert.equal(source.requestCount, 2);
+});
+
+test('with no change, a screen fetches again only when its response is old', async () => {
+  const { source, clock, visitScreen } = createListCache();
+  await visitScreen();
+  await visitScreen();
+  assert.equal(source.requestCount, 1);
+
+  clock.advance(60_000);
+  await visitScreen();
+
+  assert.equal(source.requestCount, 2);
+});
+
+test('a failed request is repeated when its screen is focused again', async () => {
+  const { source, listIds, visitScreen } = createListCache();
+  source.error = new ApiError({ status: 500 });
+  await visitScreen();
+  source.error = null;
+
+  await visitScreen();
+
+  assert.deepEqual(listIds(), ['a']);
+});
+
+test('a change reloads every page that was loaded', async () => {
+  const { cache, source, listIds } = createListCache();
+  await cache.loadQuery({ ...QUERY, pageCount: 2 });
+  source.ids.unshift('new');
+
+  cache.invalidateAll();
+  await cache.loadQuery({ ...QUERY, pageCount: 2 });
+
+  assert.deepEqual(listIds(), ['new', 'a']);
+});
+
+test('a network error keeps the last response, and a 404 drops it', async () => {
+  const { cache, source, listIds, visitScreen } = createListCache();
+  await visitScreen();
+  cache.invalidateAll();
+
+  source.error = createOfflineError();
+  await visitScreen();
+  assert.deepEqual(listIds(), ['a']);
+
+  source.error = new ApiError({ status: 404 });
+  await visitScreen();
+  assert.equal(listIds(), undefined);
+});
