@@ -34,6 +34,8 @@ export default defineConfig([
     languageOptions: { ecmaVersion: 'latest' },
     rules: {
       'import/no-restricted-paths': ['error', { zones: FORBIDDEN_IMPORTS }],
+      // `fc.assert` and `pg.Pool` are how those libraries document their use.
+      'import/no-named-as-default-member': 'off',
       'max-lines': ['error', 250],
     },
   },

@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { enableScreens } from 'react-native-screens';
 import { Icon } from '../components/Icon.js';
@@ -7,7 +8,7 @@ import { colors, fontFamilies } from '../styles/theme.js';
 import { LazyScreen } from './LazyScreen.js';
 
 // Off by default on web, where the keyboard would then reach the controls of hidden tabs.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const Tab = createBottomTabNavigator();
 

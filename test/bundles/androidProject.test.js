@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after, before, test } from 'node:test';
@@ -18,6 +18,7 @@ before(async () => {
     cpSync(name, path.join(projectDirectory, name), { recursive: true });
   }
   symlinkSync(path.resolve('node_modules'), path.join(projectDirectory, 'node_modules'));
+  writeFileSync(path.join(projectDirectory, '.env'), 'PUBLIC_URL=https://qistwar.test');
   runExpo('prebuild', projectDirectory, '--platform=android', '--no-install');
   const manifestPath = getAndroidPath('app/src/main/AndroidManifest.xml');
   ({ manifest } =

@@ -1,9 +1,15 @@
 import { randomBytes } from 'node:crypto';
+import { existsSync, readFileSync } from 'node:fs';
+import { parseEnv } from 'node:util';
 import { createPool } from '../../server/database/createPool.js';
 import { migrateDatabase } from '../../server/database/migrateDatabase.js';
 
+const fileSettings = existsSync('.env') ? parseEnv(readFileSync('.env', 'utf8')) : {};
+
 function buildDatabaseUrl(databaseName) {
-  const url = new URL(process.env.DATABASE_URL ?? 'postgres://127.0.0.1');
+  const url = new URL(
+    process.env.DATABASE_URL ?? fileSettings.DATABASE_URL ?? 'postgres://127.0.0.1',
+  );
   url.pathname = databaseName;
   return url.href;
 }

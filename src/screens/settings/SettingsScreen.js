@@ -2,7 +2,7 @@ import { getDeletionScope } from '@qistwar/core/deletion.js';
 import { ROLE_LABELS } from '@qistwar/core/labels.js';
 import { hasPermission } from '@qistwar/core/roles.js';
 import Constants from 'expo-constants';
-import { Linking, Platform, View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Avatar } from '../../components/Avatar.js';
 import { Card } from '../../components/Card.js';
 import { ListRow } from '../../components/ListRow.js';
@@ -10,9 +10,9 @@ import { confirmSignOut } from '../../components/offline/confirmSignOut.js';
 import { Screen } from '../../components/Screen.js';
 import { DeletionNotice } from '../../components/settings/DeletionNotice.js';
 import { SettingsGroup } from '../../components/SettingsGroup.js';
+import { openPrivacyPolicy } from '../../components/shell/openPrivacyPolicy.js';
 import { showErrorToast, showToast } from '../../components/showToast.js';
 import { Text } from '../../components/Text.js';
-import { PORTAL_URL } from '../../config/serverUrl';
 import { useIsWide } from '../../hooks/useIsWide.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useSessionStore } from '../../stores/sessionStore.js';
@@ -26,8 +26,6 @@ import {
   SUBSCRIPTION_LINK,
   TEAM_LINKS,
 } from './settingsLinks.js';
-
-const openPrivacyPolicy = () => Linking.openURL(`${PORTAL_URL}/privacy`).catch(showErrorToast);
 
 async function turnOnNotifications(push) {
   if (await push.registerDevice()) showToast('Notifications are on');
