@@ -8,7 +8,6 @@ import { parseMobile, parsePhone } from '../phone.js';
 
 const MAX_PARSED_TEXT_LENGTH = 60;
 // PostgreSQL stores neither NUL nor an unpaired surrogate; the other controls are never intended.
-// eslint-disable-next-line no-control-regex
 const UNSTORABLE_CHARACTERS = /[\u0000-\u0008\u000e-\u001f\u007f\ud800-\udfff]/u;
 
 const isBlank = (value) => typeof value === 'string' && value.trim() === '';

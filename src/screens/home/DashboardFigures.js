@@ -7,10 +7,10 @@ import { usePermission } from '../../hooks/usePermission.js';
 import { useToday } from '../../hooks/useToday.js';
 
 export function DashboardFigures({ dashboard }) {
-  const { dueToday, overdueTotal, collectedToday, activePlans } = dashboard;
+  const { dueToday, overdueTotal, collectedToday, activePlans, pendingAmount } = dashboard;
   const navigation = useNavigation();
   const today = useToday();
-  const canViewAllCollections = usePermission('viewAllReports');
+  const collectorCaption = usePermission('viewAllReports') ? 'By the whole team' : 'By you';
 
   return (
     <FigureGrid>
@@ -31,7 +31,7 @@ export function DashboardFigures({ dashboard }) {
       <FigureCard
         label="Collected today"
         value={formatRupees(collectedToday)}
-        caption={canViewAllCollections ? 'By the whole team' : 'By you'}
+        caption={pendingAmount > 0 ? `${formatRupees(pendingAmount)} pending` : collectorCaption}
         tone="success"
         onPress={() => navigation.navigate('Payments', { from: today, to: today })}
       />
