@@ -1,19 +1,21 @@
+import { useContext } from 'react';
 import { View } from 'react-native';
 import { useIsWide } from '../hooks/useIsWide.js';
 import { Card } from './Card.js';
+import { LongestValueLengthContext } from './FigureGrid.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 
-/** The largest size at which `value` fits on one line of a half-width card on a small phone. */
-function getNarrowSizeClass(value) {
-  const { length } = String(value);
+/** The largest size at which `length` characters fit a half-width card on a small phone. */
+function getNarrowSizeClass(length) {
   if (length <= 8) return 'text-2xl';
   if (length <= 10) return 'text-xl';
   return length <= 12 ? 'text-base' : 'text-sm';
 }
 
 export function FigureCard({ label, value, caption, tone, icon, onPress, className = 'grow' }) {
-  const sizeClass = useIsWide() ? 'text-2xl' : getNarrowSizeClass(value);
+  const length = Math.max(String(value).length, useContext(LongestValueLengthContext));
+  const sizeClass = useIsWide() ? 'text-2xl' : getNarrowSizeClass(length);
   return (
     <Card onPress={onPress} className={className} bodyClassName="gap-1">
       <View className="flex-row items-center gap-1">

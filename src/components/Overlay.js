@@ -1,6 +1,8 @@
+import { useState } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { twMerge } from 'tailwind-merge';
+import { IsPresentedContext } from './IsPresentedContext.js';
 import { SlideIn } from './SlideIn.js';
 import { ToastHost } from './ToastHost.js';
 
@@ -14,12 +16,14 @@ const styles = StyleSheet.create({
  * separate Android window, so it measures its own safe area and avoids the keyboard itself.
  */
 export function Overlay({ label, onClose, onBackdropPress, className, children }) {
+  const [isPresented, setIsPresented] = useState(false);
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
+      onShow={() => setIsPresented(true)}
       onRequestClose={() => onClose()}
     >
       <SafeAreaProvider>
@@ -28,7 +32,7 @@ export function Overlay({ label, onClose, onBackdropPress, className, children }
             <SafeAreaView edges={['top']} style={styles.fill}>
               <View className={twMerge('flex-1', className)}>
                 <SlideIn offsetY={16} style={styles.panel}>
-                  {children}
+                  <IsPresentedContext value={isPresented}>{children}</IsPresentedContext>
                 </SlideIn>
                 {onBackdropPress && (
                   <Pressable

@@ -20,3 +20,15 @@ textarea:focus-visible {
     display: inline-block;
   }
 }
+
+/* Tailwind's base styles override `placeholderTextColor` with a grey that misses WCAG AA. */
+input::placeholder,
+textarea::placeholder {
+  color: theme('colors.muted.DEFAULT');
+}
+
+/* Scrolling to a focused field also reveals its label above and its error below. */
+input,
+textarea {
+  scroll-margin-block: 32px 56px;
+}

@@ -5,7 +5,8 @@ import { RiskBadge } from '../RiskBadge.js';
 
 /** The risk band of a customer, and the marks that a customer or guarantor carries. */
 export function PersonBadges({ person, className }) {
-  const { riskBand, blacklisted, isIncomplete, isPending } = person;
+  const { riskBand, blacklisted, isIncomplete } = person;
+  const isPending = person.isPending || person.pendingAmount > 0;
   if (!riskBand && !blacklisted && !isIncomplete) return null;
   return (
     <View className={twMerge('flex-row flex-wrap gap-1.5', className)}>

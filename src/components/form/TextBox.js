@@ -1,16 +1,29 @@
-import { useId, useState } from 'react';
+import { useContext, useEffect, useId, useImperativeHandle, useRef, useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { colors } from '../../styles/theme.js';
 import { Icon } from '../Icon.js';
+import { IsPresentedContext } from '../IsPresentedContext.js';
 import { Text } from '../Text.js';
 import { FieldFrame, getBoxClasses } from './FieldFrame.js';
 import { preserveCaret } from './preserveCaret';
 
 const keepText = (text) => text;
 
+function useInputRef(forwardedRef, autoFocus) {
+  const inputRef = useRef(null);
+  const isPresented = useContext(IsPresentedContext);
+  useImperativeHandle(forwardedRef, () => inputRef.current);
+  useEffect(() => {
+    if (autoFocus && isPresented) inputRef.current.focus();
+  }, [autoFocus, isPresented]);
+  return inputRef;
+}
+
 /** A labelled text input. `formatText(text, previousText)` reformats the text on each change. */
 export function TextBox({
+  ref,
+  autoFocus,
   label,
   isOptional,
   hint,
@@ -29,6 +42,7 @@ export function TextBox({
   ...inputProps
 }) {
   const [isFocused, setIsFocused] = useState(false);
+  const inputRef = useInputRef(ref, autoFocus);
   const messageId = useId();
   const text = formatText(String(value ?? ''));
   const hasError = Boolean(error);
@@ -51,6 +65,7 @@ export function TextBox({
           </Text>
         ) : null}
         <TextInput
+          ref={inputRef}
           aria-label={label}
           aria-invalid={hasError}
           aria-describedby={error || hint ? messageId : undefined}

@@ -82,7 +82,7 @@ export function CustomersScreen({ navigation, route }) {
       }
       toolbar={
         !hasNoCustomers && (
-          <View className={isWide ? 'flex-row items-center gap-5' : 'gap-3'}>
+          <View className={isWide ? 'flex-row items-start gap-5' : 'gap-3'}>
             <SearchField
               label="Search customers"
               placeholder="Name, CNIC, phone, khata, IMEI"
@@ -95,7 +95,7 @@ export function CustomersScreen({ navigation, route }) {
               options={FILTER_OPTIONS}
               value={filter}
               onChange={setFilter}
-              className={isWide ? 'flex-1' : ''}
+              className={isWide ? 'flex-1 pt-0.5' : ''}
             />
           </View>
         )
