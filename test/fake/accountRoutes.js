@@ -48,6 +48,7 @@ function createBusiness(context) {
     guarantors: [],
     plans: [],
     reminders: [],
+    visits: [],
     blacklistReasonsByCnic: new Map(),
   };
   return joinShop(context, shop, 'owner');

@@ -1,4 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { readBookInstallments } from '@qistwar/core/rounds/bookRecovery.js';
+import {
+  buildInstallmentRow,
+  describeRecoveryAccount,
+} from '@qistwar/core/rounds/installmentRows.js';
 import { validateBuyer, validateGuarantor } from '@qistwar/core/saleEligibility.js';
 import {
   createPlanSchema,
@@ -11,6 +16,7 @@ import omit from 'lodash/omit.js';
 import sortBy from 'lodash/sortBy.js';
 import { presentCustomer, presentGuarantor, presentPlan, presentPlans } from './presenters.js';
 import { createReadRoutes, filterRecords, isInRange, pickFields } from './records.js';
+import { buildBook } from './recoveryRoutes.js';
 
 function buildAgreement({ shop, now, today }, planId) {
   const id = randomUUID();
@@ -75,20 +81,20 @@ export function selectPlans(context) {
   return filterRecords(presentPlans(context), { id: planId, customerId });
 }
 
-function presentInstallments(plan) {
-  const { productName, months, balance, arrears, customer, guarantors } = plan;
-  const overdueCount = plan.installments.filter(({ status }) => status === 'overdue').length;
-  return plan.installments.map((installment) => ({
-    ...installment,
-    plan: { productName, months, balance, arrears, overdueCount },
-    customer,
-    guarantors,
-  }));
+function presentInstallments(context, plan) {
+  const { today } = context;
+  const account = describeRecoveryAccount(buildBook(context).accounts.get(plan.customerId), today);
+  return plan.installments.map((installment) =>
+    buildInstallmentRow({ account, plan, installment }, today),
+  );
 }
 
 function listInstallments(context) {
+  const unpagedQuery = { ...context.query, limit: Infinity };
+  const unpaidList = readBookInstallments(buildBook(context), unpagedQuery, context.today);
+  if (unpaidList) return unpaidList.items;
   const { dueDate, status } = context.query;
-  const installments = selectPlans(context).flatMap(presentInstallments);
+  const installments = selectPlans(context).flatMap((plan) => presentInstallments(context, plan));
   return sortBy(filterRecords(installments, { dueDate, status }), 'dueDate');
 }
 

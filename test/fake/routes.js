@@ -4,6 +4,7 @@ import { authRoutes } from './authRoutes.js';
 import { collectionRoutes } from './collectionRoutes.js';
 import { customerRoutes } from './customerRoutes.js';
 import { planRoutes } from './planRoutes.js';
+import { recoveryRoutes } from './recoveryRoutes.js';
 
 export const BUILT_IN_ROUTES = [
   ...authRoutes,
@@ -11,6 +12,7 @@ export const BUILT_IN_ROUTES = [
   ...customerRoutes,
   ...planRoutes,
   ...collectionRoutes,
+  ...recoveryRoutes,
   {
     method: 'post',
     path: '/files',

@@ -71,7 +71,7 @@ export function RoundCard({ item, today }) {
         <NoteLine icon="location-outline">{customer.address}</NoteLine>
       )}
       {showsAmountDue && (
-        <NoteLine icon="wallet-outline">Still due: {formatRupees(customer.amountDue)}</NoteLine>
+        <NoteLine icon="wallet-outline">Total due: {formatRupees(customer.amountDue)}</NoteLine>
       )}
       <FollowUpNotes followUp={item} today={today} />
     </AccountCard>

@@ -6,7 +6,6 @@ import findKey from 'lodash/findKey.js';
 import { useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { confirmAction } from '../../components/confirmAction.js';
 import { ChoiceGroup } from '../../components/form/ChoiceGroup.js';
@@ -16,6 +15,7 @@ import { MessagePreview } from '../../components/recovery/MessagePreview.js';
 import { Text } from '../../components/Text.js';
 import { useIsWide } from '../../hooks/useIsWide.js';
 import { useToday } from '../../hooks/useToday.js';
+import { PlaceholderButtons } from './PlaceholderButtons.js';
 
 const INPUT_STYLE = { minHeight: 190 };
 const PREVIEW_CUSTOMER = { name: 'Imran Ali' };
@@ -99,17 +99,7 @@ export function TemplateEditor({ form, kind, business }) {
               selectionRef.current = event.nativeEvent.selection;
             }}
           />
-          <View className="flex-row flex-wrap gap-2">
-            {placeholders.map((name) => (
-              <Button
-                key={name}
-                title={`{${name}}`}
-                variant="secondary"
-                size="small"
-                onPress={() => insertPlaceholder(name)}
-              />
-            ))}
-          </View>
+          <PlaceholderButtons names={placeholders} onInsert={insertPlaceholder} />
         </View>
         <View className={isWide ? 'w-panel gap-1.5' : 'gap-1.5'}>
           <Text variant="label">Preview</Text>

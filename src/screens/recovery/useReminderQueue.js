@@ -1,6 +1,6 @@
 import { listRowsToRemind } from '@qistwar/core/messages/reminders.js';
 import uniqBy from 'lodash/uniqBy.js';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 /** Steps through the customers of a paged list of installments who were not reminded today. */
 export function useReminderQueue({ items, hasMore, loadMore }, today) {
@@ -13,9 +13,10 @@ export function useReminderQueue({ items, hasMore, loadMore }, today) {
   const [currentRow] = waitingRows;
   const needsNextPage = hasMore && waitingRows.length <= 1;
 
+  const loadNextPage = useEffectEvent(loadMore);
   useEffect(() => {
-    if (needsNextPage) loadMore();
-  }, [needsNextPage, loadMore]);
+    if (needsNextPage) loadNextPage();
+  }, [needsNextPage, items.length]);
 
   const sentCount = steps.filter((step) => step.isSent).length;
   return {
