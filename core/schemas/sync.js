@@ -20,4 +20,5 @@ export const changesQuerySchema = v.object({
     MAX_BOOK_ACCOUNTS,
   ),
   clientIds: makeOptional(clientIdListField),
+  layout: v.optional(v.picklist(['rows', 'columns'], 'The layout is rows or columns.'), 'rows'),
 });

@@ -1,4 +1,5 @@
 import { packAccount } from '@qistwar/core/book/accountFormat.js';
+import { encodeColumns } from '@qistwar/core/book/columns.js';
 import difference from 'lodash/difference.js';
 import { getCollectorId, SELECT_COLLECTED_AMOUNT } from '../dashboard/collections.js';
 import { prepareStatement, queryRow, queryRows } from '../database/query.js';
@@ -41,6 +42,7 @@ export function readChanges(context) {
       findRecordedClientIds(db, context),
       flags.profileChanged ? queryRows(db, SELECT_ACTIVE_MEMBERS, [businessId]) : undefined,
     ]);
+    const packedAccounts = accounts.map(packAccount);
     const existingIds = accounts.map((account) => account.customer.id);
     return {
       cursor: encodeSyncCursor(member, cursor),
@@ -49,7 +51,7 @@ export function readChanges(context) {
       truncated: false,
       profileChanged: false,
       ...flags,
-      accounts: accounts.map(packAccount),
+      accounts: query.layout === 'columns' ? encodeColumns(packedAccounts) : packedAccounts,
       removed: difference(customerIds, existingIds),
       collected,
       recordedClientIds,

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { packAccount, unpackAccount } from '@qistwar/core/book/accountFormat.js';
+import { decodeColumns, encodeColumns } from '@qistwar/core/book/columns.js';
 import { listOwedInstallments, summarizePlan } from '@qistwar/core/book/figures.js';
 import { addLocalPayment } from '@qistwar/core/book/localChanges.js';
 import { addDays } from '@qistwar/core/days.js';
@@ -43,6 +44,20 @@ test('an account stored in format version 1 is read and written back unchanged',
   const { balance, nextDueDate } = summarizePlan(account.plans[0], '2027-02-01');
   assert.deepEqual([balance, nextDueDate], [45_000, '2027-03-10']);
   assert.deepEqual(packAccount(account), VERSION_1_ACCOUNT);
+});
+
+test('any list of records survives the column layout and JSON', () => {
+  const keyArbitrary = fc.constantFrom('id', 'plans', 'value', 'shapes', 'columns', 'length');
+  const valueArbitrary = fc.anything({
+    key: keyArbitrary,
+    values: [fc.string(), fc.integer(), fc.boolean(), fc.constant(null)],
+    maxDepth: 4,
+  });
+  const cloneAsJson = (value) => JSON.parse(JSON.stringify(value));
+  const property = fc.property(fc.array(valueArbitrary), (values) => {
+    assert.deepEqual(decodeColumns(cloneAsJson(encodeColumns(values))), cloneAsJson(values));
+  });
+  fc.assert(property, PROPERTY_OPTIONS);
 });
 
 test("the book's figures equal those of a full replay", () => {

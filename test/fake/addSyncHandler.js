@@ -1,4 +1,5 @@
 import { packAccount } from '@qistwar/core/book/accountFormat.js';
+import { encodeColumns } from '@qistwar/core/book/columns.js';
 import sumBy from 'lodash/sumBy.js';
 import { presentPlans } from './presenters.js';
 import { buildBook } from './recoveryRoutes.js';
@@ -17,7 +18,7 @@ function buildRebuildPage(context, cursor) {
     rebuild: true,
     truncated: false,
     profileChanged: false,
-    accounts: [...accounts.values()].map(packAccount),
+    accounts: encodeColumns(JSON.parse(JSON.stringify([...accounts.values()].map(packAccount)))),
     removed: [],
     collected: {
       date: today,

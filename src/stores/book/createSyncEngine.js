@@ -1,4 +1,5 @@
 import { unpackAccount } from '@qistwar/core/book/accountFormat.js';
+import { decodeColumns } from '@qistwar/core/book/columns.js';
 import { getBusinessDay } from '@qistwar/core/days.js';
 import { MAX_CHECKED_CLIENT_IDS } from '@qistwar/core/schemas/sync.js';
 import { createMutex } from '../../services/createMutex.js';
@@ -30,11 +31,12 @@ export function createSyncEngine({ request, offlineBook, outbox, clock, onPage }
   async function fetchPage({ wait, signal }, checkedIds) {
     const since = getCursor();
     const clientIds = checkedIds.join(',') || undefined;
-    const params = { since, wait, clientIds, maxAccounts: offlineBook.getMaxAccounts() };
+    const maxAccounts = offlineBook.getMaxAccounts();
+    const params = { since, wait, clientIds, maxAccounts, layout: 'columns' };
     const timeout = wait * 1000 + PAGE_TIMEOUT_MS;
     const page = await request({ path: '/sync/changes', params, timeout, signal });
     if (page.cursor !== since) await onPage(page);
-    unappliedPages.push({ ...page, accounts: page.accounts.map(unpackAccount) });
+    unappliedPages.push({ ...page, accounts: decodeColumns(page.accounts).map(unpackAccount) });
     return page;
   }
 
