@@ -6,7 +6,7 @@ export const DEFAULT_AGREEMENT_TERMS = [
   'Until the total price is paid, the Buyer will not sell, pledge or give away the product.',
   'Loss, theft or damage does not reduce the amount owed. Any warranty is that of the manufacturer.',
   'If two installments are overdue, the Seller may ask for the whole balance at once, or take the product back and set its market value against the balance.',
-  'Each Guarantor is responsible, with the Buyer and alone, for any amount that the Buyer does not pay.',
+  'Each Guarantor is jointly and severally liable for any amount that the Buyer does not pay.',
   'The Buyer and each Guarantor will tell the Seller of a new address or phone number within seven days, and agree to reminders by phone, SMS and WhatsApp.',
   'When the total price is paid, the Seller will give the Buyer a clearance letter.',
 ].join('\n');

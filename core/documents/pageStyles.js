@@ -89,7 +89,7 @@ export const A4_STYLES = css`
       background: var(--fill);
     }
     .sheet {
-      max-width: var(--sheet-width, 210mm);
+      max-width: 210mm;
       margin: auto;
       padding: 13mm 14mm 16mm;
       background: #fff;

@@ -1,5 +1,6 @@
 import { agreementListQuerySchema, signAgreementSchema } from '@qistwar/core/schemas/agreement.js';
 import { listAgreements, readAgreement, readAgreementHtml } from './readAgreements.js';
+import { refreshAgreement } from './refreshAgreement.js';
 import { sendAgreementPdf } from './sendAgreementPdf.js';
 import { signAgreement } from './signAgreement.js';
 
@@ -22,5 +23,11 @@ export const agreementRoutes = [
     access: 'editAccounts',
     body: signAgreementSchema,
     handle: signAgreement,
+  },
+  {
+    method: 'post',
+    path: '/agreements/:id/refresh',
+    access: 'editAccounts',
+    handle: refreshAgreement,
   },
 ];

@@ -75,6 +75,24 @@ describe('stored HTML', () => {
   });
 });
 
+describe('refreshing', () => {
+  const requestRefresh = ({ agreement }) =>
+    shop.owner.request('post', `/agreements/${agreement.id}/refresh`);
+
+  test("takes in a correction to the buyer's profile", async () => {
+    const plan = await shop.addPlan();
+    await shop.owner.patch(`/customers/${plan.customerId}`, { name: 'Imran Yusuf' });
+    await requestRefresh(plan);
+    assert.match(await readHtml(plan), /Imran Yusuf/);
+  });
+
+  test('is refused once the agreement is signed', async () => {
+    const plan = await shop.addPlan();
+    await requestSigning(plan, await uploadPhoto(shop.owner));
+    assertRefusal(await requestRefresh(plan), 422, 'action_not_allowed');
+  });
+});
+
 describe('stored PDF', () => {
   test('is rendered once', async (t) => {
     const renderPdf = mockRenderPdf(t);

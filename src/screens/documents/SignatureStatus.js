@@ -6,6 +6,7 @@ import { Button } from '../../components/Button.js';
 import { IconButton } from '../../components/IconButton.js';
 import { PhotoThumbnail } from '../../components/PhotoThumbnail.js';
 import { usePermission } from '../../hooks/usePermission.js';
+import { RefreshAgreementButton } from './RefreshAgreementButton.js';
 import { SignedCopySheet } from './SignedCopySheet.js';
 
 export function SignatureStatus({ agreement }) {
@@ -41,6 +42,7 @@ export function SignatureStatus({ agreement }) {
       ) : (
         <>
           <Badge label="Not signed" tone="warning" className="flex-1" />
+          <RefreshAgreementButton agreement={agreement} />
           <Button
             title="Mark as signed"
             icon="create-outline"

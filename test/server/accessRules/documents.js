@@ -20,6 +20,10 @@ export const documentRules = {
   'GET /agreements/:id': { allow: COUNTER_ROLES, prepare: prepareAgreementPath('') },
   'GET /agreements/:id/html': { allow: COUNTER_ROLES, prepare: prepareAgreementPath('/html') },
   'GET /agreements/:id/pdf': { allow: COUNTER_ROLES, prepare: prepareAgreementPath('/pdf') },
+  'POST /agreements/:id/refresh': {
+    allow: COUNTER_ROLES,
+    prepare: prepareAgreementPath('/refresh'),
+  },
   'POST /agreements/:id/sign': {
     allow: COUNTER_ROLES,
     prepare: async (shop) => ({
