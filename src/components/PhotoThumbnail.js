@@ -29,7 +29,7 @@ export function PhotoThumbnail({ label, url, className }) {
           source={source}
           accessibilityLabel={label}
           cachePolicy={CACHE_POLICY}
-          contentFit="cover"
+          contentFit="contain"
           style={StyleSheet.absoluteFill}
         />
       </Touchable>

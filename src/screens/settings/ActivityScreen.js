@@ -1,14 +1,17 @@
 import { formatDateTime } from '@qistwar/core/days.js';
+import { MAX_PAGE_SIZE } from '@qistwar/core/schemas/list.js';
 import { useState } from 'react';
+import { View } from 'react-native';
+import { Avatar } from '../../components/Avatar.js';
 import { joinDetails } from '../../components/bidiText.js';
 import { Card } from '../../components/Card.js';
 import { EmptyState } from '../../components/EmptyState.js';
-import { ListRow } from '../../components/ListRow.js';
+import { Icon } from '../../components/Icon.js';
 import { PagedList } from '../../components/PagedList.js';
 import { PillFilter } from '../../components/PillFilter.js';
 import { Screen } from '../../components/Screen.js';
+import { Text } from '../../components/Text.js';
 import { usePagedQuery } from '../../hooks/usePagedQuery.js';
-import { MAX_PAGE_SIZE } from '@qistwar/core/schemas/list.js';
 
 // An action is named `<record>.<verb>`.
 const ICON_BY_RECORD = {
@@ -31,14 +34,22 @@ const DESTRUCTIVE_VERBS = ['delete', 'cancel', 'close', 'remove', 'undo', 'reque
 function ActivityCard({ entry, onOpenCustomer }) {
   const [recordName, verb] = entry.action.split('.');
   return (
-    <Card bodyClassName="py-1">
-      <ListRow
+    <Card
+      bodyClassName="flex-row items-center p-3"
+      onPress={entry.customerId ? () => onOpenCustomer(entry.customerId) : undefined}
+    >
+      <Avatar
         icon={ICON_BY_RECORD[recordName] ?? 'time-outline'}
-        tone={DESTRUCTIVE_VERBS.includes(verb) ? 'warning' : 'primary'}
-        title={entry.summary}
-        subtitle={joinDetails([entry.memberName ?? 'Automatic', formatDateTime(entry.createdAt)])}
-        onPress={entry.customerId ? () => onOpenCustomer(entry.customerId) : undefined}
+        tone={DESTRUCTIVE_VERBS.includes(verb) ? 'danger' : 'primary'}
+        size={36}
       />
+      <View className="flex-1 gap-0.5">
+        <Text variant="label">{entry.summary}</Text>
+        <Text variant="small">
+          {joinDetails([entry.memberName ?? 'Automatic', formatDateTime(entry.createdAt)])}
+        </Text>
+      </View>
+      {entry.customerId && <Icon name="chevron-forward" size={16} tone="neutral" />}
     </Card>
   );
 }

@@ -17,7 +17,7 @@ function confirmRemoteSignOut(path, title) {
     title,
     message:
       'Your password will be needed to sign in there again. Changes not yet sent stay there until then.',
-    confirmLabel: 'Sign out',
+    confirmLabel: 'Yes, sign out',
     icon: 'log-out-outline',
     doneMessage: 'Signed out',
   });

@@ -47,12 +47,8 @@ export const TEAM_LINKS = [
 
 export const MONEY_LINKS = [
   { screen: 'Cash', icon: 'wallet-outline', title: 'Cash in hand' },
-  {
-    screen: 'HeldPayments',
-    icon: 'alert-circle-outline',
-    title: 'Held payments',
-    access: 'manageCash',
-  },
+  { screen: 'DaySheet', icon: 'reader-outline', title: 'Day sheet', access: 'manageCash' },
+  { screen: 'HeldPayments', icon: 'alert-circle-outline', title: 'Held payments' },
   { screen: 'Outbox', icon: 'cloud-upload-outline', title: 'Pending changes' },
 ];
 
