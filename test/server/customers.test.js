@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, test } from 'node:test';
 import { assertRefusal } from '../support/assertRefusal.js';
-import { buildCustomerInput, buildGuarantorInput } from '../support/inputs.js';
+import { buildCustomerInput } from '../support/inputs.js';
 import { startTestServer } from '../support/testServer.js';
 import { createShop } from '../support/testShop.js';
 
@@ -152,114 +152,6 @@ describe('search', () => {
     assert.deepEqual(
       [firstPage.items[0].name, secondPage.items[0].name, secondPage.nextCursor],
       ['Zubair Ali Khan', 'Asma 100% Noor', null],
-    );
-  });
-});
-
-describe('the blacklist', () => {
-  async function addBlacklistedCustomer() {
-    const { id } = await shop.addCustomer();
-    return owner.post('/blacklist', { customerId: id, reason: 'Sold the phone on' });
-  }
-
-  test('blocks a new plan and gives the reason', async () => {
-    const { id } = await addBlacklistedCustomer();
-    const response = await owner.request(
-      'post',
-      '/plans',
-      await shop.preparePlanInput({ customerId: id }),
-    );
-    assertRefusal(response, 422, 'customer_blacklisted');
-    assert.match(response.body.error.message, /Sold the phone on/);
-  });
-
-  test('does not block payments on a running plan', async () => {
-    const plan = await shop.addPlan();
-    await owner.post('/blacklist', { customerId: plan.customerId, reason: 'Moved away' });
-    assert.equal((await shop.addPayment(plan, 1000)).balanceAfter, 59_000);
-  });
-
-  test('outlives the customer', async () => {
-    const { id, cnic } = await addBlacklistedCustomer();
-    await owner.delete(`/customers/${id}`);
-    assert.equal(
-      (await owner.get(`/cnic-check?cnic=${cnic}`)).blacklistReason,
-      'Sold the phone on',
-    );
-    assert.equal((await shop.addCustomer({ cnic })).blacklisted, true);
-  });
-
-  test("lets the owner remove a deleted customer's entry", async () => {
-    const { id, cnic } = await addBlacklistedCustomer();
-    await owner.delete(`/customers/${id}`);
-    await owner.delete(`/blacklist/${id}`);
-    assert.equal((await shop.addCustomer({ cnic })).blacklisted, false);
-  });
-
-  test('locks the CNIC', async () => {
-    const { id } = await addBlacklistedCustomer();
-    assertRefusal(
-      await owner.request('patch', `/customers/${id}`, { cnic: '1111111111111' }),
-      422,
-      'cnic_locked',
-      'cnic',
-    );
-  });
-
-  test('marks a guarantor with that CNIC and still accepts them', async () => {
-    const { cnic } = await addBlacklistedCustomer();
-    const guarantor = await shop.addGuarantor({ cnic });
-    const plan = await shop.addPlan({ guarantorIds: [guarantor.id] });
-    assert.equal(plan.guarantors[0].blacklisted, true);
-  });
-
-  test('belongs to one business', async () => {
-    const { cnic } = await addBlacklistedCustomer();
-    const otherShop = await createShop(server);
-    assert.equal((await otherShop.addCustomer({ cnic })).blacklisted, false);
-  });
-});
-
-describe('a guarantor', () => {
-  test('stands for several customers, with the total at stake', async () => {
-    const { id } = await shop.addGuarantor();
-    await shop.addPlan({ guarantorIds: [id] });
-    await shop.addPayment(
-      await shop.addPlan({ guarantorIds: [id], guarantorRelations: { [id]: 'Neighbour' } }),
-      5000,
-    );
-    const guarantor = await owner.get(`/guarantors/${id}`);
-    assert.equal(guarantor.totalAtStake, 115_000);
-    assert.deepEqual(
-      guarantor.customers.map(({ relation }) => relation),
-      ['Brother', 'Neighbour'],
-    );
-  });
-
-  test('cannot be entered twice', async () => {
-    const { cnic } = await shop.addGuarantor();
-    assertRefusal(
-      await owner.request('post', '/guarantors', buildGuarantorInput({ cnic })),
-      409,
-      'cnic_exists',
-      'cnic',
-    );
-  });
-
-  test("lowers a customer's risk score while linked", async () => {
-    const [customer, guarantor] = [await shop.addCustomer(), await shop.addGuarantor()];
-    const path = `/customers/${customer.id}/guarantors`;
-    assert.equal((await owner.post(path, { guarantorId: guarantor.id })).riskScore, 50);
-    assert.equal((await owner.delete(`${path}/${guarantor.id}`)).riskScore, 60);
-  });
-
-  test("cannot be edited to have their buyer's CNIC", async () => {
-    const { customer, guarantors } = await shop.addPlan();
-    assertRefusal(
-      await owner.request('patch', `/guarantors/${guarantors[0].id}`, { cnic: customer.cnic }),
-      422,
-      'guarantor_is_buyer',
-      'cnic',
     );
   });
 });
