@@ -1,5 +1,5 @@
 import dropRightWhile from 'lodash/dropRightWhile.js';
-import { buildSearchText } from '../search.js';
+import { buildSearchText, normalizeIdentifier } from '../search.js';
 
 // A book account is `{ customer, guarantors, plans, followUp? }`: the customer's contact details,
 // the guarantors linked to the customer, and the open plans, each with its own guarantors. It holds
@@ -90,7 +90,7 @@ export function packAccount({ customer, guarantors, plans, followUp }) {
   };
 }
 
-/** The inverse of packAccount. It also derives `searchText` and `sortName`, once for all searches. */
+/** The inverse of packAccount. It also derives the keys that every search needs. */
 export function unpackAccount(packed) {
   const customer = buildRecord(BOOK_CUSTOMER_FIELDS, (field) => packed.customer[field]);
   customer.blacklisted = customer.blacklistReason !== null;
@@ -101,6 +101,7 @@ export function unpackAccount(packed) {
     plans,
     followUp: packed.followUp,
     searchText: buildSearchText(customer, plans),
+    khataKeys: plans.map((plan) => normalizeIdentifier(plan.khataNumber ?? '')),
     sortName: customer.name.toLowerCase(),
   };
 }

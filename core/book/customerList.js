@@ -1,3 +1,4 @@
+import partition from 'lodash/partition.js';
 import { getRiskBand } from '../risk.js';
 import { listMissingProfileFields } from '../saleEligibility.js';
 import { normalizeIdentifier, parseSearchQuery } from '../search.js';
@@ -32,10 +33,7 @@ function compareByName(first, second) {
 function moveKhataHoldersFirst(accounts, searchQuery) {
   const khataKey = normalizeIdentifier(searchQuery ?? '');
   if (!/\d/.test(khataKey)) return accounts;
-  const hasKhata = ({ khataNumber }) =>
-    khataNumber && normalizeIdentifier(khataNumber) === khataKey;
-  const holders = accounts.filter((account) => account.plans.some(hasKhata));
-  return [...holders, ...accounts.filter((account) => !holders.includes(account))];
+  return partition(accounts, ({ khataKeys }) => khataKeys.includes(khataKey)).flat();
 }
 
 /** GET /customers, with the server's filters and order. */
