@@ -1,3 +1,4 @@
+import { cashRoutes } from './cash/routes.js';
 import { overdueRoutes } from './overdue/routes.js';
 import { dashboardRoutes } from './dashboard/routes.js';
 import { paymentRoutes } from './payments/routes.js';
@@ -26,6 +27,7 @@ import { healthRoutes } from './http/healthRoutes.js';
 export const routeTable = [
   // One line for each resource.
   ...healthRoutes,
+  ...cashRoutes,
   ...overdueRoutes,
   ...dashboardRoutes,
   ...paymentRoutes,

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { formatRupees } from '@qistwar/core/money.js';
+import { addPaymentEntry } from '../cash/cashLedger.js';
 import { queryRow } from '../database/query.js';
 import { insertRow } from '../database/rows.js';
 import { HttpError, requireRecord } from '../http/errors.js';
@@ -10,7 +11,8 @@ const HOLD_ACTION = 'held_payment.create';
 const MAX_UNRESOLVED_PER_MEMBER = 1000;
 
 const FIND_MEMBERSHIP = `
-  SELECT id, name FROM members WHERE business_id = $1 AND user_id = $2 ORDER BY active DESC LIMIT 1`;
+  SELECT id, name, role FROM members WHERE business_id = $1 AND user_id = $2
+  ORDER BY active DESC LIMIT 1`;
 
 const FIND_PLAN = 'SELECT id FROM plans WHERE business_id = $1 AND id = $2 FOR KEY SHARE';
 
@@ -18,7 +20,8 @@ const COUNT_UNRESOLVED = `
   SELECT count(*) FROM held_payments
   WHERE business_id = $1 AND received_by = $2 AND resolved_at IS NULL`;
 
-async function insertHeldPayment(db, { businessId, member, now, body }) {
+async function insertHeldPayment(db, context) {
+  const { businessId, member, now, body } = context;
   const [plan, unresolved] = await Promise.all([
     queryRow(db, FIND_PLAN, [businessId, body.planId]),
     queryRow(db, COUNT_UNRESOLVED, [businessId, member.id]),
@@ -30,6 +33,7 @@ async function insertHeldPayment(db, { businessId, member, now, body }) {
   // The money was taken even if its plan no longer exists.
   const row = { ...body, id, planId: plan?.id ?? null, receivedBy: member.id, createdAt: now };
   db.defer(insertRow(db, 'held_payments', row));
+  addPaymentEntry(db, context, 'held', row);
   return id;
 }
 

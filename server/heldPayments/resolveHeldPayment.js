@@ -2,6 +2,7 @@ import { getAppliedDate, validateResolution } from '@qistwar/core/heldPayments.j
 import { formatRupees } from '@qistwar/core/money.js';
 import { findPlan } from '../accounts/loadAccount.js';
 import { saveAccount } from '../accounts/saveAccount.js';
+import { reversePaymentEntry } from '../cash/cashLedger.js';
 import { updateRow } from '../database/rows.js';
 import { addPayment } from '../payments/createPayment.js';
 import { runWrite } from '../writes/runWrite.js';
@@ -52,6 +53,8 @@ export function resolveHeldPayment(context) {
       paymentId: planId && applyToPlan(db, context, account, heldPayment).id,
     };
     db.defer(updateRow(db, 'held_payments', { businessId, id: params.id }, resolution));
+    const returned = { clientId: heldPayment.clientId, amount: resolution.returnedAmount };
+    await reversePaymentEntry(db, context, 'held_returned', returned);
     return {
       record: await readHeldPayment(db, context, params.id),
       summary: describeResolution(resolution, account),

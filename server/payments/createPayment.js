@@ -4,6 +4,7 @@ import { formatRupees } from '@qistwar/core/money.js';
 import { replayPlan } from '@qistwar/core/replay.js';
 import { findPlan } from '../accounts/loadAccount.js';
 import { saveAccount } from '../accounts/saveAccount.js';
+import { addPaymentEntry } from '../cash/cashLedger.js';
 import { insertRow } from '../database/rows.js';
 import { createClientIdConflictError } from '../http/errors.js';
 import { runWrite } from '../writes/runWrite.js';
@@ -54,6 +55,7 @@ export function createPayment(context) {
     apply({ db, account }) {
       addPayment(db, context, findPlan(account, planId), body);
       const plan = findPlan(saveAccount(db, context, account), planId);
+      addPaymentEntry(db, context, 'payment', body);
       return {
         record: presentPayment(plan.payments.at(-1), plan, { [member.id]: member }),
         summary: `Received ${formatRupees(body.amount)} from ${account.customer.name}`,

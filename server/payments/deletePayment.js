@@ -2,6 +2,7 @@ import { formatRupees } from '@qistwar/core/money.js';
 import { validatePlanAction } from '@qistwar/core/planLifecycle.js';
 import { replayPlan } from '@qistwar/core/replay.js';
 import { saveAccount } from '../accounts/saveAccount.js';
+import { reversePaymentEntry } from '../cash/cashLedger.js';
 import { updateRow } from '../database/rows.js';
 import { runWrite } from '../writes/runWrite.js';
 import { describePayment, findPayment, findPlanOfPayment } from './readPayment.js';
@@ -23,6 +24,7 @@ export function deletePayment(context) {
       Object.assign(payment, deletion);
       db.defer(updateRow(db, 'payments', { businessId, id }, deletion));
       saveAccount(db, context, account);
+      await reversePaymentEntry(db, context, 'payment_deleted', payment);
       return {
         record: await describePayment(db, context, account, id),
         summary: `Deleted a payment of ${formatRupees(payment.amount)} from ${account.customer.name}: ${body.reason}`,

@@ -4,6 +4,7 @@ import { validatePlanAction, validateRefund } from '@qistwar/core/planLifecycle.
 import { replayPlan } from '@qistwar/core/replay.js';
 import { findPlan } from '../accounts/loadAccount.js';
 import { saveAccount } from '../accounts/saveAccount.js';
+import { addCashEntry, addPaymentEntry, describeHolder } from '../cash/cashLedger.js';
 import { addPayment, findRepeatedPayment } from '../payments/createPayment.js';
 import { runWrite } from '../writes/runWrite.js';
 import { addPlanEvent } from './addPlanEvent.js';
@@ -45,7 +46,10 @@ export function closePlan(context) {
     if (payment && kind !== 'settled') {
       throw createFieldError('invalid_input', 'payment', 'Only a settlement takes a last payment.');
     }
-    if (payment) addPayment(db, context, plan, { ...payment, date: context.today });
+    if (payment) {
+      const savedPayment = addPayment(db, context, plan, { ...payment, date: context.today });
+      addPaymentEntry(db, context, 'payment', savedPayment);
+    }
     const amount = state.balance - (payment?.amount ?? 0);
     return { kind, reason, amount, itemValue: kind === 'repossessed' ? itemValue : null };
   });
@@ -54,8 +58,15 @@ export function closePlan(context) {
 export function cancelPlan(context) {
   const { reason, refundMethod } = context.body;
   const refund = context.body.refund ?? 0;
-  return runPlanAction(context, 'cancel', ({ state }) => {
+  return runPlanAction(context, 'cancel', ({ db, state }) => {
     validateRefund(state, refund);
+    addCashEntry(db, context, {
+      ...describeHolder(context.member),
+      kind: 'refund',
+      planId: state.id,
+      method: refundMethod,
+      amount: -refund,
+    });
     return {
       kind: 'cancelled',
       reason,

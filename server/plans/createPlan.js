@@ -10,6 +10,7 @@ import { buildInstallmentRows, buildPlanRow, getPlanFigures } from '../accounts/
 import { findPlan } from '../accounts/loadAccount.js';
 import { saveAccount } from '../accounts/saveAccount.js';
 import { createAgreement } from '../agreements/saveAgreement.js';
+import { addAdvanceEntry } from '../cash/advanceEntries.js';
 import { saveSearchText } from '../customers/saveSearchText.js';
 import { insertRow, insertRows } from '../database/rows.js';
 import { createClientIdConflictError, createForbiddenError } from '../http/errors.js';
@@ -58,6 +59,7 @@ export function createPlan(context) {
       saveAccount(db, context, account);
       await createAgreement(db, context, { customer, plan, guarantors });
       await saveSearchText(db, businessId, account);
+      addAdvanceEntry(db, context, plan);
       return {
         record: await readPlan(db, context, plan.id),
         summary: `Sold ${plan.productName} to ${customer.name} for ${formatRupees(plan.totalPayable)}`,

@@ -11,6 +11,7 @@ import { findPlan } from '../accounts/loadAccount.js';
 import { loadAccountDetails } from '../accounts/loadAccountDetails.js';
 import { saveAccount } from '../accounts/saveAccount.js';
 import { regenerateAgreement } from '../agreements/saveAgreement.js';
+import { addAdvanceCorrections } from '../cash/advanceEntries.js';
 import { saveSearchText } from '../customers/saveSearchText.js';
 import { insertRows, updateRow } from '../database/rows.js';
 import { createForbiddenError } from '../http/errors.js';
@@ -105,6 +106,7 @@ export function updatePlan(context) {
       );
       if (changes.length === 0) return { record: await readPlan(db, context, planId) };
 
+      await addAdvanceCorrections(db, context, plan, { ...plan, ...editedFields });
       Object.assign(plan, editedFields, { guarantorLinks: buildGuarantorLinks(guarantors) });
       addPlanEvent(db, context, plan, { kind: 'edited', changes });
       const replayedPlan = replayPlan(plan, today);

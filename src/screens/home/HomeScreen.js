@@ -1,5 +1,6 @@
 import { formatDay } from '@qistwar/core/days.js';
 import { joinDetails } from '../../components/bidiText.js';
+import { CashInHandCard } from '../../components/cash/CashInHandCard.js';
 import { HeldPaymentsNotice } from '../../components/offline/HeldPaymentsNotice.js';
 import { QueryView } from '../../components/QueryView.js';
 import { Screen } from '../../components/Screen.js';
@@ -34,6 +35,7 @@ export function HomeScreen() {
             {!dashboard.hasCustomers && <FirstCustomerCard />}
             <DashboardFigures dashboard={dashboard} />
             {dashboard.hasCustomers && <QuickActions />}
+            {dashboard.hasCustomers && <CashInHandCard />}
             {dashboard.hasCustomers && <TodaysWork role={member.role} />}
           </>
         )}

@@ -1,4 +1,5 @@
 import { accountRules } from './accounts.js';
+import { cashRules } from './cash.js';
 import { customerRules } from './customers.js';
 import { documentRules } from './documents.js';
 import { importRules } from './imports.js';
@@ -26,6 +27,7 @@ export const ACCESS_RULE_SETS = [
   recoveryRules,
   importRules,
   syncRules,
+  cashRules,
 ];
 
 export const ACCESS_RULES = Object.assign({}, ...ACCESS_RULE_SETS);

@@ -11,7 +11,7 @@ import { useSchemaForm } from '../../../components/form/useSchemaForm.js';
 import { Notice } from '../../../components/Notice.js';
 import { showToast } from '../../../components/showToast.js';
 import { saveChange } from '../../../stores/saveChange.js';
-import { ActionSheet } from './ActionSheet.js';
+import { FormSheet } from '../../../components/form/FormSheet.js';
 import { PlanEffect, usePlanAfterEvent } from './PlanEffect.js';
 
 export function CancelPlanSheet({ plan, onClose }) {
@@ -37,7 +37,7 @@ export function CancelPlanSheet({ plan, onClose }) {
   }
 
   return (
-    <ActionSheet
+    <FormSheet
       form={form}
       title="Cancel sale"
       confirmLabel="Cancel this sale"
@@ -74,6 +74,6 @@ export function CancelPlanSheet({ plan, onClose }) {
         placeholder="Why is it being cancelled?"
         autoComplete="off"
       />
-    </ActionSheet>
+    </FormSheet>
   );
 }

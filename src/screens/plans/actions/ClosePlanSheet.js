@@ -7,7 +7,7 @@ import { ChoiceField } from '../../../components/form/ChoiceField.js';
 import { TextField } from '../../../components/form/TextField.js';
 import { toOptions } from '../../../components/form/toOptions.js';
 import { PaymentMethodFields } from '../../../components/plans/PaymentMethodFields.js';
-import { ActionSheet } from './ActionSheet.js';
+import { FormSheet } from '../../../components/form/FormSheet.js';
 import { PlanEffect, usePlanAfterEvent } from './PlanEffect.js';
 import { useClosePlanForm } from './useClosePlanForm.js';
 
@@ -49,7 +49,7 @@ export function ClosePlanSheet({ plan, onClose }) {
   const forgivenAmount = Math.max(0, plan.balance - lastPayment);
 
   return (
-    <ActionSheet
+    <FormSheet
       form={form}
       title="Close plan"
       confirmLabel={confirmLabel}
@@ -99,6 +99,6 @@ export function ClosePlanSheet({ plan, onClose }) {
         placeholder="Why is it being closed?"
         autoComplete="off"
       />
-    </ActionSheet>
+    </FormSheet>
   );
 }

@@ -1,10 +1,10 @@
-import { Button } from '../../../components/Button.js';
-import { FormError } from '../../../components/form/FormError.js';
-import { confirmDiscard } from '../../../components/form/useDiscardGuard.js';
-import { Sheet } from '../../../components/Sheet.js';
+import { Button } from '../Button.js';
+import { FormError } from './FormError.js';
+import { confirmDiscard } from './useDiscardGuard.js';
+import { Sheet } from '../Sheet.js';
 
 /** A sheet around the fields of `form`, which asks before discarding what was typed. */
-export function ActionSheet({ form, title, confirmLabel, confirmVariant, onClose, children }) {
+export function FormSheet({ form, title, confirmLabel, confirmVariant, onClose, children }) {
   async function requestClose() {
     if (!form.isDirty || (await confirmDiscard())) onClose();
   }

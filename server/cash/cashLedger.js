@@ -1,0 +1,77 @@
+import { randomUUID } from 'node:crypto';
+import { prepareStatement, queryRow } from '../database/query.js';
+
+const INSERT_ENTRY = prepareStatement(`
+  WITH entry AS (
+    INSERT INTO cash_entries (business_id, id, member_id, kind, method, amount, is_owed, entered_on,
+                              date, plan_id, reference, awaits_verification, created_at)
+    VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13)
+    RETURNING business_id, member_id, entered_on, amount, method, is_owed
+  )
+  INSERT INTO cash_days (business_id, member_id, day, amount)
+  SELECT business_id, member_id, entered_on, amount FROM entry WHERE method = 'cash' AND is_owed
+  ON CONFLICT (business_id, member_id, day) DO UPDATE SET amount = cash_days.amount + excluded.amount`);
+
+// Money that is reversed in full leaves nothing to look for in the bank account.
+const SELECT_REVERSED_ENTRY = `
+  UPDATE cash_entries SET awaits_verification = awaits_verification AND amount > $3
+  WHERE business_id = $1 AND id = $2
+  RETURNING member_id, is_owed, method, date, plan_id, reference`;
+
+/** The fields of an entry that say who took the money, as they stand when it is taken. */
+export const describeHolder = (member) => ({
+  memberId: member.id,
+  isOwed: member.role !== 'owner',
+});
+
+/**
+ * Appends to the cash ledger. It locks the member's day until the commit, so call it after the
+ * write's other locks.
+ */
+export function addCashEntry(db, { businessId, now, today }, entry) {
+  const {
+    id = randomUUID(),
+    memberId,
+    kind,
+    method,
+    amount,
+    isOwed,
+    date = today,
+    planId,
+    reference,
+  } = entry;
+  if (amount === 0) return;
+  const awaitsVerification = isOwed && method !== 'cash' && amount > 0;
+  const values = [
+    businessId,
+    id,
+    memberId,
+    kind,
+    method,
+    amount,
+    isOwed,
+    today,
+    date,
+    planId,
+    reference,
+    awaitsVerification,
+    now,
+  ];
+  db.defer(db.query({ ...INSERT_ENTRY, values }));
+}
+
+/** Records that the acting member took `payment`. `kind` is `payment` or `held`. */
+export function addPaymentEntry(db, context, kind, payment) {
+  addCashEntry(db, context, {
+    ...payment,
+    ...describeHolder(context.member),
+    id: payment.clientId,
+    kind,
+  });
+}
+
+/** Takes `amount` of the payment with this `clientId` back from the member who took it. */
+export async function reversePaymentEntry(db, context, kind, { clientId, amount }) {
+  const entry = await queryRow(db, SELECT_REVERSED_ENTRY, [context.businessId, clientId, amount]);
+  addCashEntry(db, context, { ...entry, kind, amount: -amount });
+}

@@ -1,0 +1,64 @@
+import { summarizeMemberDay } from '@qistwar/core/cash/daySheet.js';
+import { addDays, getDayStart } from '@qistwar/core/days.js';
+import groupBy from 'lodash/groupBy.js';
+import { queryRows } from '../database/query.js';
+import { readSnapshot } from '../database/runTransaction.js';
+import { isCollector } from './cashBalances.js';
+import { ENTRY_COLUMNS, ENTRY_TABLES } from './readCashEntries.js';
+
+const MAX_FLAGGED_ENTRIES = 200;
+
+const SELECT_MEMBERS = `
+  SELECT m.id AS member_id, m.name, m.role, m.active,
+         (SELECT coalesce(sum(amount), 0) FROM cash_days
+          WHERE business_id = $1 AND member_id = m.id AND day < $2) AS opening_cash
+  FROM members m WHERE m.business_id = $1 ORDER BY m.role DESC, m.name, m.id`;
+
+const SELECT_TOTALS = `
+  SELECT member_id, kind, method, is_owed, sum(amount) AS amount FROM cash_entries
+  WHERE business_id = $1 AND entered_on = $2 GROUP BY member_id, kind, method, is_owed`;
+
+const SELECT_FLAGGED_ENTRIES = `
+  WITH first_handovers AS (
+    SELECT member_id, min(entry_number) AS entry_number FROM handovers
+    WHERE business_id = $1 AND created_at >= $3 AND created_at < $4 AND status <> 'rejected'
+    GROUP BY member_id
+  )
+  SELECT ${ENTRY_COLUMNS}, (e.entry_number > h.entry_number) IS TRUE AS is_after_handover
+  FROM ${ENTRY_TABLES} LEFT JOIN first_handovers h ON h.member_id = e.member_id
+  WHERE e.business_id = $1 AND e.entered_on = $2 AND e.kind <> 'handover'
+    AND (e.kind NOT IN ('payment', 'advance') OR e.date < $2 OR e.entry_number > h.entry_number)
+  ORDER BY e.entry_number LIMIT ${MAX_FLAGGED_ENTRIES + 1}`;
+
+/** The sheet goes by the day on which the server received an entry, so back-dating hides no cash. */
+export async function loadDaySheet({ pool, businessId, today, query }) {
+  const date = query.date ?? today;
+  const values = [businessId, date];
+  const [members, totals, flaggedEntries] = await readSnapshot(pool, (db) =>
+    Promise.all([
+      queryRows(db, SELECT_MEMBERS, values),
+      queryRows(db, SELECT_TOTALS, values),
+      queryRows(db, SELECT_FLAGGED_ENTRIES, [
+        ...values,
+        getDayStart(date),
+        getDayStart(addDays(date, 1)),
+      ]),
+    ]),
+  );
+  const totalsByMemberId = groupBy(totals, 'memberId');
+  const entriesByMemberId = groupBy(flaggedEntries.slice(0, MAX_FLAGGED_ENTRIES), 'memberId');
+  return {
+    date,
+    isTruncated: flaggedEntries.length > MAX_FLAGGED_ENTRIES,
+    members: members
+      .filter(
+        (member) =>
+          isCollector(member) || member.openingCash !== 0 || member.memberId in totalsByMemberId,
+      )
+      .map((member) => ({
+        ...member,
+        ...summarizeMemberDay(member.openingCash, totalsByMemberId[member.memberId] ?? []),
+        flaggedEntries: entriesByMemberId[member.memberId] ?? [],
+      })),
+  };
+}

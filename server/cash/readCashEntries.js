@@ -1,0 +1,33 @@
+import { buildPage, decodeCursor } from '../database/paging.js';
+import { createParameters, queryRows } from '../database/query.js';
+import { getVisibleMemberId } from './cashBalances.js';
+
+export const ENTRY_COLUMNS = `
+  e.id, e.entry_number, e.member_id, m.name AS member_name, e.kind, e.method, e.amount, e.entered_on,
+  e.date, p.id AS plan_id, c.name AS customer_name, e.reference, e.awaits_verification, e.created_at`;
+
+export const ENTRY_TABLES = `
+  cash_entries e
+  JOIN members m ON m.business_id = $1 AND m.id = e.member_id
+  LEFT JOIN plans p ON p.business_id = $1 AND p.id = e.plan_id
+  LEFT JOIN customers c ON c.business_id = $1 AND c.id = p.customer_id`;
+
+/** Lists one day's entries or, with `unverified`, those of any day. Newest first. */
+export async function listCashEntries({ pool, businessId, member, today, query }) {
+  const { values, bind } = createParameters(businessId);
+  const memberId = getVisibleMemberId(member) ?? query.memberId;
+  const conditions = [
+    'e.business_id = $1',
+    query.unverified ? 'e.awaits_verification' : `e.entered_on = ${bind(query.date ?? today)}`,
+  ];
+  if (memberId) conditions.push(`e.member_id = ${bind(memberId)}`);
+  if (query.cursor)
+    conditions.push(`e.entry_number < ${decodeCursor(query.cursor, ['integer']).map(bind)}`);
+  const rows = await queryRows(
+    pool,
+    `SELECT ${ENTRY_COLUMNS} FROM ${ENTRY_TABLES} WHERE ${conditions.join(' AND ')}
+     ORDER BY e.entry_number DESC LIMIT ${bind(query.limit + 1)}`,
+    values,
+  );
+  return buildPage(rows, query.limit, (row) => [row.entryNumber]);
+}

@@ -1,0 +1,38 @@
+import { Card } from '../../components/Card.js';
+import { EmptyState } from '../../components/EmptyState.js';
+import { PagedList } from '../../components/PagedList.js';
+import { Screen } from '../../components/Screen.js';
+import { usePagedQuery } from '../../hooks/usePagedQuery.js';
+import { CashEntryRow } from './CashEntryRow.js';
+import { DayStepper, useSelectedDay } from './DayStepper.js';
+
+export function CashEntriesScreen({ route }) {
+  const memberId = route.params?.memberId;
+  const query = usePagedQuery('/cash/entries', { memberId, date: useSelectedDay() });
+  return (
+    <Screen
+      title="Money taken"
+      subtitle={memberId && query.items[0]?.memberName}
+      width="form"
+      scroll={false}
+      toolbar={<DayStepper />}
+    >
+      <PagedList
+        query={query}
+        width="form"
+        empty={
+          <EmptyState
+            icon="wallet-outline"
+            title="Nothing on this day"
+            message="Choose another day to see its payments, advances and hand-overs."
+          />
+        }
+        renderItem={(entry) => (
+          <Card bodyClassName="py-1">
+            <CashEntryRow entry={entry} />
+          </Card>
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,59 @@
+import { listSheetTotals } from '@qistwar/core/cash/daySheet.js';
+import { formatRupees } from '@qistwar/core/money.js';
+import { Button } from '../../components/Button.js';
+import { FigureCard } from '../../components/FigureCard.js';
+import { FigureGrid } from '../../components/FigureGrid.js';
+import { Notice } from '../../components/Notice.js';
+import { QueryView } from '../../components/QueryView.js';
+import { Screen } from '../../components/Screen.js';
+import { useQuery } from '../../hooks/useQuery.js';
+import { DayStepper, useSelectedDay } from './DayStepper.js';
+import { MemberDayCard } from './MemberDayCard.js';
+import { UnverifiedEntriesCard } from './UnverifiedEntriesCard.js';
+
+export function DaySheetScreen({ navigation }) {
+  const date = useSelectedDay();
+  const query = useQuery('/day-sheet', { date });
+
+  return (
+    <Screen
+      title="Day sheet"
+      right={
+        <Button
+          size="small"
+          variant="tint"
+          icon="print-outline"
+          title="Print"
+          onPress={() => navigation.navigate('DaySheetPrint', { date })}
+        />
+      }
+      onRefresh={query.refresh}
+      isRefreshing={query.isRefreshing}
+    >
+      <DayStepper />
+      <QueryView query={query}>
+        {({ members, isTruncated }) => (
+          <>
+            <FigureGrid>
+              {listSheetTotals(members).map(({ label, amount, isTotal }) => (
+                <FigureCard
+                  key={label}
+                  label={label}
+                  value={formatRupees(amount)}
+                  tone={isTotal ? 'warning' : 'primary'}
+                />
+              ))}
+            </FigureGrid>
+            {isTruncated && (
+              <Notice message="The totals are complete, but not every line to check is shown. Open a member to see all their entries." />
+            )}
+            {members.map((member) => (
+              <MemberDayCard key={member.memberId} member={member} date={date} />
+            ))}
+            <UnverifiedEntriesCard />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,31 @@
+import { getHandoverLimit } from '@qistwar/core/cash/handovers.js';
+import { formatRupees } from '@qistwar/core/money.js';
+import { useNavigation } from '@react-navigation/native';
+import { Button } from '../../components/Button.js';
+import { Card } from '../../components/Card.js';
+import { Money } from '../../components/Money.js';
+import { Notice } from '../../components/Notice.js';
+import { Text } from '../../components/Text.js';
+
+export function OwnCashCard({ balance, unsentAmount, onHandOver }) {
+  const navigation = useNavigation();
+  return (
+    <Card>
+      <Text variant="caption">{balance.inHand < 0 ? 'The shop owes you' : 'You are holding'}</Text>
+      <Money amount={Math.abs(balance.inHand)} variant="display" tone="primary" />
+      {unsentAmount > 0 && (
+        <Notice
+          tone="warning"
+          icon="cloud-upload-outline"
+          message={`${formatRupees(unsentAmount)} more is on this device and will be added once it is sent.`}
+        />
+      )}
+      {getHandoverLimit(balance) > 0 && <Button title="Hand over cash" onPress={onHandOver} />}
+      <Button
+        variant="secondary"
+        title="See what I took"
+        onPress={() => navigation.navigate('CashEntries', { memberId: balance.memberId })}
+      />
+    </Card>
+  );
+}
