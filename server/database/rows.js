@@ -19,9 +19,11 @@ export async function insertRows(db, table, rows) {
   if (rows.length === 0) return;
   const keys = Object.keys(rows[0]);
   const columns = listColumns(rows[0]);
-  const records = rows.map((row) =>
-    Object.fromEntries(keys.map((key, index) => [columns[index], row[key]])),
-  );
+  const records = rows.map((row) => {
+    const record = {};
+    for (let index = 0; index < keys.length; index += 1) record[columns[index]] = row[keys[index]];
+    return record;
+  });
   const statement = prepareStatement(
     `INSERT INTO ${table} (${columns})
      SELECT ${columns} FROM json_populate_recordset(NULL::${table}, $1)`,

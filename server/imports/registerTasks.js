@@ -20,7 +20,7 @@ function matchWithoutSaving({ pool, businessId }, register) {
   return readSnapshot(pool, (db) => matchRegister(db, businessId, register.entries));
 }
 
-/** What the worker thread can do with an uploaded register. Each result must be cloneable. */
+/** What the child process can do with an uploaded register. Each result must be cloneable. */
 export const registerTasks = {
   async previewRegister(context) {
     const { layout, register } = await loadRegister(context);

@@ -23,7 +23,8 @@ import {
   insertPlans,
 } from './importRows.js';
 
-const BATCH_SIZE = 100;
+// Small enough that the garbage of a batch dies in the young generation of the heap.
+const BATCH_SIZE = 40;
 
 export function createConcurrentChangeError() {
   const message =

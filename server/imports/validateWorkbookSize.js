@@ -22,7 +22,7 @@ function findExcess({ declaredBytes, unpackedBytes, rowCount }) {
 }
 
 /**
- * Rejects an oversized workbook before read-excel-file unpacks it into buffers, which the worker's
+ * Rejects an oversized workbook before read-excel-file unpacks it into buffers, which the process's
  * heap limit does not cover. This pass streams through the same ZIP parser, and counts the real
  * bytes as well because a declared size can be false.
  */

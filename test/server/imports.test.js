@@ -144,6 +144,12 @@ test('every heading of the blank template is recognized', async () => {
 
 const REFUSALS = [
   [
+    'a row that exhausts the heap',
+    413,
+    'too_large',
+    () => buildRegisterForm(','.repeat(MAX_REGISTER_BYTES - 1)),
+  ],
+  [
     'a file over 20 MB',
     413,
     'too_large',
