@@ -22,6 +22,7 @@ async function openProductStep(user) {
   await openWizard(user);
   await pressButton(/Imran Yousaf/);
   await fillFields({ 'Product name': 'Galaxy A15' });
+  await pressControl('radio', 'Mobile');
 }
 
 async function continueToTerms() {

@@ -8,7 +8,7 @@ import {
   getInstallmentRows,
 } from './support/planActions.js';
 
-test('Acceptance check 2: Plan schedule', { tag: '@responsive' }, async ({ page, shop }) => {
+async function openReview(page, shop) {
   await shop.addCustomer();
   await shop.addGuarantor();
   await signIn(page, shop.owner, '/plans/new');
@@ -16,8 +16,11 @@ test('Acceptance check 2: Plan schedule', { tag: '@responsive' }, async ({ page,
   await enterStandardSale(page);
   await getButton(page, /Tariq Mehmood/).click();
   await getButton(page, 'Next').click();
-
   await expect(getButton(page, 'Confirm sale')).toBeVisible();
+}
+
+test('Acceptance check 2: Plan schedule', { tag: '@responsive' }, async ({ page, shop }) => {
+  await openReview(page, shop);
   await expect(page.getByText('Total Rs 70,000')).toBeVisible();
   await expect(getInstallmentRows(page)).toHaveText(Array(6).fill(/Rs 10,000/));
   await expectAccessible(page);
@@ -58,6 +61,17 @@ test('Acceptance check 7: Guarantor reuse', { tag: '@responsive' }, async ({ pag
     await expect(getButton(page, /^Tariq Mehmood/)).toBeVisible();
   }
   expect((await shop.owner.get('/guarantors')).items).toHaveLength(1);
+});
+
+test('a sale waits for the connection and is then confirmed', async ({ page, context, shop }) => {
+  await openReview(page, shop);
+  await context.setOffline(true);
+  await expect(page.getByText(/^A sale needs a connection/)).toBeVisible();
+  await expect(getButton(page, 'Confirm sale')).toBeDisabled();
+
+  await context.setOffline(false);
+  await getButton(page, 'Confirm sale').click();
+  await expect(page).toHaveTitle(/^Agreement/);
 });
 
 test('a new shop signs up, makes its first sale and takes a payment', async ({ page }) => {

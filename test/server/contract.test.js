@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { after, before, describe, test } from 'node:test';
-import { addDays } from '@qistwar/core/days.js';
+import { addDays, getBusinessDay } from '@qistwar/core/days.js';
 import difference from 'lodash/difference.js';
 import map from 'lodash/map.js';
 import { createFakeApi } from '../fake/createFakeApi.js';
@@ -129,6 +130,14 @@ function defineContractTests(server) {
     await owner.post('/sync/overdue-check');
     assert.equal((await owner.get(`/customers/${customerId}`)).riskScore, 53);
   });
+
+  test("an owner's deletion request takes effect after 30 days", async () => {
+    const { owner: leavingOwner } = await createShop(server);
+    const { deleteAt } = await leavingOwner.post('/account/delete-request', {
+      password: leavingOwner.password,
+    });
+    assert.equal(getBusinessDay(deleteAt), addDays(TODAY, 30));
+  });
 }
 
 describe('the server', () => defineContractTests(realServer));
@@ -141,7 +150,8 @@ describe("the fake's records have every field of the server's", () => {
       const shop = await createShop(server);
       const plan = await shop.addPlan({ firstDueDate: addDays(TODAY, -1) });
       await shop.addPayment(plan, 4_000);
-      await shop.owner.post('/invites', { role: 'staff' });
+      const reminder = { clientId: randomUUID(), customerId: plan.customerId, text: 'Please pay' };
+      await shop.owner.post('/reminders', reminder);
       owners.push(shop.owner);
     }
   });
@@ -151,7 +161,16 @@ describe("the fake's records have every field of the server's", () => {
     return Object.keys({ ...listRecord, ...(await owner.get(`${path}/${listRecord.id}`)) });
   }
 
-  for (const path of ['/members', '/customers', '/guarantors', '/plans', '/payments']) {
+  for (const path of [
+    '/members',
+    '/customers',
+    '/guarantors',
+    '/plans',
+    '/payments',
+    '/installments',
+    '/agreements',
+    '/reminders',
+  ]) {
     test(path, async () => {
       const [serverFields, fakeFields] = await Promise.all(
         owners.map((owner) => listFieldNames(owner, path)),

@@ -9,6 +9,7 @@ export async function fillFields(scope, textsByLabel) {
 /** Takes the wizard from its product step to its guarantor step with the standard plan's terms. */
 export async function enterStandardSale(page) {
   await getField(page, 'Product name').fill('Galaxy A15');
+  await page.getByRole('radio', { name: 'Mobile' }).click();
   await getButton(page, 'Next').click();
   await fillFields(page, { 'Cash price': '60000', Advance: '10000', Markup: '20' });
   await page.getByRole('radio', { name: '6 months, Rs 10,000' }).click();

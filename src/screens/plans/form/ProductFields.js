@@ -30,6 +30,7 @@ export function ProductFields({ form, values, planId }) {
   return (
     <>
       <Card title="Product">
+        <ChoiceField form={form} name="category" label="Category" options={CATEGORY_OPTIONS} />
         <TextField
           form={form}
           name="productName"
@@ -37,10 +38,8 @@ export function ProductFields({ form, values, planId }) {
           placeholder="Make and model"
           autoCapitalize="words"
           autoComplete="off"
-          autoFocus={values.productName === ''}
           nextField={values.category === 'motorcycle' ? 'engineNumber' : 'serial'}
         />
-        <ChoiceField form={form} name="category" label="Category" options={CATEGORY_OPTIONS} />
       </Card>
       <Card title="Numbers">
         {values.category === 'motorcycle' && (

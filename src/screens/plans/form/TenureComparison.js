@@ -7,6 +7,8 @@ import { Touchable } from '../../../components/Touchable.js';
 import { previewPricing } from './previewTerms.js';
 
 const COMPARED_MONTHS = ['3', '6', '9', '12', '18', '24'];
+// `Rs 99,999` is the longest figure that fits a third of a small phone.
+const MAX_NARROW_FIGURE_LENGTH = 9;
 
 // Each tile shows the figure that the seller did not enter.
 const COMPARISON_BY_BASIS = {
@@ -20,7 +22,7 @@ const COMPARISON_BY_BASIS = {
   },
 };
 
-function TenureTile({ months, figure, isSelected, onPress }) {
+function TenureTile({ months, figure, isSelected, onPress, className }) {
   const tone = isSelected ? 'primary' : undefined;
   return (
     <Touchable
@@ -29,8 +31,9 @@ function TenureTile({ months, figure, isSelected, onPress }) {
       aria-label={[`${months} months`, figure].filter(Boolean).join(', ')}
       onPress={onPress}
       className={twMerge(
-        'min-h-14 grow basis-[30%] items-center justify-center rounded-xl border-2 px-1 py-2',
+        'min-h-14 grow items-center justify-center rounded-xl border-2 px-1 py-2',
         isSelected ? 'border-primary bg-primary-tint' : 'border-line bg-card',
+        className,
       )}
     >
       <Text variant="small" tone={tone}>
@@ -45,21 +48,25 @@ function TenureTile({ months, figure, isSelected, onPress }) {
 
 export function TenureComparison({ values, onChange }) {
   const { label, formatFigure } = COMPARISON_BY_BASIS[values.pricingBasis];
+  const tenures = COMPARED_MONTHS.map((months) => {
+    const pricing = previewPricing({ ...values, months });
+    return { months, figure: pricing && formatFigure(pricing) };
+  });
+  const hasLongFigure = tenures.some(({ figure }) => figure?.length > MAX_NARROW_FIGURE_LENGTH);
+
   return (
     <FieldFrame label={label}>
       <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
-        {COMPARED_MONTHS.map((months) => {
-          const pricing = previewPricing({ ...values, months });
-          return (
-            <TenureTile
-              key={months}
-              months={months}
-              figure={pricing && formatFigure(pricing)}
-              isSelected={months === values.months}
-              onPress={() => onChange(months)}
-            />
-          );
-        })}
+        {tenures.map(({ months, figure }) => (
+          <TenureTile
+            key={months}
+            months={months}
+            figure={figure}
+            isSelected={months === values.months}
+            onPress={() => onChange(months)}
+            className={hasLongFigure ? 'basis-32' : 'basis-[30%]'}
+          />
+        ))}
       </View>
     </FieldFrame>
   );

@@ -14,7 +14,6 @@ export function buildNewPlanValues({ clientId, customerId = '', defaultMarkupPct
     clientId,
     customerId,
     ...mapValues(productEntries, () => ''),
-    category: 'mobile',
     cashPrice: '',
     advance: '',
     advanceMethod: 'cash',

@@ -1,4 +1,5 @@
 import { formatRupees } from '@qistwar/core/money.js';
+import { useEffect } from 'react';
 import { View } from 'react-native';
 import { ActionBar } from '../../../components/ActionBar.js';
 import { FormError } from '../../../components/form/FormError.js';
@@ -20,6 +21,13 @@ function describeSale(values, customer) {
 export function WizardBar({ form, values, customer, step, isLastStep }) {
   const isOnline = useIsOnline();
   const isCustomerBlocked = step.name === 'customer' && !(customer && canStartPlan(customer));
+  const { clearFormError } = form;
+
+  // A "No connection" error is out of date once the connection is back.
+  useEffect(() => {
+    if (isOnline) clearFormError();
+  }, [isOnline, clearFormError]);
+
   return (
     <View className="gap-2">
       {isOnline ? (

@@ -11,7 +11,7 @@ import { useSessionStore } from '../../../stores/sessionStore.js';
 
 function announceKeptDraft() {
   if (usePlanDraftStore.getState().draft) {
-    showToast('Draft kept. Open New sale to finish it.', { tone: 'neutral' });
+    showToast('Draft kept. Open New sale to finish it.');
   }
 }
 
