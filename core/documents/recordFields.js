@@ -16,7 +16,7 @@ export function listPersonFields(person) {
 export function listProductNumbers(plan) {
   return [
     {
-      label: plan.category === 'mobile' ? 'IMEI' : 'Serial no.',
+      label: plan.category === 'mobile' ? 'IMEI / serial' : 'Serial no.',
       value: renderUserText(plan.serial),
     },
     { label: 'Engine no.', value: renderUserText(plan.engineNumber) },
