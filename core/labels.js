@@ -39,9 +39,10 @@ export const CLOSE_KIND_LABELS = {
   repossessed: 'Repossessed',
 };
 
+export const CLOSURE_KIND_LABELS = { ...CLOSE_KIND_LABELS, cancelled: 'Cancelled' };
+
 export const PLAN_EVENT_LABELS = {
-  ...CLOSE_KIND_LABELS,
-  cancelled: 'Cancelled',
+  ...CLOSURE_KIND_LABELS,
   reopened: 'Reopened',
   set_active: 'Set active',
   edited: 'Edited',

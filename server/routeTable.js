@@ -21,6 +21,8 @@ import { documentRoutes } from './documents/routes.js';
 import { heldPaymentRoutes } from './heldPayments/routes.js';
 import { syncRoutes } from './sync/routes.js';
 import { importRoutes } from './imports/routes.js';
+import { exportRoutes } from './exports/routes.js';
+import { reportRoutes } from './reports/routes.js';
 import { healthRoutes } from './http/healthRoutes.js';
 
 /** Every route under /api. A fixed path must come before a parameterized one that would match it. */
@@ -48,6 +50,8 @@ export const routeTable = [
   ...roundRoutes,
   ...visitRoutes,
   ...importRoutes,
+  ...reportRoutes,
+  ...exportRoutes,
   ...syncRoutes,
   ...heldPaymentRoutes,
 ];

@@ -17,6 +17,7 @@ function createPlanFilter({ customerId, status, category, from, to }) {
 
 /** The open plans of GET /plans, newest sale first. Undefined if `query` asks only for others. */
 export function listBookPlans(book, query) {
+  if (query.closureKind || query.closedFrom || query.closedTo) return undefined;
   if (query.open === false || (query.status && !OPEN_STATUSES.includes(query.status))) {
     return undefined;
   }

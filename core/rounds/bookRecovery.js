@@ -43,12 +43,13 @@ export function readBookCalendar(book, query, today) {
 
 /** GET /installments, by `dueDate` or `status`. */
 export function readBookInstallments(book, query, today) {
-  const { dueDate, status, oldestOnly } = query;
-  if (query.planId || query.customerId || (!dueDate && !status)) return undefined;
+  const { dueDate, dueFrom, dueTo, status, oldestOnly } = query;
+  if (query.planId || query.customerId || (!dueDate && !dueTo && !status)) return undefined;
   const matches = selectPlans(book, query).flatMap((plan) =>
-    listOwedInstallments(plan, today, dueDate ?? today)
+    listOwedInstallments(plan, today, dueTo ?? dueDate ?? today)
       .slice(0, oldestOnly ? 1 : undefined)
       .filter((installment) => !dueDate || installment.dueDate === dueDate)
+      .filter((installment) => !dueFrom || installment.dueDate >= dueFrom)
       .filter((installment) => !status || installment.status === status)
       .map((installment) => ({ installment, customerId: plan.customerId })),
   );

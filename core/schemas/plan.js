@@ -1,6 +1,11 @@
 import * as v from 'valibot';
 import { normalizeDigits } from '../digits.js';
-import { CATEGORY_LABELS, CLOSE_KIND_LABELS, PLAN_STATUS_LABELS } from '../labels.js';
+import {
+  CATEGORY_LABELS,
+  CLOSE_KIND_LABELS,
+  CLOSURE_KIND_LABELS,
+  PLAN_STATUS_LABELS,
+} from '../labels.js';
 import { MAX_MARKUP_PCT, MAX_MONTHS } from '../terms.js';
 import { customerIdField } from './customer.js';
 import {
@@ -110,6 +115,9 @@ export const planListQuerySchema = v.object({
   open: flagField,
   from: makeOptional(createDayField('the start date')),
   to: makeOptional(createDayField('the end date')),
+  closureKind: makeOptional(createChoiceField('how the plan ended', CLOSURE_KIND_LABELS)),
+  closedFrom: makeOptional(createDayField('the start date')),
+  closedTo: makeOptional(createDayField('the end date')),
 });
 
 export const serialCheckQuerySchema = v.object({ serial: serialField });

@@ -50,6 +50,8 @@ export const installmentListQuerySchema = v.object({
   ...filterEntries,
   dueDate: makeOptional(createDayField('the due date')),
   status: makeOptional(v.literal('overdue', 'The only status to filter by is overdue.')),
+  dueFrom: makeOptional(createDayField('the start date')),
+  dueTo: makeOptional(createDayField('the end date')),
   oldestOnly: flagField,
   planId: makeOptional(planIdField),
   customerId: makeOptional(customerIdField),

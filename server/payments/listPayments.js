@@ -3,16 +3,13 @@ import { PAYMENT_FIELDS } from '../accounts/accountQuery.js';
 import { buildPage, decodeCursor } from '../database/paging.js';
 import { createParameters, queryRows } from '../database/query.js';
 import { selectFields } from '../database/rows.js';
+import { buildPaymentConditions } from './paymentFilter.js';
 
 function buildConditions({ member, query }, bind) {
-  const conditions = ['y.business_id = $1'];
+  const conditions = ['y.business_id = $1', ...buildPaymentConditions(query, bind)];
   if (query.planId) conditions.push(`y.plan_id = ${bind(query.planId)}`);
   if (query.customerId) conditions.push(`p.customer_id = ${bind(query.customerId)}`);
-  if (query.memberId) conditions.push(`y.received_by = ${bind(query.memberId)}`);
-  if (query.method) conditions.push(`y.method = ${bind(query.method)}`);
   if (query.reference) conditions.push(`lower(y.reference) = lower(${bind(query.reference)})`);
-  if (query.from) conditions.push(`y.date >= ${bind(query.from)}`);
-  if (query.to) conditions.push(`y.date <= ${bind(query.to)}`);
 
   // Every role sees an account's history, but across accounts the list is a collections report.
   const isAcrossAccounts = !query.planId && !query.customerId && !query.reference;

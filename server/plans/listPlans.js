@@ -18,6 +18,9 @@ function buildConditions(query, bind) {
   if (query.open === false) conditions.push('p.balance = 0');
   if (query.from) conditions.push(`p.sale_date >= ${bind(query.from)}`);
   if (query.to) conditions.push(`p.sale_date <= ${bind(query.to)}`);
+  if (query.closureKind) conditions.push(`p.closure_kind = ${bind(query.closureKind)}`);
+  if (query.closedFrom) conditions.push(`p.closed_on >= ${bind(query.closedFrom)}`);
+  if (query.closedTo) conditions.push(`p.closed_on <= ${bind(query.closedTo)}`);
   if (query.cursor) {
     conditions.push(
       `(p.sale_date, p.entry_number) < (${decodeCursor(query.cursor, ['day', 'integer']).map(bind)})`,

@@ -21,6 +21,8 @@ function selectUnpaidKeys(db, { businessId, today, query }) {
   const { values, bind } = createParameters(businessId);
   const conditions = [buildUnpaidCondition(query, bind)];
   if (query.dueDate) conditions.push(`i.due_date = ${bind(query.dueDate)}`);
+  if (query.dueFrom) conditions.push(`i.due_date >= ${bind(query.dueFrom)}`);
+  if (query.dueTo) conditions.push(`i.due_date <= ${bind(query.dueTo)}`);
   if (query.status === 'overdue') conditions.push(`i.due_date < ${bind(today)}`);
   // Payments fill installments in order, so the oldest unpaid one has all before it covered.
   if (query.oldestOnly)
@@ -66,11 +68,13 @@ async function loadAccountRows(db, context, { planId, customerId }) {
 }
 
 async function listAccountInstallments(db, context) {
-  const { dueDate, status, cursor, limit } = context.query;
+  const { dueDate, dueFrom, dueTo, status, cursor, limit } = context.query;
   const getSortText = (row) => getSortKeys(row).join();
   const cursorText = cursor ? decodeCursor(cursor, CURSOR_KEY_TYPES).join() : '';
   const rows = (await loadAccountRows(db, context, context.query))
     .filter((row) => !dueDate || (row.outstanding > 0 && row.dueDate === dueDate))
+    .filter((row) => !dueFrom || (row.outstanding > 0 && row.dueDate >= dueFrom))
+    .filter((row) => !dueTo || (row.outstanding > 0 && row.dueDate <= dueTo))
     .filter((row) => !status || (row.outstanding > 0 && row.status === status))
     .filter((row) => getSortText(row) > cursorText);
   return buildPage(sortBy(rows, getSortText), limit, getSortKeys);

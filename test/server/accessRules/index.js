@@ -5,6 +5,7 @@ import { documentRules } from './documents.js';
 import { importRules } from './imports.js';
 import { planRules } from './plans.js';
 import { recoveryRules } from './recovery.js';
+import { reportRules } from './reports.js';
 import { syncRules } from './sync.js';
 import { teamRules } from './team.js';
 
@@ -27,6 +28,7 @@ export const ACCESS_RULE_SETS = [
   recoveryRules,
   importRules,
   syncRules,
+  reportRules,
   cashRules,
 ];
 

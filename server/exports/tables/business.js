@@ -1,0 +1,42 @@
+import { ROLE_LABELS } from '@qistwar/core/labels.js';
+import { createLabelFormatter, formatFlagCell, formatPhoneCell, formatTimeCell } from '../cells.js';
+import { selectFilePath, selectMemberName } from './expressions.js';
+
+export const BUSINESS = {
+  source: 'businesses t WHERE t.id = $1',
+  sortKeys: ['t.id'],
+  columns: [
+    ['Name', 't.name'],
+    ['City', 't.city'],
+    ['Phone', 't.phone', formatPhoneCell],
+    ['Logo', selectFilePath('t.logo_file_id')],
+    ['Default markup %', 't.default_markup_pct'],
+    ['Agreement terms', 't.agreement_terms'],
+    ['Reminder message', 't.reminder_template'],
+    ['Overdue message', 't.overdue_template'],
+    ['Guarantor message', 't.guarantor_template'],
+    ['Receipt message', 't.receipt_template'],
+  ],
+};
+
+export const TEAM = {
+  source: 'members t WHERE t.business_id = $1',
+  sortKeys: ['t.id'],
+  columns: [
+    ['Name', 't.name'],
+    ['E-mail', '(SELECT email FROM users WHERE id = t.user_id AND t.active)'],
+    ['Role', 't.role', createLabelFormatter(ROLE_LABELS)],
+    ['In the team', 't.active', formatFlagCell],
+    ['Joined', 't.created_at', formatTimeCell],
+  ],
+};
+
+export const ACTIVITY = {
+  source: 'activity t WHERE t.business_id = $1',
+  sortKeys: ['t.position'],
+  columns: [
+    ['When', 't.created_at', formatTimeCell],
+    ['Who', selectMemberName('t.member_id')],
+    ['What', 't.summary'],
+  ],
+};

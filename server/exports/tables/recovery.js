@@ -1,0 +1,31 @@
+import { VISIT_OUTCOME_LABELS } from '@qistwar/core/rounds/visits.js';
+import { createLabelFormatter, formatPhoneCell, formatTimeCell } from '../cells.js';
+import { selectMemberName } from './expressions.js';
+
+export const REMINDERS = {
+  source: 'reminders t WHERE t.business_id = $1',
+  sortKeys: ['t.entry_number'],
+  columns: [
+    ['Sent', 't.sent_at', formatTimeCell],
+    ['Sent by', selectMemberName('t.sent_by')],
+    ['Kind', 't.kind'],
+    ['Channel', 't.channel'],
+    ['Mobile', 't.mobile', formatPhoneCell],
+    ['Message', 't.text'],
+    ['Customer ID', 't.customer_id'],
+  ],
+};
+
+export const VISITS = {
+  source: 'visits t WHERE t.business_id = $1',
+  sortKeys: ['t.customer_id', 't.visited_at', 't.entry_number'],
+  columns: [
+    ['Visited', 't.visited_at', formatTimeCell],
+    ['Visited by', selectMemberName('t.visited_by')],
+    ['Outcome', 't.outcome', createLabelFormatter(VISIT_OUTCOME_LABELS)],
+    ['Note', 't.note'],
+    ['Promised date', 't.promised_date'],
+    ['Promised amount', 't.promised_amount'],
+    ['Customer ID', 't.customer_id'],
+  ],
+};

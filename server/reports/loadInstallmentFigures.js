@@ -1,0 +1,73 @@
+import { countDaysBetween } from '@qistwar/core/days.js';
+import { calculatePercentage } from '@qistwar/core/reports/percentage.js';
+import { listArrearsPeriods, listUpcomingPeriods } from '@qistwar/core/reports/periods.js';
+import sumBy from 'lodash/sumBy.js';
+import { queryRow, queryRows } from '../database/query.js';
+
+const TOP_OVERDUE_COUNT = 10;
+
+const SELECT_UNPAID_BY_DAY = `
+  SELECT due_date, count(*), sum(outstanding) AS amount FROM installments
+  WHERE business_id = $1 AND outstanding > 0 AND due_date <= $2 GROUP BY due_date`;
+
+// An opening amount fills installments in order. Only the few plans that have one, or that are
+// cancelled, are joined; for the others, greatest() turns the null into 0.
+const SELECT_DUE_IN_RANGE = `
+  SELECT coalesce(sum(i.paid - least(i.paid,
+           greatest(0, p.opening_amount - (i.seq - 1) * p.installment_amount))), 0) AS collected,
+         coalesce(sum(i.outstanding), 0) AS unpaid,
+         coalesce(sum(i.amount - i.paid - i.outstanding), 0) AS forgiven
+  FROM installments i
+  LEFT JOIN plans p ON p.business_id = $1 AND p.id = i.plan_id
+    AND (p.opening_amount > 0 OR p.status = 'cancelled')
+  WHERE i.business_id = $1 AND i.due_date BETWEEN $2 AND $3
+    AND p.status IS DISTINCT FROM 'cancelled'`;
+
+// Not from accounts.arrears, which lags behind the day until the overdue check has run.
+const SELECT_TOP_OVERDUE = `
+  SELECT overdue.*, c.name, c.cnic, c.mobile FROM (
+    SELECT p.customer_id, count(*), sum(i.outstanding) AS amount, min(i.due_date) AS oldest_due_date
+    FROM installments i JOIN plans p ON p.business_id = $1 AND p.id = i.plan_id
+    WHERE i.business_id = $1 AND i.outstanding > 0 AND i.due_date < $2
+    GROUP BY p.customer_id
+    ORDER BY amount DESC, oldest_due_date, customer_id LIMIT ${TOP_OVERDUE_COUNT}
+  ) overdue JOIN customers c ON c.business_id = $1 AND c.id = overdue.customer_id
+  ORDER BY amount DESC, oldest_due_date, customer_id`;
+
+function sumPeriods(periods, days) {
+  return periods.map((period) => {
+    const periodDays = days.filter(
+      ({ dueDate }) => (period.from === null || dueDate >= period.from) && dueDate <= period.to,
+    );
+    return { ...period, count: sumBy(periodDays, 'count'), amount: sumBy(periodDays, 'amount') };
+  });
+}
+
+/** Returns `{ arrears, upcoming }`: what is unpaid on open plans before `today`, and from it on. */
+export async function loadUnpaidFigures(db, { businessId, today }) {
+  const upcomingPeriods = listUpcomingPeriods(today);
+  const days = await queryRows(db, SELECT_UNPAID_BY_DAY, [businessId, upcomingPeriods.at(-1).to]);
+  const byAge = sumPeriods(listArrearsPeriods(today), days);
+  const byMonth = sumPeriods(upcomingPeriods, days);
+  return {
+    arrears: { total: sumBy(byAge, 'amount'), count: sumBy(byAge, 'count'), byAge },
+    upcoming: { total: sumBy(byMonth, 'amount'), byMonth },
+  };
+}
+
+/** Splits the installments due in a range into what has been collected, forgiven or left unpaid. */
+export async function loadDueFigures(db, { businessId, from, to }) {
+  const parts = await queryRow(db, SELECT_DUE_IN_RANGE, [businessId, from, to]);
+  const total = parts.collected + parts.unpaid + parts.forgiven;
+  return { due: { total, ...parts, collectedPct: calculatePercentage(parts.collected, total) } };
+}
+
+export async function loadTopOverdue(db, { businessId, today }) {
+  const rows = await queryRows(db, SELECT_TOP_OVERDUE, [businessId, today]);
+  return {
+    topOverdue: rows.map((row) => ({
+      ...row,
+      daysLate: countDaysBetween(row.oldestDueDate, today),
+    })),
+  };
+}
