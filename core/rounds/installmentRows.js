@@ -5,42 +5,33 @@ import { listOwedInstallments, summarizeAccount, summarizePlan } from '../book/f
 import { getRiskBand } from '../risk.js';
 import { describeFollowUp } from './followUp.js';
 
-export const ROW_CUSTOMER_FIELDS = [
-  'id',
-  'name',
-  'mobile',
-  'altPhone',
-  'address',
-  'area',
-  'assignedMemberId',
-];
 const ROW_GUARANTOR_FIELDS = ['id', 'name', 'mobile', 'relation'];
 
 /**
  * Derives what the recovery lists show of an account on `today`. The server and the offline book
  * both supply `{ customer, guarantors, plans, followUp }`, with the terms and `paidAmount` of each
- * open plan.
+ * open plan. It runs over a whole book, so work that only a visible row needs is left to the row.
  */
 export function describeRecoveryAccount({ customer, guarantors, plans, followUp }, today) {
+  const { id, name, mobile, altPhone, address, area, assignedMemberId, blacklisted, riskScore } =
+    customer;
+  const profile = { id, name, mobile, altPhone, address, area, assignedMemberId, blacklisted };
+  const risk = { riskScore, riskBand: getRiskBand(riskScore) };
   return {
-    customer: {
-      ...pick(customer, ROW_CUSTOMER_FIELDS),
-      blacklisted: customer.blacklisted,
-      riskScore: customer.riskScore,
-      riskBand: getRiskBand(customer.riskScore),
-      ...summarizeAccount({ plans }, today),
-    },
-    guarantors: sortBy(guarantors, 'name', 'id').map((person) =>
-      pick(person, ROW_GUARANTOR_FIELDS),
-    ),
-    plans: plans.map((plan) => ({ ...plan, ...summarizePlan(plan, today) })),
+    customer: Object.assign(profile, risk, summarizeAccount({ plans }, today)),
+    guarantors,
+    plans,
     ...describeFollowUp(followUp, today),
   };
 }
 
-function countOverdueInstallments(plan, today) {
-  if (plan.arrears === 0) return 0;
-  return listOwedInstallments(plan, today, today).filter(({ daysLate }) => daysLate > 0).length;
+const CLOSED_PLAN_FIGURES = { balance: 0, arrears: 0, amountDue: 0, overdueCount: 0 };
+
+function calculatePlanFigures(plan, today) {
+  if (plan.closure) return CLOSED_PLAN_FIGURES;
+  const { balance, arrears, amountDue } = summarizePlan(plan, today);
+  const overdue = listOwedInstallments(plan, today, today).filter(({ daysLate }) => daysLate > 0);
+  return { balance, arrears, amountDue, overdueCount: overdue.length };
 }
 
 /** Returns a row of GET /installments. `dayTotal` is what all the account's plans owe for that day. */
@@ -51,11 +42,11 @@ export function buildInstallmentRow({ account, plan, installment }, today) {
   return {
     ...installment,
     dayTotal: sumBy(sameDayInstallments, 'outstanding'),
-    plan: {
-      ...pick(plan, 'productName', 'months', 'balance', 'arrears', 'amountDue'),
-      overdueCount: countOverdueInstallments(plan, today),
-    },
-    ...pick(account, 'customer', 'guarantors', 'lastRemindedAt', 'lastVisit', 'promise'),
+    plan: { ...pick(plan, 'productName', 'months'), ...calculatePlanFigures(plan, today) },
+    guarantors: sortBy(account.guarantors, 'name', 'id').map((guarantor) =>
+      pick(guarantor, ROW_GUARANTOR_FIELDS),
+    ),
+    ...pick(account, 'customer', 'lastRemindedAt', 'lastVisit', 'promise'),
   };
 }
 
@@ -63,8 +54,10 @@ export function buildInstallmentRow({ account, plan, installment }, today) {
 function buildOldestUnpaidRow(account, today) {
   const { nextDueDate } = account.customer;
   if (!nextDueDate) return null;
-  const plan = account.plans.find((openPlan) => openPlan.nextDueDate === nextDueDate);
-  const [installment] = listOwedInstallments(plan, today, nextDueDate);
+  const [installment] = account.plans.flatMap((openPlan) =>
+    listOwedInstallments(openPlan, today, nextDueDate),
+  );
+  const plan = account.plans.find(({ id }) => id === installment.planId);
   return buildInstallmentRow({ account, plan, installment }, today);
 }
 

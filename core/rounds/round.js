@@ -41,10 +41,27 @@ function isDoneToday({ todaysPayments, lastVisit, promise }, reason, today) {
   return (todaysPayments.length > 0 || isVisitedToday) && !needsSecondVisit;
 }
 
-function buildRoundItem(account, today) {
-  const reason = findReason(account, today);
-  const isDone = isDoneToday(account, reason, today);
-  if (!reason && !isDone) return null;
+const hasBrokenPromise = ({ reason }) => reason === 'broken_promise';
+
+/** Returns `{ account, reason, isDone }` for each account on the round, in the round's order. */
+function rankAccounts(accounts, today) {
+  const entries = accounts
+    .map((account) => {
+      const reason = findReason(account, today);
+      return { account, reason, isDone: isDoneToday(account, reason, today) };
+    })
+    .filter(({ reason, isDone }) => reason || isDone);
+  return sortBy(entries, [
+    (entry) => !hasBrokenPromise(entry),
+    ({ account }) => getAreaKey(account.customer.area),
+    ({ isDone }) => isDone,
+    ({ reason }) => REASON_ORDER.indexOf(reason),
+    ({ account }) => account.customer.nextDueDate,
+    ({ account }) => account.customer.id,
+  ]);
+}
+
+function buildRoundItem({ account, reason, isDone }, today) {
   const summary = buildFollowUpSummary(account, today);
   const amountToCollect = getAmountToCollect(account, reason);
   return {
@@ -60,8 +77,6 @@ function buildRoundItem(account, today) {
   };
 }
 
-const hasBrokenPromise = (item) => item.reason === 'broken_promise';
-
 /** As on the dashboard, only an owner sees a total of other members' collections. */
 function sumVisibleCollections(accounts, member) {
   const seesEveryone = hasPermission(member.role, 'viewAllReports');
@@ -73,18 +88,8 @@ function sumVisibleCollections(accounts, member) {
 
 /** Returns GET /round, as `member` sees it, for the described accounts that match its filter. */
 export function buildRound(accounts, member, today) {
-  const allItems = sortBy(
-    accounts.map((account) => buildRoundItem(account, today)).filter(Boolean),
-    [
-      (item) => !hasBrokenPromise(item),
-      (item) => getAreaKey(item.customer.area),
-      (item) => item.isDone,
-      (item) => REASON_ORDER.indexOf(item.reason),
-      (item) => item.customer.nextDueDate,
-      (item) => item.id,
-    ],
-  );
-  const items = allItems.slice(0, MAX_ROUND_ACCOUNTS);
+  const entries = rankAccounts(accounts, today);
+  const items = entries.slice(0, MAX_ROUND_ACCOUNTS).map((entry) => buildRoundItem(entry, today));
   const [doneItems, remainingItems] = partition(items, 'isDone');
   return {
     date: today,
@@ -92,7 +97,7 @@ export function buildRound(accounts, member, today) {
     doneCount: doneItems.length,
     collectedAmount: sumVisibleCollections(accounts, member),
     remainingAmount: sumBy(remainingItems, 'amountToCollect'),
-    isTruncated: allItems.length > items.length,
+    isTruncated: entries.length > items.length,
   };
 }
 

@@ -1,7 +1,4 @@
-import {
-  describeRecoveryAccount,
-  ROW_CUSTOMER_FIELDS,
-} from '@qistwar/core/rounds/installmentRows.js';
+import { describeRecoveryAccount } from '@qistwar/core/rounds/installmentRows.js';
 import { prepareStatement, queryRows } from '../database/query.js';
 import { selectFields } from '../database/rows.js';
 import { loadFollowUpsByCustomerId } from './followUps.js';
@@ -18,9 +15,10 @@ const SCHEDULE_FIELDS = [
   'paidAmount',
 ];
 
-// Reads no payments, so an old account costs no more than a new one.
+// Related rows are subqueries by key: given a join, the planner may scan the whole shop instead.
 const SELECT_RECOVERY_ACCOUNTS = prepareStatement(`
-  SELECT ${selectFields('c', ROW_CUSTOMER_FIELDS)}, a.risk_score,
+  SELECT c.id, c.name, c.mobile, c.alt_phone, c.address, c.area, c.assigned_member_id,
+    (SELECT a.risk_score FROM accounts a WHERE a.business_id = $1 AND a.customer_id = c.id),
     EXISTS (SELECT FROM blacklist_entries b WHERE b.business_id = $1 AND b.customer_id = c.id)
       AS blacklisted,
     (SELECT coalesce(json_agg(plan), '[]') FROM (
@@ -41,8 +39,7 @@ const SELECT_RECOVERY_ACCOUNTS = prepareStatement(`
       JOIN guarantors g ON g.business_id = $1 AND g.id = link.guarantor_id
       ORDER BY g.id, link.relation
     ) guarantor) AS guarantors
-  FROM customers c JOIN accounts a ON a.business_id = $1 AND a.customer_id = c.id
-  WHERE c.business_id = $1 AND c.id = ANY($2)`);
+  FROM customers c WHERE c.business_id = $1 AND c.id = ANY($2)`);
 
 /** Returns the result of core's describeRecoveryAccount for each of these customers that exists. */
 export async function loadRecoveryAccounts(db, { businessId, today }, customerIds) {

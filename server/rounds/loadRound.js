@@ -20,8 +20,8 @@ const CANDIDATE_CONDITIONS = [
     SELECT customer_id FROM visits
     WHERE business_id = $1 AND visited_at >= ${bind(getDayStart(today))}
     UNION ALL
-    SELECT p.customer_id FROM payments y JOIN plans p ON p.business_id = $1 AND p.id = y.plan_id
-    WHERE y.business_id = $1 AND y.date = ${bind(today)})`,
+    SELECT (SELECT customer_id FROM plans WHERE business_id = $1 AND id = y.plan_id)
+    FROM payments y WHERE y.business_id = $1 AND y.date = ${bind(today)})`,
 ];
 
 async function selectCandidateIds(db, { businessId, today, query }, buildCondition) {

@@ -1,9 +1,9 @@
 import { addDays, formatDay, getBusinessDay } from '@qistwar/core/days.js';
 import { READY_TEMPLATES } from '@qistwar/core/messages/templates.js';
-import { DEFAULT_PAGE_SIZE } from '@qistwar/core/schemas/list.js';
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { Linking } from 'react-native';
+import { buildPage } from '../fake/records.js';
 import { addAccount, buildReminderInput } from '../support/recoveryInputs.js';
 import { fillFields, pressButton } from './support/actions.js';
 import { createFakeShop, renderApp } from './support/renderApp.js';
@@ -110,11 +110,10 @@ describe('the Overdue tab', () => {
   });
 
   test('Remind all reaches a customer beyond the first page', async () => {
-    const { customerId } = await addAccount(shop, addDays(TODAY, -2));
-    for (let index = 0; index < DEFAULT_PAGE_SIZE; index += 1) {
-      await shop.addPlan({ customerId, firstDueDate: addDays(TODAY, -2) });
-    }
+    await addAccount(shop, addDays(TODAY, -2));
     await addAccount(shop, addDays(TODAY, -1), { name: 'Zahid' });
+    const { items } = await shop.owner.get('/installments?status=overdue');
+    api.addHandler('get', '/installments', ({ query }) => buildPage(items, { ...query, limit: 1 }));
     await renderRoute('Recovery', { tab: 'overdue' });
 
     await pressButton('Remind all');
@@ -146,6 +145,7 @@ describe('MessageTemplates', () => {
   });
 
   test('choosing a ready language saves only that template', async () => {
+    api.addHandler('patch', '/business', ({ body }) => ({ ...shop.business, ...body }));
     await pressFirst('radio', 'Urdu');
     await pressButton('Save');
 
