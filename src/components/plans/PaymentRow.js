@@ -13,6 +13,15 @@ import { Money } from '../Money.js';
 import { Text } from '../Text.js';
 import { Touchable } from '../Touchable.js';
 
+export function DeletionNote({ payment }) {
+  return (
+    <Text variant="small" tone="danger" className="pt-1">
+      Deleted by {payment.deletedByName} on {formatDateTime(payment.deletedAt)}:{' '}
+      {payment.deleteReason}
+    </Text>
+  );
+}
+
 function PaymentDetails({ payment, productName }) {
   const { method, deletedAt } = payment;
   const remarks = joinDetails([payment.reference, payment.note]);
@@ -39,12 +48,7 @@ function PaymentDetails({ payment, productName }) {
           {joinDetails([formatDay(payment.date), PAYMENT_METHOD_LABELS[method]])}
         </Text>
         <Text variant="small">{joinDetails([payment.receivedByName, productName, remarks])}</Text>
-        {deletedAt ? (
-          <Text variant="small" tone="danger" className="pt-1">
-            Deleted by {payment.deletedByName} on {formatDateTime(deletedAt)}:{' '}
-            {payment.deleteReason}
-          </Text>
-        ) : null}
+        {deletedAt ? <DeletionNote payment={payment} /> : null}
       </View>
     </>
   );

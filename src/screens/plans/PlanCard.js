@@ -3,11 +3,18 @@ import { formatRupees } from '@qistwar/core/money.js';
 import { View } from 'react-native';
 import { Avatar } from '../../components/Avatar.js';
 import { Card } from '../../components/Card.js';
+import { PendingAmountBadge } from '../../components/plans/PendingAmountBadge.js';
 import { PlanProgress } from '../../components/plans/PlanProgress.js';
 import { PlanStatusBadge } from '../../components/plans/PlanStatusBadge.js';
 import { Text } from '../../components/Text.js';
 import { CATEGORY_ICONS } from './categoryIcons.js';
 import { formatInstallmentTerms } from './planFields.js';
+
+function describeBalance({ balance, forgivenAmount, status }) {
+  if (balance > 0) return `${formatRupees(balance)} left`;
+  const isForgiven = forgivenAmount > 0 && status !== 'cancelled';
+  return isForgiven ? `${formatRupees(forgivenAmount)} given up` : 'Nothing owed';
+}
 
 export function PlanCard({ plan, isSelected, onPress }) {
   return (
@@ -32,7 +39,7 @@ export function PlanCard({ plan, isSelected, onPress }) {
       <View className="flex-row items-center gap-3">
         <View className="flex-1">
           <Text variant="strong" className="font-bold">
-            {plan.balance > 0 ? `${formatRupees(plan.balance)} left` : 'Nothing owed'}
+            {describeBalance(plan)}
           </Text>
           <Text variant="small">
             {formatInstallmentTerms(plan)} · {formatDay(plan.saleDate)}
@@ -40,6 +47,7 @@ export function PlanCard({ plan, isSelected, onPress }) {
         </View>
         <PlanStatusBadge status={plan.status} closureKind={plan.closureKind} />
       </View>
+      <PendingAmountBadge plan={plan} />
     </Card>
   );
 }

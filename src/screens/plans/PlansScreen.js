@@ -1,5 +1,5 @@
 import { formatDay } from '@qistwar/core/days.js';
-import { CATEGORY_LABELS, PLAN_STATUS_LABELS } from '@qistwar/core/labels.js';
+import { CATEGORY_LABELS, CLOSURE_KIND_LABELS, PLAN_STATUS_LABELS } from '@qistwar/core/labels.js';
 import pick from 'lodash/pick.js';
 import { AddButton } from '../../components/AddButton.js';
 import { joinDetails } from '../../components/bidiText.js';
@@ -17,10 +17,21 @@ import { PlanDetail } from './detail/PlanDetail.js';
 import { PlanCard } from './PlanCard.js';
 
 const STATUS_OPTIONS = [{ value: undefined, label: 'All' }, ...toOptions(PLAN_STATUS_LABELS)];
-const FILTER_NAMES = ['status', 'customerId', 'category', 'open', 'from', 'to'];
+const FILTER_NAMES = [
+  'status',
+  'customerId',
+  'category',
+  'open',
+  'from',
+  'to',
+  'closureKind',
+  'closedFrom',
+  'closedTo',
+];
 
 /** Describes the filters that a link to this screen can set, other than the status. */
-function describeLinkFilters({ customerId, category, open, from, to }) {
+function describeLinkFilters(filters) {
+  const { customerId, category, open, from, to, closureKind, closedFrom, closedTo } = filters;
   return joinDetails([
     customerId && 'One customer',
     CATEGORY_LABELS[category],
@@ -28,6 +39,9 @@ function describeLinkFilters({ customerId, category, open, from, to }) {
     open === false && 'Nothing owed',
     from && `Sold from ${formatDay(from)}`,
     to && `Sold up to ${formatDay(to)}`,
+    CLOSURE_KIND_LABELS[closureKind],
+    closedFrom && `From ${formatDay(closedFrom)}`,
+    closedTo && `Up to ${formatDay(closedTo)}`,
   ]);
 }
 

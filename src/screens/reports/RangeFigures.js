@@ -1,0 +1,67 @@
+import { formatCount } from '@qistwar/core/labels.js';
+import { formatAmount, formatRupees } from '@qistwar/core/money.js';
+import { useNavigation } from '@react-navigation/native';
+import { FigureCard } from '../../components/FigureCard.js';
+import { FigureGrid } from '../../components/FigureGrid.js';
+import { Notice } from '../../components/Notice.js';
+
+function formatMarkup({ markup, collections }) {
+  const isUnknown = collections.total > 0 && markup.unknownCollections === collections.total;
+  return isUnknown ? 'Unknown' : formatRupees(markup.earned);
+}
+
+/** The figure cards of the chosen days. */
+export function RangeFigures({ report }) {
+  const { from, to, collections, markup, newPlans } = report;
+  const navigation = useNavigation();
+  const isWholeBusiness = report.scope === 'business';
+  const openPayments = () => navigation.navigate('Payments', { from, to });
+  const openNewPlans = () => navigation.navigate('Plans', { from, to });
+
+  return (
+    <>
+      <FigureGrid>
+        <FigureCard
+          label={isWholeBusiness ? 'Collected' : 'You collected'}
+          value={formatRupees(collections.total)}
+          caption={formatCount(collections.count, 'payment')}
+          tone="success"
+          onPress={openPayments}
+        />
+        {isWholeBusiness && (
+          <FigureCard
+            label="Markup earned"
+            value={formatMarkup(report)}
+            caption="On these payments"
+            tone="success"
+            onPress={openPayments}
+          />
+        )}
+        {isWholeBusiness && (
+          <FigureCard
+            label="New plans"
+            value={formatAmount(newPlans.count)}
+            caption={`Worth ${formatRupees(newPlans.amount)}`}
+            tone="primary"
+            onPress={openNewPlans}
+          />
+        )}
+        {(isWholeBusiness || report.advances > 0) && (
+          <FigureCard
+            label="Advances"
+            value={formatRupees(report.advances)}
+            caption={isWholeBusiness ? 'On new sales' : 'On your sales'}
+            tone="primary"
+            onPress={openNewPlans}
+          />
+        )}
+      </FigureGrid>
+      {isWholeBusiness && markup.unknownCollections > 0 && (
+        <Notice
+          icon="information-circle-outline"
+          message={`The markup on ${formatRupees(markup.unknownCollections)} is unknown and not counted: it was paid on imported plans that have no cash price.`}
+        />
+      )}
+    </>
+  );
+}
