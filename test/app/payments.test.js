@@ -2,7 +2,7 @@ import { addDays, getBusinessDay } from '@qistwar/core/days.js';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { fillFields, pressButton, pressControl } from './support/actions.js';
-import { createFakeShop, renderApp } from './support/renderApp.js';
+import { createFakeShop, openRoute, renderApp } from './support/renderApp.js';
 
 const today = getBusinessDay(Date.now());
 let api, shop, plan;
@@ -144,5 +144,14 @@ describe('saving', () => {
     await savePayment();
     expect(screen.getByText('Rs 45,000')).toBeOnTheScreen();
     expect(screen.getByText(/^Saved on this device/)).toBeOnTheScreen();
+  });
+
+  test("offline marks the plan's balance as pending", async () => {
+    await openPayment();
+    await findAmountField();
+    api.setOffline(true);
+    await savePayment();
+    await openRoute('PlanDetail', { planId: plan.id });
+    expect(await screen.findByText('After Rs 10,000 pending')).toBeOnTheScreen();
   });
 });

@@ -6,12 +6,12 @@ import { getInstallmentTotal } from '@qistwar/core/schedule.js';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { Avatar } from '../../../components/Avatar.js';
-import { Badge } from '../../../components/Badge.js';
 import { Card } from '../../../components/Card.js';
 import { ListRow } from '../../../components/ListRow.js';
 import { Money } from '../../../components/Money.js';
 import { Notice } from '../../../components/Notice.js';
 import { describeDueAmount } from '../../../components/plans/describeDueAmount.js';
+import { PendingAmountBadge } from '../../../components/plans/PendingAmountBadge.js';
 import { PlanProgress } from '../../../components/plans/PlanProgress.js';
 import { CallButton } from '../../../components/recovery/CallButton.js';
 import { StatusBadge } from '../../../components/StatusBadge.js';
@@ -50,13 +50,7 @@ export function BalanceCard({ plan }) {
           aria-label={`Balance ${formatRupees(plan.balance)}`}
         />
       </View>
-      {plan.pendingAmount > 0 && (
-        <Badge
-          tone="warning"
-          icon="cloud-upload-outline"
-          label={`After ${formatRupees(plan.pendingAmount)} pending`}
-        />
-      )}
+      <PendingAmountBadge plan={plan} />
       {installmentTotal > 0 && (
         <View className="gap-1.5">
           <PlanProgress plan={plan} />
