@@ -7,7 +7,7 @@ module.exports = {
   version: expo.version,
   platforms: expo.platforms,
   userInterfaceStyle: expo.userInterfaceStyle,
-  web: { ...expo.web, favicon: `../${expo.web.favicon}` },
+  web: { ...expo.web, favicon: require.resolve(`../${expo.web.favicon}`) },
   plugins: [],
   extra: { serverUrl: process.env.DEV_SERVER_URL },
 };

@@ -154,6 +154,7 @@ describe('Home', () => {
   test.each([
     ['Due today', { name: 'Recovery', params: { tab: 'calendar' } }],
     ['Overdue', { name: 'Recovery', params: { tab: 'overdue' } }],
+    ['Collected today', { name: 'Payments' }],
     ['Active plans', { name: 'Plans', params: { status: 'active' } }],
     ['New sale', { name: 'NewPlan' }],
     ['Record payment', { name: 'RecordPayment' }],
