@@ -1,3 +1,4 @@
+import { splitInstallment } from '@qistwar/core/reports/splitInstallment.js';
 import { normalizeIdentifier } from '@qistwar/core/search.js';
 import pick from 'lodash/pick.js';
 import { PLAN_FIELDS } from './accountQuery.js';
@@ -19,6 +20,11 @@ export function getPlanFigures({ status, paidAmount, balance, forgivenAmount, cl
   };
 }
 
+export function getInstallmentFigures(plan, installment) {
+  const { paid, outstanding } = installment;
+  return { paid, outstanding, ...splitInstallment(plan, installment) };
+}
+
 export function buildAccountRow(businessId, customerId, accountState) {
   return { businessId, customerId, ...getAccountFigures(accountState) };
 }
@@ -34,13 +40,12 @@ export function buildPlanRow(businessId, plan) {
 }
 
 export function buildInstallmentRows(businessId, plan) {
-  return plan.installments.map(({ planId, seq, dueDate, amount, paid, outstanding }) => ({
+  return plan.installments.map((installment) => ({
     businessId,
-    planId,
-    seq,
-    dueDate,
-    amount,
-    paid,
-    outstanding,
+    planId: plan.id,
+    seq: installment.seq,
+    dueDate: installment.dueDate,
+    amount: installment.amount,
+    ...getInstallmentFigures(plan, installment),
   }));
 }

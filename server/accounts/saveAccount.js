@@ -1,7 +1,7 @@
 import { replayAccount } from '@qistwar/core/account.js';
 import { describeInstallments } from '@qistwar/core/schedule.js';
 import { prepareStatement } from '../database/query.js';
-import { getAccountFigures, getPlanFigures } from './accountRows.js';
+import { getAccountFigures, getInstallmentFigures, getPlanFigures } from './accountRows.js';
 
 const UPDATE_ACCOUNT = prepareStatement(`
   UPDATE accounts SET balance = $3, arrears = $4, risk_score = $5, next_due_date = $6, review_on = $7
@@ -13,18 +13,22 @@ const UPDATE_PLAN = prepareStatement(`
   WHERE business_id = $1 AND id = $2`);
 
 const UPDATE_INSTALLMENT = prepareStatement(`
-  UPDATE installments SET paid = $4, outstanding = $5
+  UPDATE installments SET paid = $4, outstanding = $5, collected = $6, forgiven = $7
   WHERE business_id = $1 AND plan_id = $2 AND seq = $3`);
 
 const hasChanged = (stored, figures) =>
   Object.keys(figures).some((key) => stored[key] !== figures[key]);
 
 function listChangedInstallments(plan, today) {
-  const { paidAmount, closureKind } = plan.stored;
-  const storedInstallments = describeInstallments({ ...plan, paidAmount }, today);
-  return plan.installments.filter(({ paid, outstanding }, index) => {
+  const storedPlan = { ...plan, ...plan.stored };
+  const storedInstallments = describeInstallments(storedPlan, today);
+  return plan.installments.filter((installment, index) => {
     const stored = storedInstallments[index];
-    return paid !== stored.paid || outstanding !== (closureKind ? 0 : stored.outstanding);
+    if (storedPlan.closureKind) stored.outstanding = 0;
+    return hasChanged(
+      getInstallmentFigures(storedPlan, stored),
+      getInstallmentFigures(plan, installment),
+    );
   });
 }
 
@@ -32,10 +36,10 @@ function savePlanFigures(db, { businessId, today }, plan) {
   const figures = getPlanFigures(plan);
   if (!hasChanged(plan.stored, figures)) return;
   db.defer(db.query({ ...UPDATE_PLAN, values: [businessId, plan.id, ...Object.values(figures)] }));
-  for (const { seq, paid, outstanding } of listChangedInstallments(plan, today)) {
-    db.defer(
-      db.query({ ...UPDATE_INSTALLMENT, values: [businessId, plan.id, seq, paid, outstanding] }),
-    );
+  for (const installment of listChangedInstallments(plan, today)) {
+    const columns = Object.values(getInstallmentFigures(plan, installment));
+    const values = [businessId, plan.id, installment.seq, ...columns];
+    db.defer(db.query({ ...UPDATE_INSTALLMENT, values }));
   }
 }
 

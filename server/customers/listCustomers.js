@@ -4,6 +4,7 @@ import { CUSTOMER_COLUMNS } from '../accounts/accountQuery.js';
 import { buildPage, decodeCursor } from '../database/paging.js';
 import { createParameters, prepareStatement, queryRow, queryRows } from '../database/query.js';
 import { buildSearchConditions } from '../database/searchConditions.js';
+import { selectRecordCount } from '../totals/totalTables.js';
 import { presentCustomer } from './presentCustomer.js';
 
 // A short khata number also occurs inside many phones and CNICs, so its holder is listed first.
@@ -75,5 +76,5 @@ export async function listCustomers(context) {
 }
 
 export function countCustomers({ pool, businessId }) {
-  return queryRow(pool, 'SELECT count(*) FROM customers WHERE business_id = $1', [businessId]);
+  return queryRow(pool, selectRecordCount('customers'), [businessId]);
 }

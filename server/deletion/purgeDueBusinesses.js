@@ -1,5 +1,6 @@
 import { queryRow } from '../database/query.js';
 import { runTransaction } from '../database/runTransaction.js';
+import { deleteTotals } from '../totals/mergeTotals.js';
 
 /** Returns the id of the deleted business, or undefined if none is due. */
 async function purgeNextBusiness(db, now) {
@@ -16,8 +17,9 @@ async function purgeNextBusiness(db, now) {
     'DELETE FROM users WHERE id IN (SELECT user_id FROM members WHERE business_id = $1 AND user_id = $2 AND active)',
     [business.id, business.deleteRequestedBy],
   );
-  // Every business table cascades from this row.
+  // Every business table but the totals cascades from this row.
   await db.query('DELETE FROM businesses WHERE id = $1', [business.id]);
+  await deleteTotals(db, business.id);
   return business.id;
 }
 

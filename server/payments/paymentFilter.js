@@ -1,4 +1,4 @@
-/** Returns the SQL conditions on `payments y` for the filters that are set. */
+/** Returns the SQL conditions on `payments y` or `collection_totals y` for the filters that are set. */
 export function buildPaymentConditions({ from, to, memberId, method }, bind) {
   const conditions = [];
   if (memberId) conditions.push(`y.received_by = ${bind(memberId)}`);

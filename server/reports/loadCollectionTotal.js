@@ -6,14 +6,14 @@ import { buildPaymentConditions } from '../payments/paymentFilter.js';
 export function loadCollectionTotal({ pool, businessId, member, query }) {
   const { values, bind } = createParameters(businessId);
   const conditions = [
-    'y.business_id = $1 AND y.deleted_at IS NULL',
+    'y.business_id = $1',
     ...buildPaymentConditions(query, bind),
     ...buildPaymentConditions({ memberId: getCollectorId(member) }, bind),
   ];
   return queryRow(
     pool,
-    `SELECT count(*), coalesce(sum(y.amount), 0) AS total FROM payments y
-     WHERE ${conditions.join(' AND ')}`,
+    `SELECT coalesce(sum(y.count), 0) AS count, coalesce(sum(y.amount), 0) AS total
+     FROM collection_totals y WHERE ${conditions.join(' AND ')}`,
     values,
   );
 }

@@ -7,30 +7,30 @@ import { queryRow, queryRows } from '../database/query.js';
 const TOP_OVERDUE_COUNT = 10;
 
 const SELECT_UNPAID_BY_DAY = `
-  SELECT due_date, count(*), sum(outstanding) AS amount FROM installments
-  WHERE business_id = $1 AND outstanding > 0 AND due_date <= $2 GROUP BY due_date`;
+  SELECT due_date, sum(unpaid_count) AS count, sum(outstanding) AS amount FROM due_totals
+  WHERE business_id = $1 AND due_date <= $2 GROUP BY due_date`;
 
-// An opening amount fills installments in order. Only the few plans that have one, or that are
-// cancelled, are joined; for the others, greatest() turns the null into 0.
 const SELECT_DUE_IN_RANGE = `
-  SELECT coalesce(sum(i.paid - least(i.paid,
-           greatest(0, p.opening_amount - (i.seq - 1) * p.installment_amount))), 0) AS collected,
-         coalesce(sum(i.outstanding), 0) AS unpaid,
-         coalesce(sum(i.amount - i.paid - i.outstanding), 0) AS forgiven
-  FROM installments i
-  LEFT JOIN plans p ON p.business_id = $1 AND p.id = i.plan_id
-    AND (p.opening_amount > 0 OR p.status = 'cancelled')
-  WHERE i.business_id = $1 AND i.due_date BETWEEN $2 AND $3
-    AND p.status IS DISTINCT FROM 'cancelled'`;
+  SELECT coalesce(sum(collected), 0) AS collected, coalesce(sum(outstanding), 0) AS unpaid,
+         coalesce(sum(forgiven), 0) AS forgiven
+  FROM due_totals WHERE business_id = $1 AND due_date BETWEEN $2 AND $3`;
 
-// Not from accounts.arrears, which lags behind the day until the overdue check has run.
+// accounts.arrears holds only until review_on, so every account that awaits review is a candidate.
 const SELECT_TOP_OVERDUE = `
+  WITH candidates AS (
+    (SELECT customer_id FROM accounts WHERE business_id = $1 AND arrears > 0
+     ORDER BY arrears DESC, next_due_date, customer_id LIMIT ${TOP_OVERDUE_COUNT})
+    UNION
+    SELECT customer_id FROM accounts WHERE business_id = $1 AND review_on <= $2
+  )
   SELECT overdue.*, c.name, c.cnic, c.mobile FROM (
-    SELECT p.customer_id, count(*), sum(i.outstanding) AS amount, min(i.due_date) AS oldest_due_date
-    FROM installments i JOIN plans p ON p.business_id = $1 AND p.id = i.plan_id
-    WHERE i.business_id = $1 AND i.outstanding > 0 AND i.due_date < $2
-    GROUP BY p.customer_id
-    ORDER BY amount DESC, oldest_due_date, customer_id LIMIT ${TOP_OVERDUE_COUNT}
+    SELECT * FROM candidates, LATERAL (
+      SELECT count(*), sum(i.outstanding) AS amount, min(i.due_date) AS oldest_due_date
+      FROM plans p JOIN installments i ON i.business_id = $1 AND i.plan_id = p.id
+      WHERE p.business_id = $1 AND p.customer_id = candidates.customer_id
+        AND i.outstanding > 0 AND i.due_date < $2
+    ) arrears
+    WHERE count > 0 ORDER BY amount DESC, oldest_due_date, customer_id LIMIT ${TOP_OVERDUE_COUNT}
   ) overdue JOIN customers c ON c.business_id = $1 AND c.id = overdue.customer_id
   ORDER BY amount DESC, oldest_due_date, customer_id`;
 

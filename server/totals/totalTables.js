@@ -1,0 +1,39 @@
+/**
+ * The tables of stored totals, which the triggers of migrations/080_totals.sql append to. A total
+ * is the sum of the rows that share `business_id` and `keys`. `recount` selects the keys and sums
+ * of business $1 from its records.
+ */
+export const TOTAL_TABLES = [
+  {
+    table: 'due_totals',
+    keys: ['due_date'],
+    sums: ['unpaid_count', 'outstanding', 'collected', 'forgiven'],
+    recount: `
+      SELECT due_date, (outstanding > 0)::integer, outstanding, collected, forgiven
+      FROM installments WHERE business_id = $1`,
+  },
+  {
+    table: 'collection_totals',
+    keys: ['date', 'received_by', 'method'],
+    sums: ['count', 'amount', 'unknown_markup_amount', 'markup'],
+    recount: `
+      SELECT date, received_by, method, 1, amount, amount * (cash_price IS NULL)::integer,
+             get_markup_share(amount, cash_price, advance, total_payable)
+      FROM payments y JOIN plans p ON p.business_id = $1 AND p.id = y.plan_id
+      WHERE y.business_id = $1 AND deleted_at IS NULL`,
+  },
+  {
+    table: 'record_counts',
+    keys: ['records'],
+    sums: ['count'],
+    recount: `
+      SELECT 'customers'::counted_records, count(*) FROM customers WHERE business_id = $1
+      UNION ALL
+      SELECT 'active_plans', count(*) FROM plans WHERE business_id = $1 AND status = 'active'`,
+  },
+];
+
+/** Returns SQL for the number of `customers` or `active_plans` of business $1. */
+export const selectRecordCount = (records) => `
+  SELECT coalesce(sum(count), 0) AS count FROM record_counts
+  WHERE business_id = $1 AND records = '${records}'`;
