@@ -12,6 +12,7 @@ test('the Android bundle compiles and holds no file from dev/, test/ or server/'
   runExpo(
     'export',
     '--platform=android',
+    '--max-workers=2',
     '--source-maps',
     `--output-dir=${OUTPUT_DIRECTORY}`,
     ...BYTECODE_FLAGS,
