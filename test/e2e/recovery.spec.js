@@ -30,7 +30,7 @@ test('Acceptance check 5: Overdue', async ({ page, shop, server }) => {
   await expect(getButton(card, 'Call Tariq Mehmood')).toBeVisible();
   await expectAccessible(page);
   await card.getByText('Imran Yousaf').click();
-  await expect(page.getByText('Medium risk · 53')).toBeVisible();
+  await expect(page.getByText('53 of 100')).toBeVisible();
   await expect.poll(async () => (await shop.owner.get('/customers')).items[0].riskScore).toBe(53);
 });
 
