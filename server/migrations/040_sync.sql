@@ -33,3 +33,6 @@ CREATE TABLE held_payments (
   CHECK (applied_amount + returned_amount = CASE WHEN resolved_at IS NULL THEN 0 ELSE amount END)
 );
 CREATE INDEX held_payments_by_entry ON held_payments (business_id, entry_number);
+-- Deleting a plan or a payment looks up the held payments that refer to it.
+CREATE INDEX held_payments_by_plan ON held_payments (business_id, plan_id);
+CREATE INDEX held_payments_by_payment ON held_payments (business_id, payment_id);
