@@ -3,15 +3,16 @@ import { formatAmount } from '@qistwar/core/money.js';
 import { formatMonth, getMonthOfDay, listMonthWeeks } from '@qistwar/core/rounds/calendar.js';
 import keyBy from 'lodash/keyBy.js';
 import sumBy from 'lodash/sumBy.js';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { IconButton } from '../../components/IconButton.js';
 import { Text } from '../../components/Text.js';
-import { useIsWide } from '../../hooks/useIsWide.js';
 import { CountChip, DayCell } from './DayCell.js';
 
 const WEEKDAY_NAMES = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
+// In a narrower window, a day's amount does not fit on one line of its cell.
+const MIN_LARGE_GRID_WINDOW_WIDTH = 1280;
 
 function MonthHeader({ today, selectedDay, onSelectDay }) {
   function moveMonth(monthCount) {
@@ -35,7 +36,7 @@ function MonthHeader({ today, selectedDay, onSelectDay }) {
 
 /** The month of `selectedDay`. `days` is the list of GET /calendar, and is absent while it loads. */
 export function MonthGrid({ days, today, selectedDay, onSelectDay }) {
-  const isWide = useIsWide();
+  const isLarge = useWindowDimensions().width >= MIN_LARGE_GRID_WINDOW_WIDTH;
   const totalsByDay = keyBy(days, 'date');
 
   function renderDay(day, weekdayIndex) {
@@ -47,7 +48,7 @@ export function MonthGrid({ days, today, selectedDay, onSelectDay }) {
             totals={totalsByDay[day]}
             isToday={day === today}
             isSelected={day === selectedDay}
-            isLarge={isWide}
+            isLarge={isLarge}
             onPress={() => onSelectDay(day)}
           />
         )}
@@ -56,7 +57,7 @@ export function MonthGrid({ days, today, selectedDay, onSelectDay }) {
   }
 
   return (
-    <Card bodyClassName={isWide ? 'gap-1 p-2' : 'gap-0 px-0 py-1'}>
+    <Card bodyClassName={isLarge ? 'gap-1 p-2' : 'gap-0 px-0 py-1'}>
       <MonthHeader today={today} selectedDay={selectedDay} onSelectDay={onSelectDay} />
       <View aria-hidden className="flex-row px-1 pb-1">
         {WEEKDAY_NAMES.map((name) => (
@@ -68,7 +69,7 @@ export function MonthGrid({ days, today, selectedDay, onSelectDay }) {
       {listMonthWeeks(getMonthOfDay(selectedDay)).map((week, weekIndex) => (
         <View
           key={weekIndex}
-          className={isWide ? 'flex-row border-t border-line px-1 pt-1' : 'flex-row px-1'}
+          className={isLarge ? 'flex-row border-t border-line px-1 pt-1' : 'flex-row px-1'}
         >
           {week.map(renderDay)}
         </View>
