@@ -5,6 +5,7 @@ import { collectionRoutes } from './collectionRoutes.js';
 import { customerRoutes } from './customerRoutes.js';
 import { planRoutes } from './planRoutes.js';
 import { recoveryRoutes } from './recoveryRoutes.js';
+import { reportRoutes } from './reportRoutes.js';
 
 export const BUILT_IN_ROUTES = [
   ...authRoutes,
@@ -13,6 +14,7 @@ export const BUILT_IN_ROUTES = [
   ...planRoutes,
   ...collectionRoutes,
   ...recoveryRoutes,
+  ...reportRoutes,
   {
     method: 'post',
     path: '/files',

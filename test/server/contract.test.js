@@ -4,6 +4,7 @@ import { after, before, describe, test } from 'node:test';
 import { addDays, getBusinessDay } from '@qistwar/core/days.js';
 import difference from 'lodash/difference.js';
 import map from 'lodash/map.js';
+import omit from 'lodash/omit.js';
 import { createFakeApi } from '../fake/createFakeApi.js';
 import { createServerClient } from '../support/apiClient.js';
 import { buildCustomerInput, buildPaymentInput } from '../support/inputs.js';
@@ -178,4 +179,20 @@ describe("the fake's records have every field of the server's", () => {
       assert.deepEqual(difference(serverFields, fakeFields), []);
     });
   }
+});
+
+test('the fake gives the same report as the server', async () => {
+  async function fetchReportWithoutIds(server) {
+    const shop = await createShop(server);
+    const customer = await shop.addCustomer({ cnic: '3520299999991', mobile: '03009999999' });
+    const plan = await shop.addPlan({ customerId: customer.id, firstDueDate: '2026-12-01' });
+    await shop.addPayment(plan, 4_000);
+    const report = await shop.owner.get(`/reports?from=2026-11-01&to=${TODAY}`);
+    return omit(report, 'collections.byUser[0].memberId', 'topOverdue[0].customerId');
+  }
+
+  assert.deepEqual(
+    await fetchReportWithoutIds(createFakeApi({ clock })),
+    await fetchReportWithoutIds(realServer),
+  );
 });

@@ -69,6 +69,7 @@ test('the book answers as the server does, also on the days after its last sync'
   ].flatMap((filter) => [
     ['/calendar', { month: '2027-01', ...filter }],
     ['/installments', { dueDate: '2027-01-15', ...filter }],
+    ['/installments', { dueFrom: '2026-12-16', dueTo: '2027-02-28', ...filter }],
     ['/installments', { status: 'overdue', ...filter }],
     ['/installments', { status: 'overdue', oldestOnly: true, ...filter }],
     ['/round', filter],

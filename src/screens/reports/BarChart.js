@@ -1,8 +1,9 @@
 import { formatRupees } from '@qistwar/core/money.js';
 import { formatShortAmount } from '@qistwar/core/reports/series.js';
-import { useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
+import { Icon } from '../../components/Icon.js';
 import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
 import { useIsWide } from '../../hooks/useIsWide.js';
@@ -14,13 +15,14 @@ const CORNER_RADIUS = 6;
 
 function Bar({ bar, fraction, color }) {
   const height = Math.max(MIN_BAR_HEIGHT, Math.round(fraction * MAX_BAR_HEIGHT));
+  // The narrower slot lets a whole month fit a wide window.
+  const widthClass = useIsWide() ? 'w-9' : 'w-11';
   const isEmpty = bar.amount === 0;
   return (
     <Touchable
       aria-label={`${bar.title}: ${formatRupees(bar.amount)}`}
       onPress={bar.onPress}
-      // The narrower slot lets a whole month fit a wide window.
-      className={`grow rounded-lg ${useIsWide() ? 'w-9' : 'w-11'}`}
+      className={`grow rounded-lg ${widthClass}`}
     >
       <View className="h-40 items-center justify-end gap-1 border-b border-line">
         <Text
@@ -63,19 +65,34 @@ function Bar({ bar, fraction, color }) {
 export function BarChart({ bars, color = colors.primary.DEFAULT, startsAtEnd = false }) {
   const scrollRef = useRef(null);
   const maxAmount = Math.max(1, ...bars.map((bar) => bar.amount));
-  const scrollToEnd = () => scrollRef.current?.scrollToEnd({ animated: false });
+  const [viewportWidth, setViewportWidth] = useState(Infinity);
+  const [contentWidth, setContentWidth] = useState(0);
+  const isOverflowing = Math.floor(contentWidth) > Math.ceil(viewportWidth);
+
+  useEffect(() => {
+    if (startsAtEnd) scrollRef.current.scrollToEnd({ animated: false });
+  }, [startsAtEnd, contentWidth]);
+
   return (
-    <ScrollView
-      ref={scrollRef}
-      horizontal
-      persistentScrollbar
-      onContentSizeChange={startsAtEnd ? scrollToEnd : undefined}
-      className="-mx-3 grow-0"
-      contentContainerClassName="grow"
-    >
-      {bars.map((bar) => (
-        <Bar key={bar.title} bar={bar} fraction={bar.amount / maxAmount} color={color} />
-      ))}
-    </ScrollView>
+    <View>
+      <ScrollView
+        ref={scrollRef}
+        horizontal
+        onLayout={(event) => setViewportWidth(event.nativeEvent.layout.width)}
+        onContentSizeChange={(width) => setContentWidth(width)}
+        className="-mx-3 grow-0"
+        contentContainerClassName="grow"
+      >
+        {bars.map((bar) => (
+          <Bar key={bar.title} bar={bar} fraction={bar.amount / maxAmount} color={color} />
+        ))}
+      </ScrollView>
+      {isOverflowing && (
+        <View className="flex-row items-center justify-center gap-1.5 pt-2">
+          <Icon name="swap-horizontal" size={14} color={colors.muted.DEFAULT} />
+          <Text variant="small">Scroll sideways for more</Text>
+        </View>
+      )}
+    </View>
   );
 }

@@ -10,6 +10,11 @@ function formatMarkup({ markup, collections }) {
   return isUnknown ? 'Unknown' : formatRupees(markup.earned);
 }
 
+function describeAdvances({ scope, refunds }) {
+  if (refunds > 0) return `Refunds ${formatRupees(refunds)}`;
+  return scope === 'business' ? 'On new sales' : 'On your sales';
+}
+
 /** The figure cards of the chosen days. */
 export function RangeFigures({ report }) {
   const { from, to, collections, markup, newPlans } = report;
@@ -50,7 +55,7 @@ export function RangeFigures({ report }) {
           <FigureCard
             label="Advances"
             value={formatRupees(report.advances)}
-            caption={isWholeBusiness ? 'On new sales' : 'On your sales'}
+            caption={describeAdvances(report)}
             tone="primary"
             onPress={openNewPlans}
           />
