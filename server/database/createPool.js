@@ -3,6 +3,17 @@ import pg from 'pg';
 
 const MAX_CONNECTIONS = 20;
 const CONNECTION_TIMEOUT_MS = 10_000;
+const KEEPALIVE_DELAY_MS = 10_000;
+
+const SESSION_SETTINGS = [
+  // Compiling a query takes longer than running any of ours.
+  'jit=off',
+  // A machine that loses power closes no socket. With the system's defaults, its open transactions
+  // would keep their accounts locked for two hours.
+  'tcp_keepalives_idle=10s',
+  'tcp_keepalives_interval=5s',
+  'tcp_keepalives_count=3',
+];
 
 // pg would parse a date in the local zone and return bigint and numeric as text. Rupee totals stay
 // far below 2^53, and the only fractional numerics are percentages.
@@ -21,8 +32,10 @@ export function createPool(databaseUrl, onError = () => {}) {
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     // Statements that are issued together share one round trip.
     pipeline: true,
-    // Compiling a query takes longer than running any of ours.
-    options: '-c jit=off',
+    options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
+    // Without it, a query would wait forever for the reply of a database machine that is gone.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEPALIVE_DELAY_MS,
   });
   pool.on('error', onError);
   // A checked-out client emits its own errors, and an unhandled one would end the process.
