@@ -19,7 +19,10 @@ function selectPricingFields(plan, input) {
   return changedFields.length > 0 ? changedFields : [PRICING_FIELD_BY_BASIS[plan.pricingBasis]];
 }
 
+/** Pricing by the other field is a change even at the same value: 6 × 8,334 is not 50,000. */
 export function hasTermChanges(plan, input) {
+  const pricingField = PRICING_FIELD_BY_BASIS[plan.pricingBasis];
+  if (!selectPricingFields(plan, input).includes(pricingField)) return true;
   return TERM_INPUT_FIELDS.some((field) => isGiven(input[field]) && input[field] !== plan[field]);
 }
 

@@ -3,6 +3,10 @@ import { addMonths, countDaysBetween } from './days.js';
 /** The sum of a plan's installments. */
 export const getInstallmentTotal = (terms) => terms.totalPayable - terms.advance;
 
+/** The last installment takes the remainder. */
+export const getLastInstallmentAmount = (terms) =>
+  getInstallmentTotal(terms) - terms.installmentAmount * (terms.months - 1);
+
 /** An installment's id is derived, so that the offline book can name one without storing it. */
 export const buildInstallmentId = (planId, seq) => `${planId}_${seq}`;
 
@@ -18,13 +22,13 @@ function buildInstallment(terms, index) {
   return {
     seq: index + 1,
     dueDate: index === 0 ? firstDueDate : addMonths(firstDueDate, index, dueDay),
-    amount: isLast ? getInstallmentTotal(terms) - installmentAmount * index : installmentAmount,
+    amount: isLast ? getLastInstallmentAmount(terms) : installmentAmount,
   };
 }
 
 const countInstallments = (terms) => (getInstallmentTotal(terms) === 0 ? 0 : terms.months);
 
-/** Returns `[{ seq, dueDate, amount }]`. The last installment takes the remainder. */
+/** Returns `[{ seq, dueDate, amount }]`. */
 export function buildSchedule(terms) {
   return Array.from({ length: countInstallments(terms) }, (_, index) =>
     buildInstallment(terms, index),

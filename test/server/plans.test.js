@@ -86,6 +86,12 @@ describe('editing a plan', () => {
     assert.equal(edited.agreement.number, plan.agreement.number);
   });
 
+  test('reprices by the monthly amount, also when that amount is unchanged', async () => {
+    const plan = await shop.addPlan({ markupPct: 0 });
+    const edited = await staff.patch(`/plans/${plan.id}`, { installmentAmount: 8334 });
+    assert.equal(edited.totalPayable, 60_004);
+  });
+
   test('records what changed in its history', async () => {
     const plan = await shop.addPlan();
     const { events } = await staff.patch(`/plans/${plan.id}`, { productName: 'Galaxy A16' });

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Card } from '../../components/Card.js';
 import { Money } from '../../components/Money.js';
 import { Text } from '../../components/Text.js';
+import { formatInstallmentTerms } from '../plans/planFields.js';
 
 export function SampleAccountsCard({ accounts }) {
   if (accounts.length === 0) return null;
@@ -19,8 +20,8 @@ export function SampleAccountsCard({ accounts }) {
             {account.productName} · sold {formatDay(account.saleDate)}
           </Text>
           <Text variant="caption">
-            Advance {formatRupees(account.advance)}, then {formatRupees(account.installmentAmount)}{' '}
-            × {account.months} from {formatDay(account.firstDueDate)}
+            Advance {formatRupees(account.advance)}, then {formatInstallmentTerms(account)} from{' '}
+            {formatDay(account.firstDueDate)}
           </Text>
         </View>
       ))}
