@@ -22,9 +22,11 @@ export function validateBuyer(customer) {
   }
 }
 
+export const isSamePerson = (person, other) => Boolean(person.cnic) && person.cnic === other.cnic;
+
 /** Throws a RuleError at `fieldName` if `guarantor` and `customer` are the same person. */
 export function validateGuarantor(guarantor, customer, fieldName = 'guarantorIds') {
-  if (guarantor.cnic && guarantor.cnic === customer.cnic) {
+  if (isSamePerson(guarantor, customer)) {
     const message = 'A customer cannot be their own guarantor.';
     throw createFieldError('guarantor_is_buyer', fieldName, message);
   }

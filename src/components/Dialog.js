@@ -1,5 +1,6 @@
 import { ScrollView, View } from 'react-native';
 import { Avatar } from './Avatar.js';
+import { DoubleTapGuard } from './DoubleTapGuard.js';
 import { Overlay } from './Overlay.js';
 import { Text } from './Text.js';
 
@@ -26,7 +27,7 @@ export function Dialog({ isOpen, onClose, title, message, icon, tone = 'primary'
             </Text>
             {message ? <Text className="max-w-full text-center text-muted">{message}</Text> : null}
           </View>
-          {children}
+          <DoubleTapGuard className="gap-3">{children}</DoubleTapGuard>
         </ScrollView>
       </View>
     </Overlay>

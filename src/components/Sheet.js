@@ -2,6 +2,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { twMerge } from 'tailwind-merge';
 import { useIsWide } from '../hooks/useIsWide.js';
+import { DoubleTapGuard } from './DoubleTapGuard.js';
 import { IconButton } from './IconButton.js';
 import { Overlay } from './Overlay.js';
 import { Text } from './Text.js';
@@ -43,13 +44,15 @@ export function Sheet({ isOpen, onClose, title, footer, scroll = true, children 
           <IconButton icon="close" label="Close" onPress={onClose} />
         </View>
         {scroll ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 p-5">
-            {children}
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="p-5">
+            <DoubleTapGuard className="gap-3">{children}</DoubleTapGuard>
           </ScrollView>
         ) : (
           <View className="flex-1">{children}</View>
         )}
-        {footer ? <View className="gap-2 border-t border-line px-5 py-3">{footer}</View> : null}
+        {footer ? (
+          <DoubleTapGuard className="gap-2 border-t border-line px-5 py-3">{footer}</DoubleTapGuard>
+        ) : null}
       </View>
     </Overlay>
   );

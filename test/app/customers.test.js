@@ -1,5 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import * as ImagePicker from 'expo-image-picker';
 import { fillFields, pressButton, pressControl } from './support/actions.js';
+import { createPickerResult } from './support/createPickerResult.js';
 import { createFakeShop, getCurrentRoute, renderApp } from './support/renderApp.js';
 
 const PROFILE_FIELDS = {
@@ -89,6 +91,58 @@ describe('Customer form', () => {
   });
 });
 
+describe('when Android kills the app behind the camera', () => {
+  const findPhoto = (label) => screen.findByRole('button', { name: `View ${label}` });
+
+  beforeEach(() => {
+    ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+    ImagePicker.launchCameraAsync.mockReturnValue(new Promise(() => {}));
+    ImagePicker.getPendingResultAsync.mockResolvedValue(null);
+  });
+
+  async function takeFrontPhoto() {
+    ImagePicker.launchCameraAsync.mockResolvedValueOnce(createPickerResult());
+    await pressButton('Camera: Front of the card');
+    await findPhoto('Front of the card');
+  }
+
+  async function restartApp(api) {
+    await screen.unmountAsync();
+    await renderApp({ api });
+  }
+
+  test.each(['CustomerForm', 'GuarantorForm'])(
+    '%s reopens with its text and photo',
+    async (route) => {
+      const { api, shop } = await createFakeShop();
+      await renderApp({ api, user: shop.owner, route });
+      await fillFields(PROFILE_FIELDS);
+      await takeFrontPhoto();
+      await pressButton('Camera: Back of the card');
+      await restartApp(api);
+      await expectText(/before the photo was added/);
+      expect(screen.getByLabelText('Address')).toHaveDisplayValue(PROFILE_FIELDS.Address);
+      expect(await findPhoto('Front of the card')).toBeOnTheScreen();
+    },
+  );
+
+  test('an edit reopens for the same customer, with the photo that Android kept', async () => {
+    const { api, customer } = await renderCustomerScreen('CustomerForm');
+    await pressButton('Camera: Back of the card');
+    ImagePicker.getPendingResultAsync.mockResolvedValue(createPickerResult());
+    await restartApp(api);
+    expect(await findPhoto('Back of the card')).toBeOnTheScreen();
+    expect(getCurrentRoute().params).toEqual({ customerId: customer.id });
+  });
+
+  test('a restart after the camera has returned opens Home', async () => {
+    const { api } = await renderCustomerScreen('CustomerForm');
+    await takeFrontPhoto();
+    await restartApp(api);
+    expect(getCurrentRoute().name).toBe('Home');
+  });
+});
+
 describe('Customer detail', () => {
   test('shows the balance, the payment and the risk factors', async () => {
     await renderCustomerScreen('CustomerDetail', { hasPlan: true });
@@ -145,6 +199,24 @@ describe('Guarantors', () => {
     await pressButton('Save guarantor');
     await expectText('Total at stake');
     expect((await shop.owner.get('/guarantors')).items).toMatchObject([{ relation: 'Uncle' }]);
+  });
+
+  test('a correction made after a lost reply is saved', async () => {
+    const { api, shop } = await createFakeShop();
+    await renderApp({ api, user: shop.owner, route: 'GuarantorForm' });
+    await fillFields({ ...PROFILE_FIELDS, Relation: 'Uncle' });
+    api.loseNextReply('post', '/guarantors');
+    api.addHandler('patch', '/guarantors/:id', ({ params }) => params);
+    await pressButton('Save guarantor');
+    await expectText(/^No connection/);
+    await fillFields({ Relation: 'Cousin' });
+    await pressButton('Save guarantor');
+    await waitForRoute('GuarantorDetail');
+    const [{ body }] = api.listRequests(
+      'patch',
+      `/guarantors/${getCurrentRoute().params.guarantorId}`,
+    );
+    expect(body).toEqual({ relation: 'Cousin' });
   });
 
   test("a guarantor's page totals the plans they stand on", async () => {

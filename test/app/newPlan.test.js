@@ -125,6 +125,12 @@ describe('terms step', () => {
     expect(screen.getByText('Rs 2,500 × 24')).toBeOnTheScreen();
   });
 
+  test('the running total shows a smaller last installment', async () => {
+    await openTermsStep();
+    await fillFields({ Markup: '0' });
+    expect(screen.getByText('Rs 8,334 × 5 + 8,330')).toBeOnTheScreen();
+  });
+
   test('rounding up prices the sale by its monthly amount', async () => {
     await openTermsStep();
     await fillFields({ Markup: '0' });
@@ -178,6 +184,29 @@ test('a blacklisted guarantor warns but does not block', async () => {
   await continueToReview();
   await findStep('Review');
   expect(screen.getByText(/Reason: Bounced cheque/)).toBeOnTheScreen();
+});
+
+test("a new guarantor with the buyer's CNIC is refused on their form", async () => {
+  await openTermsStep();
+  await pressButton('Next');
+  await pressButton('New guarantor');
+  await fillFields({
+    'Full name': 'Imran',
+    "Father's name": 'Yousaf',
+    CNIC: customer.cnic,
+    Relation: 'Self',
+    Mobile: '03001234567',
+    Address: 'Ichhra',
+  });
+  await pressButton('Save guarantor');
+  expect(await screen.findByText('A customer cannot be their own guarantor.')).toBeOnTheScreen();
+});
+
+test('the review warns of another sale to the customer today', async () => {
+  await shop.addPlan({ customerId: customer.id, guarantorIds: [guarantor.id] });
+  await openTermsStep();
+  await continueToReview();
+  expect(await screen.findByText(/^Galaxy A15 for Rs 70,000/)).toBeOnTheScreen();
 });
 
 test("Android's Back returns to the previous step with its text", async () => {

@@ -1,8 +1,10 @@
 import { addDays, getBusinessDay } from '@qistwar/core/days.js';
+import { RuleError } from '@qistwar/core/errors.js';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { addSyncHandler } from '../fake/addSyncHandler.js';
 import { fillFields, pressButton, pressControl } from './support/actions.js';
-import { createFakeShop, openRoute, renderApp } from './support/renderApp.js';
+import { createFakeShop, getCurrentRoute, openRoute, renderApp } from './support/renderApp.js';
 
 const today = getBusinessDay(Date.now());
 let api, shop, plan;
@@ -37,6 +39,23 @@ describe('finding the plan', () => {
     expect(await findAmountField()).toHaveDisplayValue('5,000');
   });
 
+  test('a plan added since the customer was last loaded is offered too', async () => {
+    await openPayment({ customerId: plan.customerId });
+    await savePayment();
+    await shop.addPlan({ customerId: plan.customerId, productName: 'Haier fridge' });
+    await pressButton('Next payment');
+    await pressButton(/Imran Yousaf/);
+    expect(await screen.findByText('Which plan is it for?')).toBeOnTheScreen();
+  });
+
+  test('a plan that is paid off while the form is open says that nothing was saved', async () => {
+    addSyncHandler(api);
+    await openPayment();
+    await findAmountField();
+    await shop.addPayment(plan, 60_000);
+    expect(await screen.findByText('Your payment was not saved')).toBeOnTheScreen();
+  });
+
   test('a paid-off plan offers no form', async () => {
     await shop.addPayment(plan, 60_000);
     await openPayment();
@@ -59,6 +78,15 @@ describe('the amount', () => {
     await pressButton('Next payment');
     await pressButton(/Imran Yousaf/);
     await waitFor(() => expect(screen.getByLabelText('Amount')).toHaveDisplayValue('6,000'));
+  });
+
+  test("does not change when a colleague's payment arrives", async () => {
+    addSyncHandler(api);
+    await openPayment();
+    await findAmountField();
+    await shop.addPayment(plan, 4_000);
+    await screen.findByText('Rs 4,000 is already recorded today.');
+    expect(await findAmountField()).toHaveDisplayValue('10,000');
   });
 
   test('shows its allocation before saving', async () => {
@@ -127,6 +155,18 @@ describe('saving', () => {
     });
     await screen.findByText('Payment saved');
     expect(api.listRequests('post', '/payments')).toHaveLength(1);
+  });
+
+  test('holds Back until the reply, so that a refusal is seen', async () => {
+    let refuse;
+    api.addHandler('post', '/payments', () => new Promise((_resolve, reject) => (refuse = reject)));
+    await openPayment();
+    await pressButton('Save payment');
+    await waitFor(() => expect(refuse).toBeDefined());
+    await pressButton('Back');
+    refuse(new RuleError('plan_closed', 'This plan is closed.'));
+    await screen.findByText('This plan is closed.');
+    expect(getCurrentRoute().name).toBe('RecordPayment');
   });
 
   test('offers a WhatsApp receipt with the new balance', async () => {

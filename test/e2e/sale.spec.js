@@ -2,19 +2,24 @@ import { readFile } from 'node:fs/promises';
 import { expectAccessible, getButton, getField, signIn } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
 import {
+  doubleTap,
   enterStandardSale,
   expectPlanBalance,
   fillFields,
   getInstallmentRows,
 } from './support/planActions.js';
 
-async function openReview(page, shop) {
+async function enterGuarantor(page, shop) {
   await shop.addCustomer();
   await shop.addGuarantor();
   await signIn(page, shop.owner, '/plans/new');
   await getButton(page, /Imran Yousaf/).click();
   await enterStandardSale(page);
   await getButton(page, /Tariq Mehmood/).click();
+}
+
+async function openReview(page, shop) {
+  await enterGuarantor(page, shop);
   await getButton(page, 'Next').click();
   await expect(getButton(page, 'Confirm sale')).toBeVisible();
 }
@@ -63,6 +68,15 @@ test('Acceptance check 7: Guarantor reuse', { tag: '@responsive' }, async ({ pag
   expect((await shop.owner.get('/guarantors')).items).toHaveLength(1);
 });
 
+test('a double tap on the last Next does not confirm the sale', async ({ page, shop }) => {
+  await enterGuarantor(page, shop);
+  await doubleTap(page, getButton(page, 'Next'), getButton(page, 'Confirm sale'));
+  await getButton(page, 'Change customer').click();
+
+  await expect(getButton(page, 'Choose another customer')).toBeVisible();
+  expect((await shop.owner.get('/plans')).items).toEqual([]);
+});
+
 test('a sale waits for the connection and is then confirmed', async ({ page, context, shop }) => {
   await openReview(page, shop);
   await context.setOffline(true);
@@ -72,6 +86,45 @@ test('a sale waits for the connection and is then confirmed', async ({ page, con
   await context.setOffline(false);
   await getButton(page, 'Confirm sale').click();
   await expect(page).toHaveTitle(/^Agreement/);
+});
+
+test.describe('after a lost reply', () => {
+  test.beforeEach(async ({ page, shop }) => {
+    await openReview(page, shop);
+    const loseReply = (route) => route.fetch().then(() => route.abort('internetdisconnected'));
+    await page.route('**/api/plans', loseReply, { times: 1 });
+    await getButton(page, 'Confirm sale').click();
+    await expect(page.getByText(/^A sale needs a connection/)).toBeVisible();
+    await getButton(page, 'Change customer').click();
+    await getButton(page, 'Choose another customer').click();
+  });
+
+  async function confirmFromProductStep(page) {
+    for (const stepNumber of [3, 4, 5]) {
+      await getButton(page, 'Next').click();
+      await expect(page.getByText(`Step ${stepNumber} of 5`)).toBeVisible();
+    }
+    await getButton(page, 'Confirm sale').click();
+  }
+
+  test('a change is applied to the one saved sale', async ({ page, shop }) => {
+    await getButton(page, /Imran Yousaf/).click();
+    await getField(page, 'Product name').fill('Galaxy A16');
+    await confirmFromProductStep(page);
+    await getButton(page, 'Apply my changes').click();
+
+    await expect(page).toHaveTitle(/^Agreement/);
+    expect((await shop.owner.get('/plans')).items).toMatchObject([{ productName: 'Galaxy A16' }]);
+  });
+
+  test('choosing another customer tells of the first sale', async ({ page, shop }) => {
+    await shop.addCustomer({ name: 'Sana Butt' });
+    await getButton(page, /Sana Butt/).click();
+    await confirmFromProductStep(page);
+
+    await expect(page.getByText(/^Your first try went through/)).toBeVisible();
+    expect((await shop.owner.get('/plans')).items).toHaveLength(1);
+  });
 });
 
 test('a new shop signs up, makes its first sale and takes a payment', async ({ page }) => {

@@ -6,10 +6,13 @@ function rejectOnAbort(config) {
   });
 }
 
-/** An axios adapter over `sendRequest`. While `isOffline()`, it fails as a dead network does. */
+const createNetworkError = (config) =>
+  new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+
+/** An axios adapter over `sendRequest`. It fails while `isOffline()`, and if a response `isLost`. */
 export function createAxiosAdapter({ sendRequest, isOffline }) {
   return async (config) => {
-    if (isOffline()) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+    if (isOffline()) throw createNetworkError(config);
     const request = {
       method: config.method,
       path: config.url,
@@ -17,7 +20,11 @@ export function createAxiosAdapter({ sendRequest, isOffline }) {
       body: typeof config.data === 'string' ? JSON.parse(config.data) : config.data,
       accessToken: config.headers.get('Authorization')?.replace('Bearer ', ''),
     };
-    const { status, body } = await Promise.race([sendRequest(request), rejectOnAbort(config)]);
+    const { status, body, isLost } = await Promise.race([
+      sendRequest(request),
+      rejectOnAbort(config),
+    ]);
+    if (isLost) throw createNetworkError(config);
     const headers = body === undefined ? {} : { 'content-type': 'application/json' };
     const response = { status, headers, data: body, config };
     if (!config.validateStatus || config.validateStatus(status)) return response;

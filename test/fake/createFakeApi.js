@@ -30,6 +30,7 @@ export function createFakeApi({ clock = { now: () => new Date() } } = {}) {
   const events = new EventEmitter().setMaxListeners(0);
   let writeCount = 0;
   let isOffline = false;
+  const lostReplyKeys = new Set();
 
   async function sendRequest(request) {
     const response = await dispatchRequest(state, parseRequest(request)).catch(
@@ -42,9 +43,10 @@ export function createFakeApi({ clock = { now: () => new Date() } } = {}) {
     return { status: response.status, body: cloneAsJson(response.body) };
   }
 
-  function sendAppRequest(request) {
+  async function sendAppRequest(request) {
     appRequests.push(parseRequest(request));
-    return sendRequest(request);
+    const isLost = lostReplyKeys.delete(`${request.method} ${request.path}`);
+    return { ...(await sendRequest(request)), isLost };
   }
 
   return {
@@ -68,6 +70,9 @@ export function createFakeApi({ clock = { now: () => new Date() } } = {}) {
     setOffline(nextIsOffline) {
       isOffline = nextIsOffline;
     },
+
+    /** The app's next such request is applied, but fails as if the network had died. */
+    loseNextReply: (method, path) => lostReplyKeys.add(`${method} ${path}`),
 
     getWriteCount: () => writeCount,
     waitForWrite: () => once(events, 'write'),

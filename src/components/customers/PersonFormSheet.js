@@ -1,26 +1,19 @@
-import { confirmDiscard } from '../form/useDiscardGuard.js';
-import { Sheet } from '../Sheet.js';
+import { FormSheet } from '../form/FormSheet.js';
 import { PersonFields } from './PersonFields.js';
-import { SavePersonButton } from './SavePersonButton.js';
 import { usePersonForm } from './usePersonForm.js';
 
 /** Adds a person, or edits `person`, without leaving the screen. Mount it to open it. */
-export function PersonFormSheet({ kind, person, draft, onSaved, onClose }) {
-  const form = usePersonForm({ kind, person, draft, onSaved });
+export function PersonFormSheet({ kind, person, draft, validate, onSaved, onClose }) {
+  const form = usePersonForm({ kind, person, draft, validate, onSaved });
   const existingAction = person ? undefined : { label: `Use this ${kind}`, onPress: onSaved };
-
-  async function requestClose() {
-    if (!form.isDirty || (await confirmDiscard())) onClose();
-  }
-
   return (
-    <Sheet
-      isOpen
+    <FormSheet
+      form={form}
       title={`${person ? 'Edit' : 'New'} ${kind}`}
-      onClose={requestClose}
-      footer={<SavePersonButton form={form} kind={kind} />}
+      confirmLabel={`Save ${kind}`}
+      onClose={onClose}
     >
       <PersonFields form={form} kind={kind} person={person} existingAction={existingAction} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -16,9 +16,16 @@ const MAX_MATCH_COUNT = 8;
 
 /**
  * A column in which a person is found or added. `suggestions` come first until the user searches,
- * and people for whom `isExcluded` is true are not listed.
+ * and people for whom `isExcluded` is true are not listed. `validateNewPerson(values)` may throw a
+ * RuleError to refuse a person before they are added.
  */
-export function PersonPicker({ kind, suggestions = [], isExcluded = () => false, onPick }) {
+export function PersonPicker({
+  kind,
+  suggestions = [],
+  isExcluded = () => false,
+  validateNewPerson,
+  onPick,
+}) {
   const isWide = useIsWide();
   const [isAdding, setIsAdding] = useState(false);
   const { query, searchTerm, fieldProps, clearSearch } = usePersonSearch({
@@ -75,6 +82,7 @@ export function PersonPicker({ kind, suggestions = [], isExcluded = () => false,
         <PersonFormSheet
           kind={kind}
           draft={inferProfileFromSearch(searchTerm)}
+          validate={validateNewPerson}
           onSaved={pickPerson}
           onClose={() => setIsAdding(false)}
         />

@@ -6,6 +6,7 @@ import { Sheet } from '../Sheet.js';
 /** A sheet around the fields of `form`, which asks before discarding what was typed. */
 export function FormSheet({ form, title, confirmLabel, confirmVariant, onClose, children }) {
   async function requestClose() {
+    if (form.getPendingSubmit()) return;
     if (!form.isDirty || (await confirmDiscard())) onClose();
   }
 

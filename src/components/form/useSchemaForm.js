@@ -1,18 +1,28 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { getErrorMessage } from '../getErrorMessage.js';
+import { showErrorToast } from '../showToast.js';
 
 /**
  * react-hook-form with a valibot `schema`. `onSubmit` receives the schema's output. When it throws,
  * `error.fields` are shown at their fields, and any other message in `formError`.
+ * `getPendingSubmit()` is null, or a promise of whether the submit in progress succeeds.
  */
 export function useSchemaForm({ schema, onSubmit, ...formOptions }) {
   const form = useForm({ resolver: valibotResolver(schema), ...formOptions });
   const [formError, setFormError] = useState(null);
   const [visibleFieldNames] = useState(() => new Set());
   // A ref, because a second tap can arrive before the render that shows the spinner.
-  const isSubmittingRef = useRef(false);
+  const pendingSubmitRef = useRef(null);
+  const isMountedRef = useRef(false);
+
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
 
   const registerVisibleField = useCallback(
     (name) => {
@@ -40,17 +50,27 @@ export function useSchemaForm({ schema, onSubmit, ...formOptions }) {
     setFormError(Object.values(errors)[0].message);
   }
 
-  async function submit() {
-    if (isSubmittingRef.current) return;
-    isSubmittingRef.current = true;
+  async function attemptSubmit() {
+    let isSuccessful = false;
     setFormError(null);
     try {
-      await form.handleSubmit((values) => onSubmit(values), showHiddenFieldError)();
+      await form.handleSubmit(async (values) => {
+        await onSubmit(values);
+        isSuccessful = true;
+      }, showHiddenFieldError)();
     } catch (error) {
-      showError(error);
-    } finally {
-      isSubmittingRef.current = false;
+      // A dialog can be closed while it saves.
+      if (isMountedRef.current) showError(error);
+      else showErrorToast(error);
     }
+    return isSuccessful;
+  }
+
+  async function submit() {
+    if (pendingSubmitRef.current) return;
+    pendingSubmitRef.current = attemptSubmit();
+    await pendingSubmitRef.current;
+    pendingSubmitRef.current = null;
   }
 
   return {
@@ -62,6 +82,6 @@ export function useSchemaForm({ schema, onSubmit, ...formOptions }) {
     registerVisibleField,
     isDirty: form.formState.isDirty,
     isSaving: form.formState.isSubmitting,
-    isSubmitInProgress: () => isSubmittingRef.current,
+    getPendingSubmit: () => pendingSubmitRef.current,
   };
 }

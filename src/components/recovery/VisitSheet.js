@@ -69,7 +69,7 @@ export function VisitSheet({ customer, onClose }) {
   }
 
   function chooseOutcome(nextOutcome) {
-    if (form.isSubmitInProgress()) return;
+    if (form.getPendingSubmit()) return;
     setOutcome(nextOutcome);
     if (nextOutcome !== 'promised') form.submit();
   }

@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { EmptyState } from '../../components/EmptyState.js';
 
-export function NothingOwed({ message }) {
+export function NothingOwed(stateProps) {
   const navigation = useNavigation();
   return (
     <EmptyState
       icon="checkmark-done-outline"
       tone="neutral"
       title="Nothing to pay"
-      message={message}
       actionLabel="Find another customer"
       onAction={() => navigation.replaceParams({})}
+      {...stateProps}
     />
   );
 }

@@ -4,6 +4,7 @@ import sumBy from 'lodash/sumBy.js';
 import { useWatch } from 'react-hook-form';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
+import { DoubleTapGuard } from '../../components/DoubleTapGuard.js';
 import { DateField } from '../../components/form/DateField.js';
 import { FormError } from '../../components/form/FormError.js';
 import { TextField } from '../../components/form/TextField.js';
@@ -38,17 +39,17 @@ function ScheduleAfterPane({ plan, amount, today }) {
   );
 }
 
-export function PaymentForm({ plan, requestedAmount, onSave }) {
+export function PaymentForm({ plan, suggestedAmount, onSave }) {
   const today = useToday();
-  const form = usePaymentForm({ plan, requestedAmount, onSave });
+  const form = usePaymentForm({ plan, suggestedAmount, onSave });
   useDiscardGuard(form);
   const amount = parseAmount(useWatch({ control: form.control, name: 'amount' })) ?? 0;
 
   const footer = (
-    <>
+    <DoubleTapGuard className="gap-2">
       <FormError form={form} />
       <Button title="Save payment" onPress={form.submit} isLoading={form.isSaving} />
-    </>
+    </DoubleTapGuard>
   );
   const formPane = (
     <Screen title="Record payment" subtitle={plan.customer.name} width="form" footer={footer}>

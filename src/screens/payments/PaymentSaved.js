@@ -8,6 +8,7 @@ import { Avatar } from '../../components/Avatar.js';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { DetailRow } from '../../components/DetailRow.js';
+import { DoubleTapGuard } from '../../components/DoubleTapGuard.js';
 import { Money } from '../../components/Money.js';
 import { Notice } from '../../components/Notice.js';
 import { MessageButton } from '../../components/recovery/MessageButton.js';
@@ -84,7 +85,9 @@ export function PaymentSaved({ plan, payment }) {
           className="flex-1 px-2"
         />
       </View>
-      <Button title="Done" onPress={navigation.goBack} />
+      <DoubleTapGuard>
+        <Button title="Done" onPress={navigation.goBack} />
+      </DoubleTapGuard>
     </Screen>
   );
 }

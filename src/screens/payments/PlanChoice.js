@@ -13,7 +13,9 @@ export function PlanChoice({ customerId }) {
   const navigation = useNavigation();
   const query = useQuery(`/customers/${customerId}`);
   const openPlans = sortBy(query.data?.plans, 'nextDueDate').filter((plan) => plan.balance > 0);
-  const onlyPlanId = openPlans.length === 1 ? openPlans[0].id : null;
+  // A stale response may lack a newer plan, and the payment would go to the wrong one.
+  const isCurrent = !query.isStale || query.data?.isFromBook;
+  const onlyPlanId = isCurrent && openPlans.length === 1 ? openPlans[0].id : null;
 
   useEffect(() => {
     if (onlyPlanId) navigation.setParams({ planId: onlyPlanId });

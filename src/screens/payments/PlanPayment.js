@@ -4,9 +4,25 @@ import { Screen } from '../../components/Screen.js';
 import { useQuery } from '../../hooks/useQuery.js';
 import { playSuccessHaptic } from '../../services/haptics';
 import { saveChange } from '../../stores/saveChange.js';
+import { suggestAmount } from './amountSuggestions.js';
 import { NothingOwed } from './NothingOwed.js';
 import { PaymentForm } from './PaymentForm.js';
 import { PaymentSaved } from './PaymentSaved.js';
+
+function EndedPlanState({ plan, wasFormOpen }) {
+  const state = plan.closure ? 'closed' : 'paid off';
+  if (!wasFormOpen) {
+    return <NothingOwed message={`This plan is already ${state} and takes no more payments.`} />;
+  }
+  return (
+    <NothingOwed
+      icon="alert-circle-outline"
+      tone="danger"
+      title="Your payment was not saved"
+      message={`This plan was ${state} from another device just now. If you took money, return it or tell the owner.`}
+    />
+  );
+}
 
 export function PlanPayment({ planId, requestedAmount }) {
   const query = useQuery(`/plans/${planId}`);
@@ -15,6 +31,10 @@ export function PlanPayment({ planId, requestedAmount }) {
   const [submittedPlan, setSubmittedPlan] = useState(null);
   const [savedPayment, setSavedPayment] = useState(null);
   const plan = submittedPlan ?? query.data;
+  // The first fresh plan fixes the suggested amount, so that a colleague's payment cannot change
+  // the field just before Save is tapped.
+  const [openedPlan, setOpenedPlan] = useState(null);
+  if (!openedPlan && plan && (submittedPlan || !query.isStale)) setOpenedPlan(plan);
 
   async function savePayment(body) {
     setSubmittedPlan(plan);
@@ -30,16 +50,14 @@ export function PlanPayment({ planId, requestedAmount }) {
   }
 
   if (savedPayment) return <PaymentSaved plan={plan} payment={savedPayment} />;
-  if (plan?.balance > 0)
-    return <PaymentForm plan={plan} requestedAmount={requestedAmount} onSave={savePayment} />;
+  if (plan?.balance > 0) {
+    const suggestedAmount = suggestAmount(openedPlan ?? plan, requestedAmount);
+    return <PaymentForm plan={plan} suggestedAmount={suggestedAmount} onSave={savePayment} />;
+  }
   return (
     <Screen title="Record payment" subtitle={plan?.customer.name} width="form">
       <QueryView query={query}>
-        {({ closure }) => (
-          <NothingOwed
-            message={`This plan is ${closure ? 'closed' : 'already paid off'} and takes no more payments.`}
-          />
-        )}
+        {() => <EndedPlanState plan={plan} wasFormOpen={openedPlan?.balance > 0} />}
       </QueryView>
     </Screen>
   );

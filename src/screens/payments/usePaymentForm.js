@@ -6,15 +6,14 @@ import { useSchemaForm } from '../../components/form/useSchemaForm.js';
 import { clearCashReference } from '../../components/plans/PaymentMethodFields.js';
 import { useClientId } from '../../hooks/useClientId.js';
 import { useToday } from '../../hooks/useToday.js';
-import { suggestAmount } from './amountSuggestions.js';
 
-export function usePaymentForm({ plan, requestedAmount, onSave }) {
+export function usePaymentForm({ plan, suggestedAmount, onSave }) {
   const today = useToday();
   const clientId = useClientId();
   const defaultValues = {
     clientId,
     planId: plan.id,
-    amount: formatAmount(suggestAmount(plan, requestedAmount)),
+    amount: formatAmount(suggestedAmount),
     method: 'cash',
     reference: '',
     date: today,

@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { ActionBar } from '../../components/ActionBar.js';
 import { FormError } from '../../components/form/FormError.js';
 import { preprocessInput } from '../../components/form/preprocessInput.js';
+import { useChangedFields } from '../../components/form/useChangedFields.js';
 import { useDiscardGuard } from '../../components/form/useDiscardGuard.js';
 import { useSchemaForm } from '../../components/form/useSchemaForm.js';
 import { Notice } from '../../components/Notice.js';
@@ -19,10 +20,9 @@ import { Text } from '../../components/Text.js';
 import { usePermission } from '../../hooks/usePermission.js';
 import { useQuery } from '../../hooks/useQuery.js';
 import { useToday } from '../../hooks/useToday.js';
-import { saveChange } from '../../stores/saveChange.js';
 import { GuarantorFields } from './form/GuarantorFields.js';
-import { buildEditBody, pickChangedInput } from './form/planChanges.js';
-import { convertPlanToValues } from './form/planValues.js';
+import { buildEditBody } from './form/planChanges.js';
+import { convertPlanToValues, convertValuesToInput } from './form/planValues.js';
 import { previewPlan } from './form/previewTerms.js';
 import { ProductFields } from './form/ProductFields.js';
 import { SchedulePane } from './form/SchedulePane.js';
@@ -40,13 +40,21 @@ function useEditPlanForm(plan, onSaved) {
   const today = useToday();
   // Compared with the plan as it was opened, so that a colleague's later edit is not undone.
   const [initialValues] = useState(() => convertPlanToValues(plan));
+  const { pickChanges, saveValues } = useChangedFields(convertValuesToInput(initialValues));
   const form = useSchemaForm({
-    schema: preprocessInput((values) => pickChangedInput(initialValues, values), updatePlanSchema),
+    schema: preprocessInput(
+      (values) => pickChanges(convertValuesToInput(values)),
+      updatePlanSchema,
+    ),
     defaultValues: initialValues,
     async onSubmit(changes) {
       if (!isEmpty(changes)) {
-        const body = buildEditBody(changes, form.getValues(), today);
-        await saveChange({ method: 'patch', path: `/plans/${plan.id}`, body });
+        const values = form.getValues();
+        await saveValues(convertValuesToInput(values), {
+          method: 'patch',
+          path: `/plans/${plan.id}`,
+          body: buildEditBody(changes, values, today),
+        });
         showToast('Changes saved');
       }
       onSaved();

@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { IconButton } from '../../components/IconButton.js';
 import { Screen } from '../../components/Screen.js';
 import { ScrollBody } from '../../components/ScrollBody.js';
@@ -18,6 +19,14 @@ export function NewPlanScreen({ navigation, route }) {
     enabled: values.customerId !== '',
   });
   useHardwareBack(goToPreviousStep);
+
+  // These two fields start their steps and take no focus, which is what shows other errors.
+  const scrollRef = useRef(null);
+  const { errors, submitCount } = form.formState;
+  const hasErrorAtTop = Boolean(errors.category ?? errors.guarantorIds);
+  useEffect(() => {
+    if (hasErrorAtTop) scrollRef.current.scrollTo({ y: 0 });
+  }, [hasErrorAtTop, submitCount]);
 
   const wizardPane = (
     <Screen
@@ -47,7 +56,7 @@ export function NewPlanScreen({ navigation, route }) {
         />
       }
     >
-      <ScrollBody key={step.name} width="form">
+      <ScrollBody ref={scrollRef} key={step.name} width="form">
         {earlierDraft && stepIndex === 0 && (
           <DraftNotice draft={earlierDraft} onResume={wizard.resumeDraft} />
         )}

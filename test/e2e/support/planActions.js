@@ -16,6 +16,17 @@ export async function enterStandardSale(page) {
   await getButton(page, 'Next').click();
 }
 
+/** Taps `button`, and the same point again once `replacement` shows, with the page's clock paused. */
+export async function doubleTap(page, button, replacement) {
+  const { x, y, width, height } = await button.boundingBox();
+  const tapCenter = () => page.mouse.click(x + width / 2, y + height / 2);
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
+  await tapCenter();
+  await expect(replacement).toBeVisible();
+  await tapCenter();
+  await page.clock.resume();
+}
+
 export const getInstallmentRows = (page) =>
   page.getByRole('list', { name: 'Installments' }).getByRole('listitem');
 

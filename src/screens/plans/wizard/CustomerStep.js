@@ -11,7 +11,6 @@ import { PersonHeading } from '../../../components/customers/PersonHeading.js';
 import { DetailRow } from '../../../components/DetailRow.js';
 import { Notice } from '../../../components/Notice.js';
 import { QueryView } from '../../../components/QueryView.js';
-import { createClientId } from '../../../services/clientId.js';
 
 export const canStartPlan = ({ blacklisted, isIncomplete, isPending }) =>
   !blacklisted && !isIncomplete && !isPending;
@@ -71,8 +70,6 @@ function EligibilityNotice({ customer }) {
 
 export function CustomerStep({ form, values, customerQuery, goToStep }) {
   function pickCustomer(customer) {
-    // An earlier attempt whose reply was lost may have used the clientId for another customer.
-    form.setValue('clientId', createClientId());
     form.setValue('customerId', customer.id);
     if (canStartPlan(customer) && customer.arrears === 0) goToStep('product');
   }

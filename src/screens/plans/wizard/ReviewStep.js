@@ -10,6 +10,7 @@ import { BlacklistedGuarantorNotice } from '../form/BlacklistedGuarantorNotice.j
 import { OverdueAtOnceNotice } from '../form/OverdueAtOnceNotice.js';
 import { convertValuesToInput } from '../form/planValues.js';
 import { ProductRows, TermRows } from '../PlanFieldRows.js';
+import { SoldTodayNotice } from './SoldTodayNotice.js';
 
 function ReviewCard({ title, onChange, children }) {
   const changeButton = (
@@ -34,6 +35,9 @@ export function ReviewStep({ values, preview, customerQuery, goToStep }) {
   const customer = customerQuery.data;
   return (
     <>
+      {customer && !customer.isFromBook && (
+        <SoldTodayNotice plans={customer.plans} clientId={values.clientId} />
+      )}
       <OverdueAtOnceNotice preview={preview} />
       <ReviewCard title="Customer" onChange={() => goToStep('customer')}>
         {customer && (

@@ -2,6 +2,7 @@ import { formatRupees } from '@qistwar/core/money.js';
 import { useEffect } from 'react';
 import { View } from 'react-native';
 import { ActionBar } from '../../../components/ActionBar.js';
+import { DoubleTapGuard } from '../../../components/DoubleTapGuard.js';
 import { FormError } from '../../../components/form/FormError.js';
 import { Notice } from '../../../components/Notice.js';
 import { useIsOnline } from '../../../hooks/useIsOnline.js';
@@ -22,6 +23,7 @@ export function WizardBar({ form, values, customer, step, isLastStep }) {
   const isOnline = useIsOnline();
   const isCustomerBlocked = step.name === 'customer' && !(customer && canStartPlan(customer));
   const { clearFormError } = form;
+  const Frame = isLastStep ? DoubleTapGuard : View;
 
   // A "No connection" error is out of date once the connection is back.
   useEffect(() => {
@@ -29,7 +31,7 @@ export function WizardBar({ form, values, customer, step, isLastStep }) {
   }, [isOnline, clearFormError]);
 
   return (
-    <View className="gap-2">
+    <Frame className="gap-2">
       {isOnline ? (
         <FormError form={form} />
       ) : (
@@ -47,6 +49,6 @@ export function WizardBar({ form, values, customer, step, isLastStep }) {
           disabled={isCustomerBlocked || (isLastStep && !isOnline)}
         />
       )}
-    </View>
+    </Frame>
   );
 }

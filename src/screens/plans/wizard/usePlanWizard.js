@@ -1,31 +1,24 @@
-import { hasTermChanges } from '@qistwar/core/planEdit.js';
+import { RuleError } from '@qistwar/core/errors.js';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { preprocessInput } from '../../../components/form/preprocessInput.js';
+import { useDiscardGuard } from '../../../components/form/useDiscardGuard.js';
 import { useSchemaForm } from '../../../components/form/useSchemaForm.js';
 import { showToast } from '../../../components/showToast.js';
 import { useClientId } from '../../../hooks/useClientId.js';
 import { useToday } from '../../../hooks/useToday.js';
+import { createClientId } from '../../../services/clientId.js';
 import { removePlanDraft } from '../../../stores/planDraftStore.js';
-import { saveChange } from '../../../stores/saveChange.js';
 import { useSessionStore } from '../../../stores/sessionStore.js';
 import { buildNewPlanValues, convertValuesToInput } from '../form/planValues.js';
 import { previewPlan } from '../form/previewTerms.js';
+import { saveSale } from './saveSale.js';
 import { STEPS } from './steps.js';
 import { usePlanDraft } from './usePlanDraft.js';
 
-async function createPlan(body, navigation) {
-  const plan = await saveChange({ path: '/plans', body });
-  removePlanDraft();
-  // After a lost reply, the repeated clientId returns the plan as it was first sent.
-  if (hasTermChanges(plan, body)) {
-    showToast('This sale was already saved with its earlier terms.', { tone: 'warning' });
-  } else {
-    showToast('Sale saved');
-  }
-  navigation.replace('Agreement', { planId: plan.id });
-}
+const SAVED_FOR_OTHER_CUSTOMER_MESSAGE =
+  'Your first try went through, for the customer you chose then. If that was a mistake, the owner must cancel it. Confirm again to sell to this customer.';
 
 /** One form for all five steps. Submitting it validates the current step and moves on. */
 export function usePlanWizard(customerId) {
@@ -42,19 +35,37 @@ export function usePlanWizard(customerId) {
     defaultValues: buildNewPlanValues({ clientId, customerId, defaultMarkupPct, today }),
     async onSubmit(input) {
       step.validate?.(input, today);
-      if (isLastStep) await createPlan(input, navigation);
+      if (isLastStep) await confirmSale(input);
       else setStepIndex(stepIndex + 1);
     },
   });
   const { control, reset, clearFormError } = form;
   const values = useWatch({ control });
   const earlierDraft = usePlanDraft(values, stepIndex);
+  // The draft keeps what was typed, so only a save in progress holds the screen.
+  useDiscardGuard({ ...form, isDirty: false });
 
   // A submitted form validates each keystroke, which a step should not do before its own Next.
   useEffect(() => {
     reset(undefined, { keepValues: true, keepDirty: true });
     clearFormError();
   }, [stepIndex, reset, clearFormError]);
+
+  async function confirmSale(input) {
+    const plan = await saveSale(input).catch((error) => {
+      if (error.code !== 'client_id_conflict') throw error;
+      form.setValue('clientId', createClientId());
+      throw new RuleError(error.code, SAVED_FOR_OTHER_CUSTOMER_MESSAGE);
+    });
+    removePlanDraft();
+    showToast('Sale saved');
+    navigation.replace('Agreement', { planId: plan.id });
+  }
+
+  // An edit made while the sale is being saved would not be in it.
+  function openStep(index) {
+    if (!form.getPendingSubmit()) setStepIndex(index);
+  }
 
   function resumeDraft() {
     reset(earlierDraft.values, { keepDefaultValues: true });
@@ -70,7 +81,7 @@ export function usePlanWizard(customerId) {
     isLastStep,
     earlierDraft,
     resumeDraft,
-    goToStep: (stepName) => setStepIndex(STEPS.findIndex(({ name }) => name === stepName)),
-    goToPreviousStep: stepIndex > 0 ? () => setStepIndex(stepIndex - 1) : undefined,
+    goToStep: (stepName) => openStep(STEPS.findIndex(({ name }) => name === stepName)),
+    goToPreviousStep: stepIndex > 0 ? () => openStep(stepIndex - 1) : undefined,
   };
 }
