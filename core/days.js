@@ -8,6 +8,8 @@ const DAY_PATTERN = /^(19|20|21)\d{2}-\d{2}-\d{2}$/;
 const TYPED_DAY_PATTERN = /^(\d{1,2})[/.-](\d{1,2})[/.-](\d{4})$/;
 const PAKISTAN_OFFSET_MS = 5 * 60 * 60 * 1000;
 const DAY_MS = 24 * 60 * 60 * 1000;
+const MONTHS_PER_YEAR = 12;
+const MIN_DAYS_PER_MONTH = 28;
 
 const padTwoDigits = (number) => String(number).padStart(2, '0');
 const getYear = (day) => Number(day.slice(0, 4));
@@ -67,8 +69,15 @@ export function addDays(day, dayCount) {
 
 /** Returns `dayOfMonth` of the month `monthCount` after `day`, or a shorter month's last day. */
 export function addMonths(day, monthCount, dayOfMonth = getDayOfMonth(day)) {
-  const month = createLocalDate(getYear(day), getMonthIndex(day) + monthCount, 1);
-  return `${formatYearAndMonth(month)}-${padTwoDigits(Math.min(dayOfMonth, getDaysInMonth(month)))}`;
+  const totalMonths = getYear(day) * MONTHS_PER_YEAR + getMonthIndex(day) + monthCount;
+  const year = Math.floor(totalMonths / MONTHS_PER_YEAR);
+  const monthIndex = totalMonths % MONTHS_PER_YEAR;
+  // A phone runs this for every installment in its book, so a Date is made only when it matters.
+  const lastDayOfMonth =
+    dayOfMonth > MIN_DAYS_PER_MONTH
+      ? getDaysInMonth(createLocalDate(year, monthIndex, 1))
+      : MIN_DAYS_PER_MONTH;
+  return `${year}-${padTwoDigits(monthIndex + 1)}-${padTwoDigits(Math.min(dayOfMonth, lastDayOfMonth))}`;
 }
 
 /** Negative when `toDay` is before `fromDay`. */
