@@ -6,6 +6,7 @@ import { listAccountGuarantors } from '../book/details.js';
 import { listOwedInstallments, summarizeAccount } from '../book/figures.js';
 import { takePage } from '../book/paging.js';
 import { getMonthRange } from '../days.js';
+import { hasPermission } from '../roles.js';
 import { getAreaKey, matchesRecoveryFilter } from './areas.js';
 import { buildCalendarDay } from './calendar.js';
 import {
@@ -64,6 +65,14 @@ export function readBookInstallments(book, query, today) {
   });
 }
 
+function sumOwnCollections(book, member, today) {
+  if (hasPermission(member.role, 'viewAllReports')) return null;
+  const payments = [...book.accounts.values()]
+    .flatMap(({ followUp }) => followUp?.payments ?? [])
+    .filter(({ date, receivedBy }) => date === today && receivedBy === member.id);
+  return sumBy(payments, 'amount');
+}
+
 /** GET /round */
 export function readBookRound(book, query, member, today) {
   const candidates = selectAccounts(book, query).filter((account) => {
@@ -71,7 +80,7 @@ export function readBookRound(book, query, member, today) {
     return lastVisit || payments || summarizeAccount(account, today).amountDue > 0;
   });
   const accounts = candidates.map((account) => describeBookAccount(account, today));
-  return buildRound(accounts, member, today);
+  return buildRound(accounts, today, sumOwnCollections(book, member, today));
 }
 
 /** GET /round/filters */

@@ -7,7 +7,13 @@ import { describePromise } from './promises.js';
 // `payments` are those dated from its visit day or, without a promise, from the day of loading.
 
 export const LAST_VISIT_FIELDS = ['outcome', 'note', 'visitedAt'];
-export const PROMISE_FIELDS = ['promisedDate', 'promisedAmount', 'visitedAt', 'createdAt'];
+export const PROMISE_FIELDS = [
+  'promisedDate',
+  'promisedAmount',
+  'visitedAt',
+  'visitedBy',
+  'createdAt',
+];
 export const RECENT_PAYMENT_FIELDS = ['amount', 'date', 'createdAt', 'receivedBy'];
 
 export function addReminder(followUp, { kind, sentAt }) {

@@ -8,13 +8,17 @@ export const PROMISE_STATUS_LABELS = {
 };
 
 /**
- * On the day of the visit, entry order decides: "2,000 now and 8,000 on Friday" is a payment and
- * then a promise, and that payment is no part of the 8,000.
+ * On the day of the visit, order decides: "2,000 now and 8,000 on Friday" is a payment and then a
+ * promise, and that payment is no part of the 8,000. The visitor's own entries reach the server in
+ * order. Another member's payment can arrive while the promise waits in an Outbox, so it is
+ * compared with the time of the visit.
  */
 function isPaidAfterVisit(payment, promise) {
   const visitDay = getBusinessDay(promise.visitedAt);
   if (payment.date !== visitDay) return payment.date > visitDay;
-  return new Date(payment.createdAt) > new Date(promise.createdAt);
+  const isByVisitor = payment.receivedBy === promise.visitedBy;
+  const promisedAt = isByVisitor ? promise.createdAt : promise.visitedAt;
+  return new Date(payment.createdAt) > new Date(promisedAt);
 }
 
 /**

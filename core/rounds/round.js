@@ -3,7 +3,6 @@ import partition from 'lodash/partition.js';
 import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 import { getBusinessDay } from '../days.js';
-import { hasPermission } from '../roles.js';
 import { getAreaKey } from './areas.js';
 import { buildFollowUpSummary } from './installmentRows.js';
 
@@ -77,25 +76,20 @@ function buildRoundItem({ account, reason, isDone }, today) {
   };
 }
 
-/** As on the dashboard, only an owner sees a total of other members' collections. */
-function sumVisibleCollections(accounts, member) {
-  const seesEveryone = hasPermission(member.role, 'viewAllReports');
-  const payments = accounts
-    .flatMap((account) => account.todaysPayments)
-    .filter((payment) => seesEveryone || payment.receivedBy === member.id);
-  return sumBy(payments, 'amount');
-}
-
-/** Returns GET /round, as `member` sees it, for the described accounts that match its filter. */
-export function buildRound(accounts, member, today) {
+/**
+ * Returns GET /round for the described accounts that match its filter. A member who may not see
+ * others' collections gets `ownCollectedAmount`, their dashboard's figure, as the collected total.
+ */
+export function buildRound(accounts, today, ownCollectedAmount = null) {
   const entries = rankAccounts(accounts, today);
   const items = entries.slice(0, MAX_ROUND_ACCOUNTS).map((entry) => buildRoundItem(entry, today));
   const [doneItems, remainingItems] = partition(items, 'isDone');
+  const payments = accounts.flatMap((account) => account.todaysPayments);
   return {
     date: today,
     items,
     doneCount: doneItems.length,
-    collectedAmount: sumVisibleCollections(accounts, member),
+    collectedAmount: ownCollectedAmount ?? sumBy(payments, 'amount'),
     remainingAmount: sumBy(remainingItems, 'amountToCollect'),
     isTruncated: entries.length > items.length,
   };

@@ -33,8 +33,7 @@ const buildPromiseFollowUp = (visitOffset, promisedOffset) =>
 const addPaymentToday = (followUp, amount) =>
   addPayment(followUp, { amount, date: TODAY, createdAt: `${TODAY}T15:00:00+05:00` });
 
-const buildTestRound = (...accountFields) =>
-  buildRound(accountFields.map(buildAccount), { role: 'owner' }, TODAY);
+const buildTestRound = (...accountFields) => buildRound(accountFields.map(buildAccount), TODAY);
 const buildItem = (accountFields) => buildTestRound(accountFields).items[0];
 
 test('an account in arrears is on the round for all that is due', () => {
@@ -79,18 +78,6 @@ test("today's payments and visits count as progress, and yesterday's visit does 
   assert.deepEqual(
     [items.length, doneCount, collectedAmount, remainingAmount],
     [4, 3, 20_000, 20_000],
-  );
-});
-
-test("an agent's collected total leaves out other members' payments", () => {
-  const payments = [
-    { amount: 3000, date: TODAY, receivedBy: 'agent' },
-    { amount: 4000, date: TODAY, receivedBy: 'owner' },
-  ];
-  const account = buildAccount({ paidAmount: 7000, followUp: { payments } });
-  assert.equal(
-    buildRound([account], { id: 'agent', role: 'recovery' }, TODAY).collectedAmount,
-    3000,
   );
 });
 

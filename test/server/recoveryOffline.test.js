@@ -111,6 +111,30 @@ test('a queued payment does not keep the promise queued after it, before or afte
   assert.equal((await agent.get(path)).promise.status, 'open');
 });
 
+test("an agent's collected total is all their own payments, whatever the round's filter", async () => {
+  const roundPlan = await addAccount(shop, '2027-01-10', { area: 'Ichhra' });
+  await shop.addPayment(roundPlan, 3000, {}, agent);
+  await shop.addPayment(roundPlan, 4000);
+  await shop.addPayment(await addAccount(shop, '2027-01-10'), 500, {}, agent);
+  const device = await createOfflineDevice();
+
+  assert.equal((await agent.get('/round?area=Ichhra')).collectedAmount, 3500);
+  assert.equal((await device.read('/round', { area: 'Ichhra' })).collectedAmount, 3500);
+});
+
+test('a payment at the counter keeps a promise that was still in the Outbox', async () => {
+  const plan = await addAccount(shop, '2027-01-10');
+  const device = await createOfflineDevice();
+  await queueChange(device, '/visits', buildPromiseInput(plan, '2027-01-16', 5000));
+  clock.setTime('2027-01-15T14:00:00+05:00');
+  await shop.addPayment(plan, 5000);
+
+  clock.setTime('2027-01-15T17:00:00+05:00');
+  await device.sync();
+
+  assert.equal((await agent.get(`/customers/${plan.customerId}/follow-up`)).promise.status, 'kept');
+});
+
 test('the timeline adds queued entries to its last response', async () => {
   const plan = await addAccount(shop, '2027-01-10');
   const path = `/customers/${plan.customerId}/timeline`;
