@@ -1,6 +1,26 @@
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './server/documents/launchChromium.js';
 
+const DISABLED_CHROMIUM_FEATURES = [
+  // Each browser context would preload two address bar popups, at a second of CPU time.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // Chromium reads only the last --disable-features, so this repeats what Playwright relies on.
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'MediaRouter',
+  'PaintHolding',
+];
+
+const CHROMIUM_ARGUMENTS = [
+  `--disable-features=${DISABLED_CHROMIUM_FEATURES.join(',')}`,
+  // Drawing in software is cheaper than emulating a GPU.
+  '--disable-gpu',
+  '--disable-software-rasterizer',
+  '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
+];
+
 export default defineConfig({
   testDir: 'test/e2e',
   fullyParallel: true,
@@ -12,7 +32,10 @@ export default defineConfig({
   use: {
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium(process.env.CHROMIUM_PATH) },
+    launchOptions: {
+      executablePath: findChromium(process.env.CHROMIUM_PATH),
+      args: CHROMIUM_ARGUMENTS,
+    },
   },
   // A journey runs at phone width, unless it is tagged @desktop, or @responsive for both widths.
   projects: [
