@@ -7,6 +7,7 @@ const PLACEHOLDER = /^([-–—_.*?\u200b-\u200f]|-{2,}|x+|n\/?a|n\.a\.?|none|nu
 const TEXT_MARKER = /^'(?=[-=+@\d])/;
 // Exporters write ="0300…" to keep a leading zero.
 const TEXT_FORMULA = /^="([^"]*)"$/;
+export const SPREADSHEET_ERROR = /^#(#+|[a-z/0]+[!?]|n\/a)$/i;
 
 /** True for an empty cell and for marks such as `-` and `N/A`. */
 export const isBlankCell = (cell) => PLACEHOLDER.test(cell);

@@ -1,7 +1,7 @@
 import { normalizeDigits } from '../digits.js';
 import { parseAmount } from '../money.js';
 import { parseMobile } from '../phone.js';
-import { isBlankCell } from './cells.js';
+import { isBlankCell, SPREADSHEET_ERROR } from './cells.js';
 import { DATE_FIELDS, FIGURE_FIELDS } from './fields.js';
 import { isHeaderRow } from './findHeader.js';
 import { SECTION_WORDS, TOTAL_WORDS } from './headingPhrases.js';
@@ -16,9 +16,10 @@ const hasDigit = (cell) => /\d/.test(normalizeDigits(cell));
 const hasWordFrom = (wordSet, cells) =>
   cells.some((cell) => splitWords(cell).some((word) => wordSet.has(word)));
 
-/** An agent's heading, a note, or a numbered line whose formulas all show 0. */
+/** An agent's heading, a note, or a numbered line whose formulas all show 0 or an error. */
 function isCaption(cells, cellsByField) {
-  const isFilled = (cell) => !isBlankCell(cell) && parseAmount(cell) !== 0;
+  const isFilled = (cell) =>
+    !isBlankCell(cell) && parseAmount(cell) !== 0 && !SPREADSHEET_ERROR.test(cell);
   if (!Object.values(cellsByField).some(isFilled)) return true;
   const filledCells = cells.filter(isFilled);
   if (filledCells.length <= 1 || hasWordFrom(sectionWords, filledCells.slice(0, 1))) return true;

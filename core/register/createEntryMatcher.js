@@ -8,6 +8,11 @@ function fillBlanks(person, profile) {
   for (const [field, value] of Object.entries(profile)) person[field] ??= value;
 }
 
+function couldBeSamePerson(person, profile) {
+  if (person.cnic && profile.cnic) return person.cnic === profile.cnic;
+  return person.mobile === profile.mobile || hasSameName(person, profile);
+}
+
 /** Throws unless `sale`, which `entry` repeats, is an account that the shop already has. */
 function validateRepeat(entry, customer, sale) {
   const { khataNumber } = entry.plan;
@@ -20,11 +25,7 @@ function validateRepeat(entry, customer, sale) {
       `Row ${sale.row} has the same person, product and sale date. If this is a second sale, add “(2)” to its product.`,
     );
   }
-  const isSameHolder =
-    sale.customer.id === customer?.id ||
-    sale.customer.mobile === entry.customer.mobile ||
-    hasSameName(sale.customer, entry.customer);
-  if (!isSameHolder) {
+  if (sale.customer.id !== customer?.id && !couldBeSamePerson(sale.customer, entry.customer)) {
     throw createError(`Khata ${khataNumber} already belongs to ${sale.customer.name}.`);
   }
 }

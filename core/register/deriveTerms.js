@@ -7,15 +7,28 @@ const ROUNDING_STEPS = [1000, 500, 100, 50, 10, 5, 1];
 const isKnown = (value) => value !== undefined;
 const createTermsError = (message) => new RuleError('invalid_terms', message);
 
+/** Returns the cash price plus the row's markup, or undefined. */
+function addMarkup({ cashPrice, markupAmount, markupPct, advance }) {
+  if (isKnown(markupAmount)) return cashPrice + markupAmount;
+  if (!isKnown(markupPct) || !isKnown(advance)) return undefined;
+  return calculateTerms({ cashPrice, advance, markupPct, months: 1 }).totalPayable;
+}
+
 /** Returns the total price where the row states or implies one without using the installments. */
 function findTotalPayable(figures) {
-  const { totalPayable, cashPrice, markupPct, advance, months, installmentAmount } = figures;
+  const { totalPayable, cashPrice, advance, months, installmentAmount } = figures;
   if (isKnown(totalPayable) || !isKnown(cashPrice)) return { totalPayable, cashPrice };
-  if (isKnown(months) && isKnown(installmentAmount)) return { cashPrice };
+  const markedUp = { totalPayable: addMarkup(figures), cashPrice };
   // A lone price is the total price, and the markup stays unknown.
-  if (!isKnown(markupPct) || !isKnown(advance)) return { totalPayable: cashPrice };
-  const priced = calculateTerms({ cashPrice, advance, markupPct, months: 1 });
-  return { totalPayable: priced.totalPayable, cashPrice };
+  const lonePrice = { totalPayable: cashPrice };
+  if (!isKnown(months) || !isKnown(installmentAmount)) {
+    return isKnown(markedUp.totalPayable) ? markedUp : lonePrice;
+  }
+  // A stated price wins over the sum of the installments if they only round it.
+  const fitsMarkup = !isKnown(advance) || isRoundedShare({ ...figures, ...markedUp });
+  if (isKnown(markedUp.totalPayable) && fitsMarkup) return markedUp;
+  const isRoundingOnly = Math.abs(advance + months * installmentAmount - cashPrice) < months;
+  return isRoundingOnly ? lonePrice : { cashPrice };
 }
 
 /** Fills in the one unknown term. A difference under one rupee a month is rounding. */

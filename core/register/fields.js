@@ -22,16 +22,20 @@ export const FIELD_LABELS_BY_GROUP = {
     saleDate: 'Sale date',
     firstDueDate: 'First due date',
     dueDay: 'Due day',
+    status: 'Status',
   },
   Money: {
     cashPrice: 'Cash price',
     markupPct: 'Markup %',
+    markupAmount: 'Markup in rupees',
     totalPayable: 'Total price',
     advance: 'Advance',
     months: 'Months',
     installmentAmount: 'Monthly installment',
     paidAmount: 'Paid so far',
     balance: 'Balance',
+    paidCount: 'Installments paid',
+    remainingCount: 'Installments left',
   },
   Guarantors: {
     guarantor1Name: 'Guarantor 1 name',
@@ -65,14 +69,17 @@ export const GUARANTOR_FIELDS = [1, 2].map((number) => ({
 
 export const DATE_FIELDS = ['saleDate', 'firstDueDate'];
 
+/** Any one of these tells how much is still owed. */
+export const BALANCE_FIELDS = ['balance', 'paidAmount', 'paidCount', 'remainingCount'];
+
 export const FIGURE_FIELDS = [
   'cashPrice',
+  'markupAmount',
   'totalPayable',
   'advance',
   'months',
   'installmentAmount',
-  'paidAmount',
-  'balance',
+  ...BALANCE_FIELDS,
 ];
 
 /** Returns, in users' words, what no row could be imported without. */
@@ -87,7 +94,7 @@ export function listMissingColumns(columns) {
     !hasAny('name') && 'the customer name',
     !hasAny('mobile') && 'the mobile number',
     !hasAny(...DATE_FIELDS) && 'the sale date or first due date',
-    !hasAny('balance', 'paidAmount') && 'the balance or what was paid',
+    !hasAny(...BALANCE_FIELDS) && 'the balance or what was paid',
     terms.filter(Boolean).length < 2 && 'at least two of total price, months and installment',
   ].filter(Boolean);
 }

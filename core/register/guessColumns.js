@@ -1,17 +1,14 @@
-import { removeSeparators } from '../digits.js';
 import { parseAmount } from '../money.js';
-import { MAX_MARKUP_PCT, MAX_MONTHS } from '../terms.js';
 import { assignPersonColumns } from './assignPersonColumns.js';
 import { FIELD_LABELS, FIGURE_FIELDS, GUARANTOR_FIELDS } from './fields.js';
 import { matchHeading } from './matchHeading.js';
-import { parseRegisterDay } from './parseRegisterDay.js';
-import { hasLetter } from './words.js';
+import { refineMeaning } from './refineMeaning.js';
 
-const MAX_DAY_OF_MONTH = 31;
-const MIN_LIKELY_INSTALLMENT = 200;
+const MARKUP_MEANINGS = ['markupPct', 'markupAmount'];
 
 /** A vague heading takes the first of its fields that no exact heading has taken. */
 const FIELDS_BY_VAGUE_MEANING = {
+  salePrice: ['totalPayable', 'cashPrice'],
   price: ['totalPayable', 'cashPrice'],
   amount: ['totalPayable'],
   date: ['saleDate'],
@@ -19,42 +16,8 @@ const FIELDS_BY_VAGUE_MEANING = {
   serialNumber: ['serial'],
   salesman: ['agentName'],
   brand: ['productName'],
+  remarks: ['status'],
 };
-
-/** Corrects a heading's meaning where every sample value in its column contradicts it. */
-function refineMeaning(meaning, samples) {
-  const isEverySample = (predicate) => samples.length > 0 && samples.every(predicate);
-  const amounts = samples.map(parseAmount).filter(Boolean);
-  const isEveryAmount = (predicate) => amounts.length > 0 && amounts.every(predicate);
-  const isWording = (text) => hasLetter(text) && !/\d{5}/.test(removeSeparators(text));
-  const isCount = isEveryAmount((amount) => amount <= MAX_MONTHS);
-
-  switch (meaning) {
-    // In a phone shop's register, "Mobile" may head the product.
-    case 'mobile':
-      return isEverySample(isWording) ? 'brand' : meaning;
-    case 'months':
-      return isEveryAmount((amount) => amount >= MIN_LIKELY_INSTALLMENT)
-        ? 'installmentAmount'
-        : meaning;
-    case 'installmentAmount':
-      return isCount ? 'months' : meaning;
-    // "Paid" and "Remaining" may count installments instead of rupees.
-    case 'paidAmount':
-    case 'balance':
-      return isCount ? null : meaning;
-    case 'markupPct':
-      return isEveryAmount((amount) => amount > MAX_MARKUP_PCT) ? null : meaning;
-    // "First installment" may be an amount.
-    case 'firstDueDate':
-      return isEverySample((text) => parseAmount(text) && !parseRegisterDay(text)) ? null : meaning;
-    // A full "Due date" is as often the next one as the first, so the owner must assign it.
-    case 'dueDate':
-      return isEveryAmount((amount) => amount <= MAX_DAY_OF_MONTH) ? 'dueDay' : null;
-    default:
-      return meaning;
-  }
-}
 
 function matchColumns(columns) {
   const matches = columns.map(({ heading }) => matchHeading(heading));
@@ -66,11 +29,32 @@ function matchColumns(columns) {
   });
 }
 
+/** Corrects the meanings of "Price" and "Total" that the other columns contradict. */
+function refinePrices(meanings, columns) {
+  const findMaxAmount = (index) => Math.max(0, ...columns[index].samples.map(parseAmount));
+  const priceIndex = meanings.findIndex((meaning) => ['price', 'salePrice'].includes(meaning));
+  return meanings.map((meaning, index) => {
+    // A price that the markup follows does not include it yet.
+    if (meaning === 'price' && meanings.slice(index).some((next) => MARKUP_MEANINGS.includes(next)))
+      return 'cashPrice';
+    // After a column for each month, "Total" sums the payments.
+    const isBelowPrice =
+      meaning === 'totalPayable' &&
+      priceIndex !== -1 &&
+      findMaxAmount(index) > 0 &&
+      findMaxAmount(index) < findMaxAmount(priceIndex);
+    return isBelowPrice ? null : meaning;
+  });
+}
+
 /** Returns the likeliest field, or null, for each of `columns` (`{ heading, samples }`). */
 export function guessColumns(columns) {
   const matches = matchColumns(columns);
   const fields = assignPersonColumns(matches);
-  const meanings = matches.map((match) => (match?.person === 'guarantor' ? null : match?.meaning));
+  const meanings = refinePrices(
+    matches.map((match) => (match?.person === 'guarantor' ? null : match?.meaning)),
+    columns,
+  );
 
   function assignMeaning(meaning, candidateFields) {
     const field = candidateFields.find((candidate) => !fields.includes(candidate));

@@ -27,8 +27,9 @@ export const PHRASES_BY_MEANING = {
     ریکوری ایجنٹ, ریکوری مین, وصول کنندہ`,
   salesman: 'salesman, staff, officer, سیلز مین',
   productName: `product, item, items, goods, model, article, description, particulars, item detail,
-    item description, mobile model, phone model, handset, bike, cheez, saman, samaan, maal, آئٹم,
-    چیز, سامان, مال, اشیاء, ماڈل, پروڈکٹ`,
+    item description, mobile model, phone model, handset, bike, cheez, saman, samaan, maal,
+    make model, brand model, tafseel saman, تفصیل اشیاء, تفصیل سامان, تفصیل مال, آئٹم, چیز,
+    سامان, مال, اشیاء, ماڈل, پروڈکٹ`,
   brand: 'brand, make, detail, details, tafseel, تفصیل',
   category: 'category, cat, type, product type, item type, qisam, qism, قسم, کیٹیگری',
   serial: 'imei, serial imei, serial or imei, product serial, item serial, آئی ایم ای آئی',
@@ -47,25 +48,30 @@ export const PHRASES_BY_MEANING = {
     پہلی قسط, پہلی قسط تاریخ`,
   dueDate: 'due date, installment date, qist date, qist tareekh, قسط تاریخ',
   dueDay: 'due day, installment day, qist day, day of month',
+  status: 'status, account status, halat, حالت, اسٹیٹس',
+  remarks: 'remarks, remark, note, notes, comments, kaifiyat, کیفیت, ریمارکس',
   cashPrice: `cash price, cash rate, cash value, naqad qeemat, naqd qeemat, naqad qimat, نقد قیمت`,
+  markupAmount: 'markup in rupees, markup amount, profit amount',
   markupPct: 'markup, markup pct, markup percent, markup rate, profit, munafa, منافع',
   totalPayable: `total, tot, total price, total payable, total value, total bill, grand total,
-    installment price, qist price, credit price, lease price, deal, kul, kul qeemat, kul qimat,
-    kul keemat, total qeemat, کل, کل قیمت, ٹوٹل, ٹوٹل قیمت`,
-  price: `price, sale price, selling price, item price, product price, rate, value, sale amount,
-    qeemat, qimat, keemat, kimat, قیمت, مالیت, ریٹ`,
+    installment price, installment rate, qist price, qist rate, credit price, lease price, deal,
+    deal price, kul, kul qeemat, kul qimat, kul keemat, total qeemat, کل, کل قیمت, ٹوٹل, ٹوٹل قیمت`,
+  salePrice: 'sale price, selling price, sale amount, sale value, sale rate, قیمت فروخت',
+  price: `price, item price, product price, rate, value, qeemat, qimat, keemat, kimat, قیمت, مالیت,
+    ریٹ`,
   amount: 'amount, amount rs, amount pkr, amt, raqam, رقم',
   advance: `advance, adv, advance paid, advance payment, advance received, down payment, down, d/p,
-    deposit, peshgi, paishgi, bayana, biyana, ایڈوانس, پیشگی, بیعانہ`,
+    d payment, deposit, peshgi, paishgi, bayana, biyana, ایڈوانس, پیشگی, بیعانہ`,
   months: `months, month, mths, mnths, duration, duration months, tenure, tenure months, period,
     period months, term, term months, plan, plan months, total months, installments,
     no of installments, no of installment, no of inst, no of qist, total installments, total inst,
     total qist, total qistain, kul qistain, qistain, qisten, qistein, aqsat, iqsat, tadad aqsat,
     muddat, mudat, mahine, maheene, mahinay, maheenay, mah, مدت, ماہ, مہینے, اقساط, قسطیں,
-    تعداد اقساط, کل اقساط, قسطوں تعداد`,
+    installment months, تعداد اقساط, کل اقساط, قسطوں تعداد`,
   installmentAmount: `installment, inst, instl, monthly, monthly installment, monthly inst,
     monthly qist, monthly payment, per month, installment per month, p/m, emi, qist, mahana,
-    mahana qist, mahwar qist, mahwari qist, قسط, ماہانہ, ماہانہ قسط, ماہوار قسط`,
+    mahana qist, mahwar qist, mahwari qist, installment month, qist month, qist per month,
+    قسط, ماہانہ, ماہانہ قسط, ماہوار قسط`,
   paidAmount: `paid, paid so far, paid to date, already paid, total paid, received, total received,
     recd, rcvd, recovered, collected, wasool, wasooli, wusool, wasool shuda, kul wasooli, jama,
     ada shuda, وصول, وصولی, وصول شدہ, کل وصولی, ادا شدہ, جمع`,
@@ -73,6 +79,11 @@ export const PHRASES_BY_MEANING = {
     remaining, rem, remaining balance, rem bal, outstanding, outstanding balance, o/s, receivable,
     baqaya, bakaya, baqaia, baqiya, baqayajat, baqi, baaqi, baki, kul baqaya, بقایا, بقایہ, بقیہ,
     باقی, بقایا جات, کل بقایا, بیلنس`,
+  paidCount: `installments paid, installment paid, installments received, months paid,
+    wasool qistain, ada shuda qistain, ادا شدہ اقساط, وصول شدہ اقساط`,
+  // "Baqaya qistain" and "Pending installments" are left out: they may count only the overdue ones.
+  remainingCount: `installments left, installments remaining, months left, months remaining,
+    baqi qistain, باقی اقساط`,
   relation: 'relation, relationship, rishta, رشتہ, تعلق',
 };
 
@@ -94,8 +105,14 @@ export const GUARANTOR_WORDS = `guarantor, guarantors, guaranter, gurantor, gara
 
 /** Spellings that are folded into one before a heading is looked up. */
 export const SPELLINGS_BY_WORD = {
-  installment: 'instalment, instalmnt, installmnt',
+  installment: 'instalment, instalmnt, installmnt, inst, instl, instt',
   installments: 'instalments',
+  advance: 'adv, advnce',
+  balance: 'bal, blnc, balnce, balence',
+  payment: 'pmt, pymt',
+  received: 'recd, rcvd, recvd, recieved',
+  remaining: 'rem, remain',
+  total: 'tot, ttl',
   qist: 'kist, qisth, qest',
   1: 'first, 1st, pehli, pehla, pahli, پہلی, پہلا, اول',
   2: 'second, 2nd, ii, dusra, doosra, دوسرا, دوم',
@@ -106,6 +123,11 @@ export const TOTAL_WORDS = `total, totals, subtotal, grandtotal, sum, kul, meeza
 
 export const SECTION_WORDS = `agent, recovery, collector, salesman, officer, area, route, zone,
   ilaqa, ایجنٹ, ریکوری, علاقہ, نمائندہ`;
+
+/** In a status or a remark, these suggest that nothing is owed any more. */
+export const CLOSED_WORDS = `closed, close, clear, cleared, complete, completed, settled, cancelled,
+  canceled, cancel, returned, return, repossessed, wapas, wapis, khatam, maaf, واپس, ختم, معاف,
+  منسوخ, کلیئر`;
 
 export const WORDS_BY_CATEGORY = {
   mobile: 'mobile, mobiles, phone, phones, smartphone, cell, موبائل',

@@ -67,7 +67,7 @@ function findSharedMeaning(heading) {
 /**
  * Returns `{ meaning, person, ordinal }`, or null for an unknown heading. `person` is 'customer'
  * or 'guarantor' where the heading says so. The whole heading must match:
- * "Last payment date" and "Remaining months" only resemble known ones.
+ * "Last payment date" and "Opening balance" only resemble known ones.
  */
 export function matchHeading(heading) {
   if (heading.length > MAX_HEADING_LENGTH || heading.startsWith(UNUSED_COLUMN_LABEL)) return null;

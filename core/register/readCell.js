@@ -4,9 +4,11 @@ import { normalizeDigits } from '../digits.js';
 import { formatRupees, MAX_AMOUNT, parseAmount } from '../money.js';
 import { parseMobile, parsePhone } from '../phone.js';
 import { areaField, personEntries } from '../schemas/customer.js';
+import { createIntegerField } from '../schemas/fields.js';
 import { relationField } from '../schemas/guarantor.js';
 import { markupPctField, productEntries, termEntries } from '../schemas/plan.js';
-import { shortenCell } from './cells.js';
+import { MAX_MONTHS } from '../terms.js';
+import { shortenCell, SPREADSHEET_ERROR } from './cells.js';
 import { FIELD_LABELS, GUARANTOR_FIELDS } from './fields.js';
 import { WORDS_BY_CATEGORY } from './headingPhrases.js';
 import { parseRegisterDay } from './parseRegisterDay.js';
@@ -19,12 +21,13 @@ const ZERO_DECIMALS = /\.0{1,2}$/;
 const MONTH_UNIT = /\s*(months?|mths?|mos?|m|maa?h|mah[ie]+n[aey]+|qist\w*|ماہ|مہینے|اقساط)\.?$/i;
 const YEAR_COUNT = /^(\d)\s*(years?|yrs?|saal|سال)$/i;
 const MONTHS_PER_YEAR = 12;
+const LEAP_YEAR = 2000;
 const ROUNDED_CAUSE = 'was rounded by the spreadsheet. Type it again in a Text cell.';
 
 // Damage that a spreadsheet does, and shorthand that only a person can resolve.
 const CAUSE_BY_PATTERN = [
   [/^\d([.,]\d+)?e\+?\d+$/i, ROUNDED_CAUSE],
-  [/^#(#+|[a-z/0]+[!?]|n\/a)$/i, 'is a spreadsheet error. Type the value itself.'],
+  [SPREADSHEET_ERROR, 'is a spreadsheet error. Type the value itself.'],
   [/^\?[?\s]+$|\ufffd/, 'lost its letters when the file was saved. Save it as .xlsx instead.'],
   [/^("|''|〃|\/\/|-?do-?|ditto|same|ایضاً?)$/i, 'points to another row. Write it out in full.'],
 ];
@@ -96,6 +99,12 @@ function readMonths(cell) {
   return createSchemaReader(termEntries.months)(yearCount ? yearCount * MONTHS_PER_YEAR : months);
 }
 
+const readInteger = createSchemaReader(createIntegerField('the installments', 0, MAX_MONTHS));
+const readCount = (cell) =>
+  NIL.test(cell)
+    ? { value: 0 }
+    : readInteger(cell.replace(MONTH_UNIT, '').replace(ZERO_DECIMALS, ''));
+
 /** `dateOrders` has two entries while the file's order is in doubt and the owner has not chosen. */
 function readDay(cell, dateOrders) {
   const [value, ...otherValues] = dateOrders.map((order) => parseRegisterDay(cell, order));
@@ -103,6 +112,9 @@ function readDay(cell, dateOrders) {
     return { cause: 'may have its day and month swapped. Choose how the dates are written.' };
   }
   if (value) return { value };
+  if (parseRegisterDay(`${cell} ${LEAP_YEAR}`)) {
+    return { cause: 'is incomplete. Write the day, month and year.' };
+  }
   const existsSwapped = parseRegisterDay(cell) ?? parseRegisterDay(cell, 'month_first');
   return { cause: existsSwapped ? 'has its day and month swapped.' : 'is not a real date.' };
 }
@@ -136,14 +148,18 @@ const READER_BY_FIELD = {
   saleDate: readDay,
   firstDueDate: readDay,
   dueDay: (cell) => createSchemaReader(termEntries.dueDay)(cell.replace(/(st|nd|rd|th)$/i, '')),
+  status: (cell) => ({ value: shortenCell(cell) }),
   cashPrice: readPositiveAmount,
   markupPct: createSchemaReader(markupPctField),
+  markupAmount: readAmount,
   totalPayable: readAmount,
   advance: readAmount,
   months: readMonths,
   installmentAmount: readPositiveAmount,
   paidAmount: readAmount,
   balance: (cell) => (SETTLED.test(cell) ? { value: 0 } : readAmount(cell)),
+  paidCount: readCount,
+  remainingCount: readCount,
 };
 
 /** Reads a non-blank cell. Returns `{ value }`, or `{ problem }` with a sentence for the owner. */

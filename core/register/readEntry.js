@@ -2,20 +2,33 @@ import { addMonths, getDayOfMonth } from '../days.js';
 import { RuleError } from '../errors.js';
 import { formatRupees } from '../money.js';
 import { validateGuarantor } from '../saleEligibility.js';
-import { getInstallmentTotal } from '../schedule.js';
 import { resolvePlanDates } from '../terms.js';
+import { deriveOpeningAmount } from './deriveOpeningAmount.js';
 import { deriveTerms, isAdvanceUndetermined } from './deriveTerms.js';
-import { GUARANTOR_FIELDS } from './fields.js';
+import { BALANCE_FIELDS, GUARANTOR_FIELDS } from './fields.js';
+import { findWarning } from './findWarning.js';
 import { readCell } from './readCell.js';
 
 const UNNAMED_PRODUCT = 'Item from register';
+const MIN_LIKELY_PRICE = 500;
 
 const REQUIREMENTS = [
   { fields: ['name'], message: 'The customer name is missing.' },
   { fields: ['mobile'], message: 'The mobile number is missing.' },
   { fields: ['saleDate', 'firstDueDate'], message: 'The sale date is missing.' },
-  { fields: ['balance', 'paidAmount'], message: 'The balance, or what was paid, is missing.' },
+  { fields: BALANCE_FIELDS, message: 'The balance, or what was paid, is missing.' },
 ];
+
+// These fields are not saved, and are not needed where the row has one of the listed ones.
+const BETTER_FIELDS_BY_FIELD = {
+  markupPct: ['totalPayable'],
+  markupAmount: ['totalPayable'],
+  paidCount: ['balance', 'paidAmount'],
+  remainingCount: ['balance', 'paidAmount'],
+};
+
+const isNeeded = (field, cellsByField) =>
+  field !== 'status' && !BETTER_FIELDS_BY_FIELD[field]?.some((better) => better in cellsByField);
 
 /** Returns the row's values by field, or throws a RuleError that names every faulty cell. */
 function readValues(cellsByField, dateOrders) {
@@ -23,7 +36,7 @@ function readValues(cellsByField, dateOrders) {
   const problemByField = {};
   for (const [field, cell] of Object.entries(cellsByField)) {
     const { value, problem } = readCell(field, cell, dateOrders);
-    if (problem) problemByField[field] = problem;
+    if (problem && isNeeded(field, cellsByField)) problemByField[field] = problem;
     else values[field] = value;
   }
   const isAbsent = (field) => values[field] === undefined && !problemByField[field];
@@ -45,34 +58,10 @@ function deriveDates({ saleDate, firstDueDate, dueDay }, today) {
   return resolvePlanDates(dates, today);
 }
 
-function deriveOpeningAmount({ balance, paidAmount }, terms, paidIncludesAdvance) {
-  const installmentTotal = getInstallmentTotal(terms);
-  const createExcessError = (subject, amount) =>
-    new RuleError(
-      'invalid_balance',
-      `${subject} ${formatRupees(amount)} is more than the total price less the advance, ${formatRupees(installmentTotal)}.`,
-    );
-  if (balance > installmentTotal) throw createExcessError('The balance', balance);
-  if (balance !== undefined) return installmentTotal - balance;
-
-  const openingAmount = paidIncludesAdvance ? paidAmount - terms.advance : paidAmount;
-  if (openingAmount > installmentTotal) throw createExcessError('The amount paid', openingAmount);
-  if (openingAmount < 0) {
-    const message = `The amount paid ${formatRupees(paidAmount)} is less than the advance that it should include.`;
-    throw new RuleError('invalid_balance', message);
-  }
-  return openingAmount;
-}
-
-function findWarning({ paidAmount, balance }, plan) {
-  const { openingAmount, advance, months, installmentAmount } = plan;
-  if (paidAmount !== undefined && ![openingAmount, openingAmount + advance].includes(paidAmount)) {
-    return `The amount paid ${formatRupees(paidAmount)} does not fit the balance ${formatRupees(balance)}. The balance is used.`;
-  }
-  const lastAmount = getInstallmentTotal(plan) - installmentAmount * (months - 1);
-  return lastAmount > 0 && Math.abs(lastAmount - installmentAmount) > months
-    ? `The last installment is ${formatRupees(lastAmount)}, so that the total price is met exactly.`
-    : null;
+function validatePriceScale({ totalPayable }) {
+  if (totalPayable >= MIN_LIKELY_PRICE) return;
+  const message = `The total price is only ${formatRupees(totalPayable)}. Write the amounts in rupees, not in thousands.`;
+  throw new RuleError('invalid_terms', message);
 }
 
 function buildCustomer(values) {
@@ -125,7 +114,9 @@ export function readEntry(cellsByField, settings, onQuestion) {
     if (settings.hasNoAdvance) values.advance = 0;
   }
   const terms = deriveTerms(values);
-  if (values.balance === undefined && terms.advance > 0) onQuestion('paidIncludesAdvance');
+  validatePriceScale(terms);
+  const usesPaidAmount = values.balance === undefined && values.paidAmount !== undefined;
+  if (usesPaidAmount && terms.advance > 0) onQuestion('paidIncludesAdvance');
   const dates = deriveDates(values, settings.today);
   const openingAmount = deriveOpeningAmount(values, terms, settings.paidIncludesAdvance);
   const plan = Object.assign(buildProduct(values), terms, dates, { openingAmount });

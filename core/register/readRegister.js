@@ -47,13 +47,13 @@ function validateRowWidth(cells, columns) {
  */
 export function readRegister(table, options, today) {
   const { columns, headerRow } = table;
+  const { accountRows, skippedRows } = separateRows(table);
   const missingColumns = listMissingColumns(columns);
   if (missingColumns.length > 0) {
     const problem = { row: headerRow, message: `No column holds ${missingColumns.join('; ')}.` };
     return { entries: [], problems: [problem], skippedRows: [], questions: [] };
   }
 
-  const { accountRows, skippedRows } = separateRows(table);
   const suspectedDateOrder = findSuspectedDateOrder(listDateCells(accountRows, columns));
   const dateOrders = options.dateOrder
     ? [options.dateOrder]

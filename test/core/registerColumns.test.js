@@ -22,15 +22,31 @@ const HEADINGS_BY_FIELD = {
   mobile: ['Mob#', 'Cell No.', 'Rabta Number', 'Phone/Mobile', 'Mobile 1', 'رابطہ نمبر'],
   area: ['Ilaqa', 'Route', 'علاقہ'],
   agentName: ['Recovery Officer', 'Agent Name', 'Assigned to'],
-  productName: ['Item Name', 'Cheez', 'Model', 'Product/Item'],
+  productName: ['Item Name', 'Cheez', 'Model', 'Product/Item', 'تفصیل اشیاء'],
   saleDate: ['Date of Sale', 'Tareekh', 'Purchase Date', 'Sale date (dd/mm/yyyy)', 'تاریخ فروخت'],
   firstDueDate: ['1st Inst. Date', 'First Due', 'Pehli qist ki tareekh'],
-  totalPayable: ['Total Amount', 'Kul Raqam', 'Price', 'Amount (PKR)', 'کل قیمت'],
-  advance: ['Adv.', 'D/P', 'Down Payment', 'Peshgi', 'ایڈوانس رقم'],
+  totalPayable: ['Total Amount', 'Kul Raqam', 'Inst. Price', 'Price', 'Amount (PKR)', 'کل قیمت'],
+  advance: ['Adv.', 'D/P', 'D/Payment', 'Down Payment', 'Peshgi', 'ایڈوانس رقم'],
   months: ['Tenure (Months)', 'No. of Inst.', 'Number of Instalments', 'Muddat', 'تعداد اقساط'],
-  installmentAmount: ['Inst. Amount', 'Monthly Instalment', 'Qist (Rs)', 'Kist', 'ماہانہ قسط'],
-  paidAmount: ['Amount Received', 'Wasooli', 'وصول شدہ رقم'],
-  balance: ['Bal.', 'Remaining Amount', 'Balance (Baqaya)', 'Baqaya بقایا', 'Amount Outstanding'],
+  installmentAmount: [
+    'Inst. Amount',
+    'Inst/Month',
+    'Monthly Instalment',
+    'Qist (Rs)',
+    'Kist',
+    'ماہانہ قسط',
+  ],
+  paidAmount: ['Amount Received', 'Wasooli', 'Total Recvd', 'وصول شدہ رقم'],
+  balance: [
+    'Bal.',
+    'Remaining Amount',
+    'Balance (Baqaya)',
+    'Baqaya بقایا',
+    'Amount Outstanding',
+    'Net Bal.',
+  ],
+  paidCount: ['Paid Installments', 'No. of Installments Paid'],
+  remainingCount: ['Remaining Months', 'Baqi Qistain'],
 };
 
 for (const [field, headings] of Object.entries(HEADINGS_BY_FIELD)) {
@@ -46,8 +62,8 @@ test('reads every field label back as its field', () => {
 test('leaves out headings that only resemble known ones', () => {
   const headings = [
     'Last Payment Date',
-    'Remaining Months',
-    'Installments Paid',
+    'Pending Installments',
+    'Opening Balance',
     'Installment No',
     'Next Due Date',
     'Balance (Months)',
@@ -116,6 +132,19 @@ test('tells a count of installments from their amount by the values', () => {
 
 test('does not read a count of remaining installments as rupees', () => {
   assert.deepEqual(guessFields(['Remaining', '3', '11']), [null]);
+});
+
+test('still tells a count from rupees when a subtotal is among the samples', () => {
+  assert.deepEqual(guessFields(['Remaining', '30', '35', '65']), [null]);
+});
+
+test('does not take the sum of the monthly payments for the total price', () => {
+  const fields = guessFields(['Price', '70000'], 'Jan', 'Feb', ['Total', '20000']);
+  assert.deepEqual(fields, ['totalPayable', null, null, null]);
+});
+
+test('does not take the month of the sale for the number of months', () => {
+  assert.deepEqual(guessFields(['Month', 'March'], ['Duration', '12']), [null, 'months']);
 });
 
 test('reads a Mobile column of model names as the product', () => {

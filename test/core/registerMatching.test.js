@@ -9,12 +9,12 @@ const OTHER_CNIC = '3520200009991';
 const STORED_CUSTOMER = { id: 'stored', name: 'Imran Yousaf', cnic: null, mobile: '+923000000101' };
 
 /** Matches each row as a batch of its own, against fresh copies of the stored records. */
-async function matchRows(rows, storedPlan) {
+async function matchRows(rows, storedPlan, storedCustomer = STORED_CUSTOMER) {
   const { entries } = await readRegisterFile(buildRegisterCsv(...rows));
   const matcher = createEntryMatcher([], randomUUID);
   for (const entry of entries) {
     const plan = { id: 'plan', productName: 'LED 43', saleDate: '2026-03-05', ...storedPlan };
-    const sales = storedPlan ? [{ customer: { ...STORED_CUSTOMER }, plan }] : [];
+    const sales = storedPlan ? [{ customer: { ...storedCustomer }, plan }] : [];
     matcher.matchBatch([entry], {
       customers: sales.map(({ customer }) => customer),
       guarantors: [],
@@ -109,4 +109,13 @@ test('imports the customers of an unknown agent unassigned, with one warning', a
     { Agent: 'RASHID', Name: 'Asma' },
   ]);
   assert.deepEqual([sales.length, warnings.length], [2, 1]);
+});
+
+test('reports a stored khata number on a namesake with another CNIC', async () => {
+  const { problems } = await matchRows(
+    [{ Khata: '12', CNIC: OTHER_CNIC }],
+    { khataNumber: '12' },
+    { ...STORED_CUSTOMER, cnic: CNIC },
+  );
+  assert.match(problems[0].message, /Khata 12 already belongs to/);
 });

@@ -45,6 +45,7 @@ const PROBLEM_CASES = [
   [{ Name: 'A'.repeat(101) }, /100 characters or fewer/],
   [{ Item: 'LED\u000043' }, /hidden character/],
   [{ Date: '31/04/2026' }, /is not a real date/],
+  [{ Date: '5-Mar' }, /is incomplete/],
   [{ Date: '' }, /sale date is missing/],
   [{ Date: '16/01/2027' }, /cannot be after today/],
   [{ Balance: '' }, /balance, or what was paid, is missing/],
@@ -52,6 +53,7 @@ const PROBLEM_CASES = [
   [{ Balance: '-500' }, /less than zero/],
   [{ Total: '70.000' }, /not in whole rupees/],
   [{ Advance: '80000' }, /advance Rs 80,000 is more than the total/],
+  [{ Total: '70', Advance: '10', Qist: '10', Balance: '30' }, /not in thousands/],
   [{ Months: '', Qist: '' }, /any three of/],
   [{ Zamin: '', 'Zamin Phone': '03000000901' }, /guarantor's name is missing/],
   [{ CNIC: '3520200001011', Zamin: 'Imran', 'Zamin CNIC': '3520200001011' }, /own guarantor/],
@@ -155,4 +157,43 @@ test('asks about dates that Excel seems to have swapped, and swaps them back', a
 test('reads a phone and a CNIC that a number format has grouped', async () => {
   const { customer } = await readEntry({ Mobile: '3,000,000,101.00', CNIC: '3,520,200,001,011' });
   assert.deepEqual([customer.mobile, customer.cnic], ['+923000000101', '3520200001011']);
+});
+
+test('adds a profit column in rupees to the price before it', async () => {
+  const { plan } = await readEntry({ Total: null, Qist: null, Qeemat: '60000', Munafa: '10000' });
+  assert.deepEqual(
+    [plan.cashPrice, plan.totalPayable, plan.installmentAmount],
+    [60_000, 70_000, 10_000],
+  );
+});
+
+test('takes what was paid from a count of installments', async () => {
+  for (const counts of [{ Paid: '4' }, { 'Installments left': '2' }]) {
+    assert.equal((await readEntry({ Balance: null, ...counts })).plan.openingAmount, 40_000);
+  }
+});
+
+test('reports counts of installments that do not add up', async () => {
+  const { problems } = await readRegisterFile(
+    buildRegisterCsv({ Balance: null, Paid: '4', 'Months left': '3' }),
+  );
+  assert.equal(problems[0].message, '4 installments paid and 3 left do not make 6.');
+});
+
+test('ignores a faulty count where the balance is given', async () => {
+  assert.equal((await readEntry({ 'Installments paid': '2.5' })).plan.openingAmount, 30_000);
+});
+
+test('reports a count in a column of amounts paid', async () => {
+  const { problems } = await readRegisterFile(
+    buildRegisterCsv({ Balance: null, Paid: '40000' }, { Paid: '4' }),
+  );
+  assert.match(problems[0].message, /looks like a number of installments/);
+});
+
+test('warns of an account that the register marks as returned but that still has a balance', async () => {
+  assert.match(
+    (await readEntry({ Remarks: 'Bike wapas' })).warning,
+    /“Bike wapas”.*owing Rs 30,000/,
+  );
 });

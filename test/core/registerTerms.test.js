@@ -121,3 +121,13 @@ test('takes a lone price as the total and leaves the markup unknown', () => {
   const terms = deriveTerms({ cashPrice: 70_000, advance: 10_000, months: 6 });
   assert.deepEqual(terms, { ...TERMS, cashPrice: null, markupPct: null });
 });
+
+test('keeps the marked-up price where the installments only round it', () => {
+  const figures = { cashPrice: 50_000, markupPct: 25, advance: 10_000, months: 6 };
+  assert.equal(deriveTerms({ ...figures, installmentAmount: 8334 }).totalPayable, 60_000);
+});
+
+test('does not turn rounded installments into a markup on a lone price', () => {
+  const terms = deriveTerms({ cashPrice: 50_000, advance: 0, months: 6, installmentAmount: 8334 });
+  assert.deepEqual([terms.totalPayable, terms.markupPct], [50_000, null]);
+});
