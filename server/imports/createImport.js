@@ -7,10 +7,9 @@ import { lockImports } from './importLocks.js';
 import { saveProgress } from './importProgress.js';
 import { loadImport } from './importQueries.js';
 import { matchRegister } from './matchRegister.js';
+import { analyzeImportedRows } from './plannerStatistics.js';
 import { presentReport } from './presentReport.js';
 import { createConcurrentChangeError, saveSales } from './saveSales.js';
-
-const MIN_ACCOUNTS_FOR_ANALYZE = 1000;
 
 const INSERT_IMPORT = `
   INSERT INTO imports (business_id, id, file_name, account_count, customer_count, balance,
@@ -18,16 +17,12 @@ const INSERT_IMPORT = `
   SELECT business_id, $2, $3, $4, $5, $6, position, $7, $8
   FROM activity_counters WHERE business_id = $1`;
 
-// Inside the transaction, so that no query ever plans for the new rows with the old statistics.
-const ANALYZE_TABLES =
-  'ANALYZE customers, accounts, guarantors, plans, plan_guarantors, installments';
-
 async function saveImport(db, context, sales, { accounts, customers, balance }) {
   const { businessId, importId, fileName, member, now } = context;
   await saveSales(db, context, sales, (savedCount) => saveProgress(context, savedCount, accounts));
   const figures = [accounts, customers, balance];
   await db.query(INSERT_IMPORT, [businessId, importId, fileName, ...figures, member.id, now]);
-  if (accounts >= MIN_ACCOUNTS_FOR_ANALYZE) await db.query(ANALYZE_TABLES);
+  await analyzeImportedRows(db, accounts);
 }
 
 /** Saves the register's good, new rows in one transaction. The report's `id` is null if none. */

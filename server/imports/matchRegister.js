@@ -16,8 +16,8 @@ const SELECT_GUARANTORS = `
 
 const SELECT_SALES = `
   SELECT p.id, p.khata_number, p.product_name, p.sale_date, p.serial,
-         (SELECT json_build_object('id', id, 'name', name, 'mobile', mobile) FROM customers
-          WHERE business_id = p.business_id AND id = p.customer_id) AS customer
+         (SELECT json_build_object('id', id, 'name', name, 'cnic', cnic, 'mobile', mobile)
+          FROM customers WHERE business_id = p.business_id AND id = p.customer_id) AS customer
   FROM plans p
   WHERE p.business_id = $1 AND (p.khata_key = ANY($2) OR p.customer_id = ANY($3))`;
 

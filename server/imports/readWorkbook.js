@@ -3,7 +3,8 @@ import { RuleError } from '@qistwar/core/errors.js';
 import { buildSheetRow } from '@qistwar/core/register/cells.js';
 import { createTooManyRowsError, MAX_SHEET_ROWS } from '@qistwar/core/register/limits.js';
 import readXlsxFile from 'read-excel-file/node';
-import { validateWorkbookSize } from './validateWorkbookSize.js';
+import { cleanWorkbook } from './cleanWorkbook.js';
+import { inspectWorkbook } from './inspectWorkbook.js';
 
 function convertSheet({ sheet, data }) {
   const rows = [];
@@ -19,8 +20,8 @@ function convertSheet({ sheet, data }) {
 /** Returns every sheet of an .xlsx file as `{ name, rows }`. */
 export async function readWorkbook(buffer) {
   try {
-    await validateWorkbookSize(buffer);
-    const sheets = await readXlsxFile(buffer);
+    const { needsCleaning } = await inspectWorkbook(buffer);
+    const sheets = await readXlsxFile(needsCleaning ? await cleanWorkbook(buffer) : buffer);
     // The library's streams hold the unpacked XML until the event loop turns.
     await setImmediate();
     return sheets.map(convertSheet);

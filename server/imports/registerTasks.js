@@ -10,9 +10,16 @@ import { matchRegister } from './matchRegister.js';
 import { listProblems, presentReport } from './presentReport.js';
 import { readSheets } from './readSheets.js';
 
+async function loadTable({ fileBytes, options, onFileRead }) {
+  const table = readTable(await readSheets(fileBytes), options);
+  onFileRead();
+  return table;
+}
+
 /** The sheet's cells are not returned, so that they can be freed before the saving starts. */
-async function loadRegister({ fileBytes, options, today }) {
-  const { rows, ...layout } = readTable(await readSheets(fileBytes), options);
+async function loadRegister(context) {
+  const { options, today } = context;
+  const { rows, ...layout } = await loadTable(context);
   return { layout, register: readRegister({ rows, ...layout }, options, today) };
 }
 
@@ -36,7 +43,7 @@ export const registerTasks = {
   },
 
   async buildProblemFile(context) {
-    const table = readTable(await readSheets(context.fileBytes), context.options);
+    const table = await loadTable(context);
     const register = readRegister(table, context.options, context.today);
     const problems = listProblems(register, await matchWithoutSaving(context, register));
     return buildCsvFile(buildProblemRows(table, problems, register.dateOrders));

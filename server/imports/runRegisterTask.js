@@ -1,52 +1,27 @@
-import { fork } from 'node:child_process';
-import { once } from 'node:events';
 import { unescape } from 'node:querystring';
 import { shortenCell } from '@qistwar/core/register/cells.js';
-import { createTooLargeError } from '@qistwar/core/register/limits.js';
-import pLimit from 'p-limit';
-import { MINUTE_MS } from '../durations.js';
 import { HttpError } from '../http/errors.js';
+import { createUploadQueue } from './createUploadQueue.js';
+import { runInProcess } from './runInProcess.js';
 
-const PROCESS_URL = new URL('./registerProcess.js', import.meta.url);
-const HEAP_LIMIT_FLAGS = ['--max-old-space-size=160', '--max-semi-space-size=4'];
-const TASK_TIMEOUT_MS = 5 * MINUTE_MS;
 const MAX_SMALL_FILE_BYTES = 256 * 1024;
 const MAX_FILE_NAME_LENGTH = 120;
 
-// One process for each queue bounds the memory in use, and a small file never waits for a large
-// one. Waiting uploads stay in memory, hence `maxWaitingCount`.
-const smallFileQueue = { limit: pLimit(1), maxWaitingCount: 50 };
-const largeFileQueue = { limit: pLimit(1), maxWaitingCount: 3 };
+// One process for each queue bounds the memory in use, and a small file never waits for a large one.
+const SMALL_FILES = {
+  enqueue: createUploadQueue({ maxCount: 50, maxCountPerBusiness: 10 }),
+  readTimeoutMs: 20_000,
+  reusesProcess: true,
+};
+const LARGE_FILES = {
+  enqueue: createUploadQueue({ maxCount: 4, maxCountPerBusiness: 2 }),
+  readTimeoutMs: 60_000,
+  reusesProcess: false,
+};
 
 /** React Native's FormData percent-encodes the name. */
 function cleanFileName(fileName) {
   return shortenCell(unescape(fileName).replace(/\p{Cc}/gu, ''), MAX_FILE_NAME_LENGTH);
-}
-
-async function runProcess(task) {
-  const child = fork(PROCESS_URL, {
-    execArgv: HEAP_LIMIT_FLAGS,
-    serialization: 'advanced',
-    stdio: 'ignore',
-    timeout: TASK_TIMEOUT_MS,
-    killSignal: 'SIGKILL',
-  });
-  let reply;
-  // Under `node --watch`, the child also sends a message for each module that it loads.
-  child.on('message', (message) => {
-    reply ??= message.reply;
-    if (reply) child.kill();
-  });
-  // A failed send means that the child has died, which its exit reports.
-  child.send(task, () => {});
-  const [exitCode, signal] = await once(child, 'exit');
-  if (reply) return reply;
-  // V8 aborts at the heap limit, and the timeout kills.
-  if (signal === 'SIGABRT' || signal === 'SIGKILL') {
-    const { code, message } = createTooLargeError('This file holds too much to take in at once');
-    throw new HttpError(413, code, message);
-  }
-  throw new Error(`Register process exited without a reply: code ${exitCode}, signal ${signal}`);
 }
 
 /**
@@ -57,12 +32,9 @@ async function runProcess(task) {
 export async function runRegisterTask(taskName, context) {
   const { pool, changeFeed, businessId, member, now, today, body } = context;
   const { buffer, originalname } = context.request.file;
-  const queue = buffer.length <= MAX_SMALL_FILE_BYTES ? smallFileQueue : largeFileQueue;
-  if (queue.limit.pendingCount >= queue.maxWaitingCount) {
-    const message = 'Other registers are being imported just now. Try again in a minute.';
-    throw new HttpError(429, 'import_busy', message);
-  }
-  const { result, refusal, fault, isPublished } = await queue.limit(runProcess, {
+  const { enqueue, ...processOptions } =
+    buffer.length <= MAX_SMALL_FILE_BYTES ? SMALL_FILES : LARGE_FILES;
+  const task = {
     taskName,
     databaseUrl: pool.options.connectionString,
     context: {
@@ -75,7 +47,10 @@ export async function runRegisterTask(taskName, context) {
       fileBytes: buffer,
       fileName: cleanFileName(originalname),
     },
-  });
+  };
+  const { result, refusal, fault, isPublished } = await enqueue(businessId, () =>
+    runInProcess(task, processOptions),
+  );
   if (isPublished) changeFeed.publish(businessId);
   if (fault) throw fault;
   if (refusal) throw new HttpError(refusal.status, refusal.code, refusal.message);

@@ -4,6 +4,7 @@ import chunk from 'lodash/chunk.js';
 import groupBy from 'lodash/groupBy.js';
 import keyBy from 'lodash/keyBy.js';
 import memoize from 'lodash/memoize.js';
+import once from 'lodash/once.js';
 import partition from 'lodash/partition.js';
 import pick from 'lodash/pick.js';
 import { buildAccountRow, getPlanFigures } from '../accounts/accountRows.js';
@@ -22,6 +23,7 @@ import {
   CUSTOMER_FIELDS,
   insertPlans,
 } from './importRows.js';
+import { MIN_ROWS_FOR_KEY_LOOKUP, replanForeignKeyChecks } from './plannerStatistics.js';
 
 // Small enough that the garbage of a batch dies in the young generation of the heap.
 const BATCH_SIZE = 40;
@@ -32,13 +34,25 @@ export function createConcurrentChangeError() {
   return new HttpError(409, 'import_conflict', message);
 }
 
-async function insertNewGuarantors(db, context, sales) {
+/** Builds each batch while PostgreSQL inserts the one before it. */
+async function insertInBatches(db, items, insertBatch, afterBatch) {
+  let previousInsert;
+  for (const batch of chunk(items, BATCH_SIZE)) {
+    const insert = insertBatch(batch);
+    db.defer(insert);
+    await previousInsert;
+    previousInsert = insert;
+    await afterBatch?.(batch);
+  }
+}
+
+function insertNewGuarantors(db, context, sales) {
   const guarantors = sales.flatMap((sale) => sale.guarantorLinks.map((link) => link.guarantor));
   const newGuarantors = [...new Set(guarantors)].filter(({ isNew }) => isNew);
-  for (const batch of chunk(newGuarantors, BATCH_SIZE)) {
+  return insertInBatches(db, newGuarantors, (batch) => {
     const rows = batch.map((guarantor) => buildGuarantorRow(context, guarantor));
-    await insertRows(db, 'guarantors', rows);
-  }
+    return insertRows(db, 'guarantors', rows);
+  });
 }
 
 /** A customer without an agent of their own goes to the member who has their area. */
@@ -110,9 +124,11 @@ export async function saveSales(db, context, sales, onProgress) {
   }));
   const [newGroups, existingGroups] = partition(groups, ({ customer }) => customer.isNew);
   let savedCount = 0;
-  function reportBatch(batch) {
+  const replanOnce = once(replanForeignKeyChecks);
+  async function finishBatch(batch) {
     savedCount += batch.flatMap((group) => group.sales).length;
-    return onProgress(savedCount);
+    if (savedCount >= MIN_ROWS_FOR_KEY_LOOKUP) await replanOnce(db);
+    await onProgress(savedCount);
   }
 
   await insertNewGuarantors(db, context, sales);
@@ -121,15 +137,12 @@ export async function saveSales(db, context, sales, onProgress) {
     businessId,
     newGroups.map(({ customer }) => customer),
   );
-  let previousInsert;
-  for (const batch of chunk(newGroups, BATCH_SIZE)) {
-    // The next batch is built while PostgreSQL inserts this one.
-    const insert = insertNewAccounts(db, context, batch);
-    db.defer(insert);
-    await previousInsert;
-    previousInsert = insert;
-    await reportBatch(batch);
-  }
+  await insertInBatches(
+    db,
+    newGroups,
+    (batch) => insertNewAccounts(db, context, batch),
+    finishBatch,
+  );
 
   // Existing accounts come last, so that payments to them wait as briefly as possible.
   const existingIds = existingGroups.map(({ customer }) => customer.id);
@@ -137,7 +150,7 @@ export async function saveSales(db, context, sales, onProgress) {
   if (lockedCount !== existingIds.length) throw createConcurrentChangeError();
   for (const batch of chunk(existingGroups, BATCH_SIZE)) {
     await extendLockedAccounts(db, context, batch);
-    await reportBatch(batch);
+    await finishBatch(batch);
   }
   linkBlacklistEntries(
     db,

@@ -2,6 +2,11 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { MAX_REGISTER_BYTES } from '@qistwar/core/register/limits.js';
+import { runTransaction } from '../../server/database/runTransaction.js';
+import { createUploadQueue } from '../../server/imports/createUploadQueue.js';
+import { matchRegister } from '../../server/imports/matchRegister.js';
+import { runInProcess } from '../../server/imports/runInProcess.js';
+import { saveSales } from '../../server/imports/saveSales.js';
 import { assertRefusal } from '../support/assertRefusal.js';
 import {
   buildLargeRegisterCsv,
@@ -26,6 +31,30 @@ const summarizeReport = ({ accounts, customers, balance, problems }) => [
   problems.map(({ row }) => row),
 ];
 const listItems = async (shop, path) => (await shop.owner.get(path)).items;
+
+// First in the file, while the database is still nearly empty.
+test('foreign key checks do not scan all the plans that an import has saved', async () => {
+  const shop = await createShop(server);
+  await shop.addPlan();
+  await server.pool.query('ANALYZE plans');
+  const { entries } = await readRegisterFile(buildLargeRegisterCsv(500));
+  const context = {
+    businessId: shop.business.id,
+    member: (await shop.owner.get('/me')).member,
+    importId: randomUUID(),
+    now: server.clock.now(),
+    today: '2027-01-15',
+  };
+  const { rows } = await runTransaction(server.pool, async (db) => {
+    const { sales } = await matchRegister(db, context.businessId, entries);
+    await saveSales(db, context, sales, () => {});
+    return db.query(
+      `SELECT seq_tup_read + idx_tup_fetch AS count FROM pg_stat_xact_user_tables WHERE relname = 'plans'`,
+    );
+  });
+  // Scans would read about 1,600,000 rows.
+  assert.ok(rows[0].count < 500_000, `${rows[0].count} rows were read`);
+});
 
 const SUMMARY_BY_SAMPLE = {
   'clean.csv': [4, 3, 243_500, []],
@@ -183,5 +212,36 @@ test('staff cannot import', async () => {
     await staff.request('post', '/imports', buildRegisterForm(CLEAN_CSV)),
     403,
     'forbidden',
+  );
+});
+
+test('gives up on a file that is not read within the read timeout', async () => {
+  const task = {
+    taskName: 'previewRegister',
+    databaseUrl: server.databaseUrl,
+    context: { fileBytes: Buffer.from('\n'.repeat(5_000_000)), options: {} },
+  };
+  await assert.rejects(runInProcess(task, { readTimeoutMs: 1 }), { status: 413 });
+});
+
+test("a shop's upload waits for only one of another shop's", async () => {
+  const enqueue = createUploadQueue({ maxCount: 9, maxCountPerBusiness: 9 });
+  const runOrder = [];
+  await Promise.all(
+    ['a', 'a', 'a', 'b'].map((businessId) =>
+      enqueue(businessId, async () => runOrder.push(businessId)),
+    ),
+  );
+  assert.deepEqual(runOrder, ['a', 'b', 'a', 'a']);
+});
+
+test('one shop cannot fill the upload queue', async () => {
+  const enqueue = createUploadQueue({ maxCount: 2, maxCountPerBusiness: 1 });
+  const outcomes = await Promise.allSettled(
+    ['a', 'a', 'b'].map((businessId) => enqueue(businessId, async () => {})),
+  );
+  assert.deepEqual(
+    outcomes.map(({ reason }) => reason?.status),
+    [undefined, 429, undefined],
   );
 });

@@ -4,12 +4,14 @@ import { FIELD_LABELS } from '@qistwar/core/register/fields.js';
 import { guessColumns } from '@qistwar/core/register/guessColumns.js';
 import { buildProblemRows } from '@qistwar/core/register/registerFiles.js';
 import fc from 'fast-check';
+import range from 'lodash/range.js';
 import Papa from 'papaparse';
 import { buildCsvFile } from '../../server/exports/csv.js';
 import { PROPERTY_OPTIONS } from '../support/planFixtures.js';
 import {
   buildRegisterCsv,
   convertToWorkbook,
+  editSheetXml,
   readRegisterFile,
   readSampleRegister,
 } from '../support/registers.js';
@@ -76,8 +78,36 @@ test('reads the first sheet that holds a register, and names the others', async 
 });
 
 const buildWorkbook = () => convertToWorkbook({ Qist: CLEAN_CSV });
+const appendSheetXml = async (rowsXml) =>
+  editSheetXml(await buildWorkbook(), (xml) => xml.replace('</sheetData>', `${rowsXml}$&`));
+
+test('reads a workbook with formatted empty rows at the bottom of the sheet', async () => {
+  const rowsXml = range(1_045_000, 1_048_577).map((number) => `<row r="${number}" ht="12.8"/>`);
+  assert.deepEqual(
+    await readAccounts(await appendSheetXml(rowsXml.join(''))),
+    await readAccounts(CLEAN_CSV),
+  );
+});
+
+test("names a workbook's error cell instead of reading it as empty", async () => {
+  const workbook = await editSheetXml(await buildWorkbook(), (xml) =>
+    xml.replace(/<c r="J2".*?<\/c>/, '<c r="J2" t="e"><v>#REF!</v></c>'),
+  );
+  const { problems } = await readRegisterFile(workbook);
+  assert.match(problems[0].message, /Advance “#REF!” is a spreadsheet error/);
+});
+
+test('names a stray cell far from the register', async () => {
+  const workbook = await appendSheetXml('<row r="900000"><c r="XFD900000"><v>1</v></c></row>');
+  await assert.rejects(readRegisterFile(workbook), { code: 'too_large', message: /XFD900000/ });
+});
 
 const REFUSED_FILES = [
+  [
+    'a workbook with a megabyte of text in one place',
+    'damaged_workbook',
+    () => appendSheetXml(' '.repeat(2 ** 20)),
+  ],
   ['an empty file', 'empty_file', () => ''],
   ['an old .xls file', 'old_workbook', () => Buffer.from('d0cf11e0a1b11ae1', 'hex')],
   ['UTF-16 text', 'not_utf8', () => Buffer.from(`\ufeff${CLEAN_CSV}`, 'utf16le')],

@@ -1,8 +1,12 @@
 import { readFileSync } from 'node:fs';
+import { buffer as readBuffer } from 'node:stream/consumers';
+import { promisify } from 'node:util';
 import { readRegister } from '@qistwar/core/register/readRegister.js';
 import { readTable } from '@qistwar/core/register/readTable.js';
 import Papa from 'papaparse';
+import { Open } from 'unzipper-esm';
 import writeXlsxFile from 'write-excel-file/node';
+import ZipStream from 'zip-stream';
 import { readSheets } from '../../server/imports/readSheets.js';
 
 export const readSampleRegister = (fileName) =>
@@ -55,6 +59,19 @@ export function convertToWorkbook(csvBySheetName) {
     data: Papa.parse(String(csv).trimEnd()).data.map((cells) => cells.map(convertToExcelCell)),
   }));
   return writeXlsxFile(sheets).toBuffer();
+}
+
+/** Returns `workbook` with the XML of its first sheet passed through `editXml`. */
+export async function editSheetXml(workbook, editXml) {
+  const archive = new ZipStream();
+  const editedWorkbook = readBuffer(archive);
+  for (const file of (await Open.buffer(workbook)).files) {
+    const xml = String(await file.buffer());
+    const content = file.path.endsWith('sheet1.xml') ? editXml(xml) : xml;
+    await promisify(archive.entry).call(archive, content, { name: file.path });
+  }
+  archive.finish();
+  return editedWorkbook;
 }
 
 /** Returns a register of `rowCount` customers, each with a 12-month plan that still owes 60,000. */

@@ -1,0 +1,29 @@
+import { queryRow } from '../database/query.js';
+
+/** With this many rows in a table, the planner looks a row up by its primary key. */
+export const MIN_ROWS_FOR_KEY_LOOKUP = 200;
+const MIN_ACCOUNTS_FOR_FULL_ANALYZE = 1000;
+
+const SELECT_SMALLEST_ESTIMATE = `
+  SELECT min(reltuples) AS row_count FROM pg_class
+  WHERE oid IN ('customers'::regclass, 'guarantors'::regclass, 'plans'::regclass)`;
+
+// ANALYZE holds its table locks until the commit. Both lists start alike, to rule out a deadlock.
+const ANALYZE_REFERENCED_TABLES = 'ANALYZE customers, guarantors, plans';
+const ANALYZE_ALL_TABLES =
+  'ANALYZE customers, accounts, guarantors, plans, plan_guarantors, installments';
+
+/**
+ * PostgreSQL plans a foreign key check once for each connection. While its statistics say that the
+ * referenced table is nearly empty, that plan scans all the business's rows, and an import takes
+ * quadratic time. Analyzing the first saved rows replaces the plan.
+ */
+export async function replanForeignKeyChecks(db) {
+  const { rowCount } = await queryRow(db, SELECT_SMALLEST_ESTIMATE);
+  if (rowCount < MIN_ACCOUNTS_FOR_FULL_ANALYZE) await db.query(ANALYZE_REFERENCED_TABLES);
+}
+
+/** Runs inside the transaction, so that no query plans for the new rows with the old statistics. */
+export async function analyzeImportedRows(db, accountCount) {
+  if (accountCount >= MIN_ACCOUNTS_FOR_FULL_ANALYZE) await db.query(ANALYZE_ALL_TABLES);
+}
