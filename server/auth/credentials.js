@@ -4,14 +4,20 @@ import { queryRow } from '../database/query.js';
 import { runTransaction } from '../database/runTransaction.js';
 import { HttpError } from '../http/errors.js';
 import { hashPassword, verifyPassword } from './passwords.js';
-import { clearFailures, limitFailures, limitRequests } from './rateLimits.js';
+import {
+  clearFailures,
+  isKnownAddress,
+  limitFailures,
+  limitRequests,
+  rememberAddress,
+} from './rateLimits.js';
 import { startSession } from './sessions.js';
 
 export async function signUp(context) {
   const { pool, body, now } = context;
   await limitRequests(context, 'signUp');
   const passwordHash = await hashPassword(body.password);
-  return runTransaction(pool, async (db) => {
+  const session = await runTransaction(pool, async (db) => {
     const user = await queryRow(
       db,
       `INSERT INTO users (id, email, name, password_hash, created_at) VALUES ($1, $2, $3, $4, $5)
@@ -24,6 +30,8 @@ export async function signUp(context) {
     }
     return startSession(db, context, user.id);
   });
+  await rememberAddress(context);
+  return session;
 }
 
 async function findUserByCredentials(pool, email, password) {
@@ -39,11 +47,14 @@ function createWrongCredentialsError() {
 
 export async function signIn(context) {
   const { pool, body } = context;
-  const user = await limitFailures(context, 'signIn', () =>
-    findUserByCredentials(pool, body.email, body.password),
+  const user = await limitFailures(
+    context,
+    'signIn',
+    () => findUserByCredentials(pool, body.email, body.password),
+    { skipsSharedLimits: await isKnownAddress(context) },
   );
   if (!user) throw createWrongCredentialsError();
-  await clearFailures(context, 'signIn');
+  await Promise.all([clearFailures(context, 'signIn'), rememberAddress(context)]);
 
   return runTransaction(pool, async (db) => {
     // A password change signs other devices out; this keeps a concurrent sign-in from escaping it.

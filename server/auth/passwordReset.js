@@ -5,7 +5,7 @@ import { addMilliseconds, MINUTE_MS } from '../durations.js';
 import { composeResetCodeMail } from '../mail/messages.js';
 import { hashPassword } from './passwords.js';
 import { replacePassword } from './profile.js';
-import { clearFailures, limitFailures, limitRequests } from './rateLimits.js';
+import { clearFailures, limitFailures, limitRequests, rememberAddress } from './rateLimits.js';
 import { computeDigest, generateCode } from './secrets.js';
 import { startSession } from './sessions.js';
 
@@ -58,7 +58,7 @@ export async function resetPassword(context) {
   requireResetCode(
     await limitFailures(context, 'resetPassword', () => lockResetCode(pool, context)),
   );
-  await clearFailures(context, 'signIn');
+  await Promise.all([clearFailures(context, 'signIn'), rememberAddress(context)]);
   const passwordHash = await hashPassword(body.password);
 
   return runTransaction(pool, async (db) => {

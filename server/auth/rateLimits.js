@@ -17,20 +17,29 @@ const getBusinessId = ({ businessId }) => businessId;
 
 // A whole shop, or a whole mobile network, can share one address, so its limits are the widest.
 const ADDRESS_LIMIT = { getKey: getAddress, maxCount: 100, windowMinutes: 15 };
+const EMAIL_AND_ADDRESS_LIMIT = { getKey: getEmailAndAddress, maxCount: 10, windowMinutes: 15 };
+const KNOWN_ADDRESS_MINUTES = 30 * 24 * 60;
 
 const LIMITS_BY_ACTION = {
   signIn: [
-    { getKey: getEmailAndAddress, maxCount: 10, windowMinutes: 15 },
+    EMAIL_AND_ADDRESS_LIMIT,
     // One address cannot reach this, so it cannot lock someone else out.
     { getKey: getEmail, maxCount: 60, windowMinutes: 60 },
     ADDRESS_LIMIT,
   ],
   confirmPassword: [{ getKey: getUserId, maxCount: 10, windowMinutes: 15 }],
-  resetPassword: [{ getKey: getEmail, maxCount: 10, windowMinutes: 15 }, ADDRESS_LIMIT],
+  // A code is one of about 8.5e11, so the e-mail's limit can be too high for a stranger to reach.
+  resetPassword: [
+    EMAIL_AND_ADDRESS_LIMIT,
+    { getKey: getEmail, maxCount: 1000, windowMinutes: 60 },
+    ADDRESS_LIMIT,
+  ],
   acceptInvite: [{ getKey: getUserId, maxCount: 10, windowMinutes: 15 }, ADDRESS_LIMIT],
   signUp: [{ getKey: getAddress, maxCount: 1000, windowMinutes: 60 }],
   sendResetCode: [{ getKey: getEmail, maxCount: 5, windowMinutes: 30 }, ADDRESS_LIMIT],
   sendInvite: [{ getKey: getBusinessId, maxCount: 30, windowMinutes: 60 }, ADDRESS_LIMIT],
+  // Not a limit: an unexpired counter records that the user has signed in from this address.
+  knownAddress: [{ getKey: getEmailAndAddress, maxCount: 1, windowMinutes: KNOWN_ADDRESS_MINUTES }],
 };
 
 function listCounters(context, action) {
@@ -76,9 +85,24 @@ export function limitRequests(context, action) {
   return incrementCounters(context, listCounters(context, action));
 }
 
-/** Returns the result of `checkGuess()`. Only a falsy result counts against the limits of `action`. */
-export async function limitFailures(context, action, checkGuess) {
-  const counters = listCounters(context, action);
+/** Records that the user with `body.email` has proved themselves from the request's address. */
+export async function rememberAddress(context) {
+  const [{ limiter, key }] = listCounters(context, 'knownAddress');
+  await limiter.set(key, 1, limiter.duration);
+}
+
+export async function isKnownAddress(context) {
+  const [{ limiter, key }] = listCounters(context, 'knownAddress');
+  return (await limiter.get(key)) !== null;
+}
+
+/**
+ * Returns the result of `checkGuess()`. Only a falsy result counts against the limits of `action`.
+ * With `skipsSharedLimits`, only the narrowest applies, so other people's failures have no effect.
+ */
+export async function limitFailures(context, action, checkGuess, { skipsSharedLimits } = {}) {
+  const allCounters = listCounters(context, action);
+  const counters = skipsSharedLimits ? allCounters.slice(0, 1) : allCounters;
   await checkCounters(context, counters);
   const result = await checkGuess();
   // Guesses sent in parallel all pass the first check, so a right one is checked again.

@@ -12,6 +12,11 @@ const user = await signUpUser(server);
 const endAllWindows = () => server.pool.query('UPDATE rate_limits SET expire = 1');
 beforeEach(endAllWindows);
 
+const exhaustOpenSignInCounters = () =>
+  server.pool.query(
+    `UPDATE rate_limits SET points = 1000 WHERE key LIKE 'signIn:%' AND expire > 1`,
+  );
+
 /** Posts to the test server as a proxy would for a client at `address`. */
 async function postFrom(address, path, body) {
   const response = await fetch(server.apiUrl + path, {
@@ -83,11 +88,30 @@ test('successful sign-ins are not counted', async () => {
   assert.deepEqual(await countStatuses(12, () => sendSignIn(user.password)), { 200: 12 });
 });
 
-test("a user's reset code takes ten guesses from all addresses together", async () => {
-  const statuses = await countStatuses(12, (index) =>
-    sendWrongResetCode(user.email, `192.0.2.${index}`),
-  );
-  assert.deepEqual(statuses, { 422: 10, 429: 2 });
+test("strangers' failures do not lock a user out where they have signed in before", async () => {
+  await sendSignIn(user.password);
+  await sendSignIn('wrong', '192.0.2.1', 'stranger@example.test');
+  await sendSignIn('wrong', '192.0.2.2');
+  await exhaustOpenSignInCounters();
+  assert.equal((await sendSignIn(user.password)).status, 200);
+});
+
+test('guesses at one user from many addresses stop sign-in from a new address', async () => {
+  await sendSignIn('wrong', '192.0.2.2');
+  await exhaustOpenSignInCounters();
+  assert.equal((await sendSignIn(user.password, '192.0.2.3')).status, 429);
+});
+
+test("an address gets ten guesses at a user's reset code", async () => {
+  assert.deepEqual(await countStatuses(12, () => sendWrongResetCode(user.email)), {
+    422: 10,
+    429: 2,
+  });
+});
+
+test("a stranger's wrong reset codes do not block the user's own", async () => {
+  await countStatuses(12, () => sendWrongResetCode(user.email));
+  assert.equal((await sendWrongResetCode(user.email, '192.0.2.2')).status, 422);
 });
 
 test('one address gets 100 guesses over all users', async () => {
