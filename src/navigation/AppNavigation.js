@@ -3,7 +3,7 @@ import { AppLockGate } from '../components/settings/AppLockGate';
 import { restoreSession } from '../stores/sessionActions.js';
 import { useSessionStore } from '../stores/sessionStore.js';
 import { AuthNavigation } from './AuthNavigation.js';
-import { registerLaunch } from './launch';
+import { getReturnPath, registerLaunch } from './launch';
 import { MemberNavigation } from './MemberNavigation.js';
 import { businessSetupRoutes, signedOutRoutes } from './routes/auth.js';
 
@@ -21,6 +21,15 @@ export function AppNavigation() {
     restoreSession();
     registerLaunch().then(setLaunch, resetLaunch);
   }, []);
+
+  // A subscriber runs before the render in which Sign-in replaces the URL.
+  useEffect(
+    () =>
+      useSessionStore.subscribe(({ hasExpired }) => {
+        if (hasExpired) setLaunch({ ...DEFAULT_LAUNCH, path: getReturnPath() });
+      }),
+    [],
+  );
 
   if (status === 'restoring' || !launch) return null;
   if (status === 'signedOut') {

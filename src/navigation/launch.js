@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { restoreFormBackup } from '../stores/formBackup.js';
 
 const HAS_LAUNCHED_KEY = 'hasLaunched';
 
@@ -6,5 +7,9 @@ const HAS_LAUNCHED_KEY = 'hasLaunched';
 export async function registerLaunch() {
   const isFirstLaunch = (await AsyncStorage.getItem(HAS_LAUNCHED_KEY)) === null;
   if (isFirstLaunch) await AsyncStorage.setItem(HAS_LAUNCHED_KEY, 'true');
-  return { isFirstLaunch, path: '/' };
+  const formBackup = await restoreFormBackup();
+  return { isFirstLaunch, path: formBackup?.path ?? '/' };
 }
+
+/** The path to open after the next sign-in. A phone has no address bar, and starts at Home. */
+export const getReturnPath = () => '/';

@@ -1,5 +1,6 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
+import { deleteTemporaryFile } from './deleteTemporaryFile';
 
 const ENCODING_BY_KIND = {
   // Keeps a CNIC or a signed page legible at a few hundred kB, which the Outbox can hold offline.
@@ -16,12 +17,13 @@ async function shrinkPhoto({ uri, width, height }, { maxEdgePx, format }) {
     context.resize(width >= height ? { width: maxEdgePx } : { height: maxEdgePx });
   }
   const image = await context.renderAsync();
-  const { base64 } = await image.saveAsync({
-    format,
-    compress: JPEG_QUALITY,
-    base64: true,
-  });
-  return `data:image/${format};base64,${base64}`;
+  const savedImage = await image.saveAsync({ format, compress: JPEG_QUALITY, base64: true });
+  context.release();
+  image.release();
+  // Identity documents must not stay in the cache after the member signs out.
+  deleteTemporaryFile(uri);
+  deleteTemporaryFile(savedImage.uri);
+  return `data:image/${format};base64,${savedImage.base64}`;
 }
 
 function readPickerResult(result, kind = 'document') {
@@ -36,6 +38,15 @@ export async function requestCameraPermission() {
 /** Resolves with a data URI, or null when the user cancels. Needs the camera permission. */
 export async function takePhoto(kind) {
   return readPickerResult(await ImagePicker.launchCameraAsync(PICKER_OPTIONS), kind);
+}
+
+/** Up to Android 9, takePhoto also asks for storage access, and rejects if that is denied. */
+export const isPermissionError = (error) => error.code === 'ERR_USER_REJECTED_PERMISSIONS';
+
+/** Resolves with the photo that was picked while Android had destroyed the activity, or null. */
+export async function recoverPhoto(kind) {
+  const result = await ImagePicker.getPendingResultAsync();
+  return result?.assets ? readPickerResult(result, kind) : null;
 }
 
 /** Like takePhoto, from the gallery. The system photo picker needs no permission. */

@@ -4,16 +4,20 @@ import { createStore } from 'zustand/vanilla';
 
 const PROFILE_KEY = 'profile';
 export const PLAN_DRAFT_KEY = 'planDraft';
+export const FORM_BACKUP_KEY = 'formBackup';
 const EMPTY_PROFILE = { user: null, member: null, business: null };
 
-/** Who is signed in on one device. `store` holds `{ status, user, member, business }`. */
+/**
+ * Who is signed in on one device. `store` holds `{ status, user, member, business }`, and
+ * `hasExpired`, which is true if the server ended the last session and the user did not.
+ */
 export function createSession({ api, tokenStorage, cacheStorage }) {
-  const store = createStore(() => ({ status: 'restoring', ...EMPTY_PROFILE }));
+  const store = createStore(() => ({ status: 'restoring', hasExpired: false, ...EMPTY_PROFILE }));
   let profileRequestCount = 0;
   let appliedRequestNumber = 0;
 
   async function setProfile({ user, member, business }) {
-    const state = { status: 'signedIn', user, member, business };
+    const state = { status: 'signedIn', hasExpired: false, user, member, business };
     if (isEqual(state, store.getState())) return;
     store.setState(state);
     // If this write fails, the next cold start asks the server for the profile.
@@ -33,20 +37,23 @@ export function createSession({ api, tokenStorage, cacheStorage }) {
 
   const reloadProfileInBackground = () => reloadProfile().catch(noop);
 
-  async function endSession() {
+  async function endSession({ hasExpired = false } = {}) {
     const refreshToken = api.endSession();
     // Responses to profile requests still in flight belong to the ended session.
     appliedRequestNumber = profileRequestCount;
-    store.setState({ status: 'signedOut', ...EMPTY_PROFILE });
+    store.setState({ status: 'signedOut', hasExpired, ...EMPTY_PROFILE });
     await Promise.all([
       tokenStorage.clear(),
-      cacheStorage.multiRemove([PROFILE_KEY, PLAN_DRAFT_KEY]),
+      cacheStorage.multiRemove([PROFILE_KEY, PLAN_DRAFT_KEY, FORM_BACKUP_KEY]),
     ]);
     return refreshToken;
   }
 
   function startSession(tokens) {
-    api.startSession(tokens, { onExpired: endSession, onForbidden: reloadProfileInBackground });
+    api.startSession(tokens, {
+      onExpired: () => endSession({ hasExpired: true }),
+      onForbidden: reloadProfileInBackground,
+    });
   }
 
   async function authenticate(path, body) {

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import * as ImagePicker from 'expo-image-picker';
 import { fillFields, pressButton, pressControl } from './support/actions.js';
 import { createPickerResult } from './support/createPickerResult.js';
-import { createFakeShop, getCurrentRoute, renderApp } from './support/renderApp.js';
+import { createFakeShop, getCurrentRoute, renderApp, restartApp } from './support/renderApp.js';
 
 const PROFILE_FIELDS = {
   'Full name': 'Bilal Hussain',
@@ -106,11 +106,6 @@ describe('when Android kills the app behind the camera', () => {
     await findPhoto('Front of the card');
   }
 
-  async function restartApp(api) {
-    await screen.unmountAsync();
-    await renderApp({ api });
-  }
-
   test.each(['CustomerForm', 'GuarantorForm'])(
     '%s reopens with its text and photo',
     async (route) => {
@@ -119,7 +114,7 @@ describe('when Android kills the app behind the camera', () => {
       await fillFields(PROFILE_FIELDS);
       await takeFrontPhoto();
       await pressButton('Camera: Back of the card');
-      await restartApp(api);
+      await restartApp();
       await expectText(/before the photo was added/);
       expect(screen.getByLabelText('Address')).toHaveDisplayValue(PROFILE_FIELDS.Address);
       expect(await findPhoto('Front of the card')).toBeOnTheScreen();
@@ -127,18 +122,18 @@ describe('when Android kills the app behind the camera', () => {
   );
 
   test('an edit reopens for the same customer, with the photo that Android kept', async () => {
-    const { api, customer } = await renderCustomerScreen('CustomerForm');
+    const { customer } = await renderCustomerScreen('CustomerForm');
     await pressButton('Camera: Back of the card');
     ImagePicker.getPendingResultAsync.mockResolvedValue(createPickerResult());
-    await restartApp(api);
+    await restartApp();
     expect(await findPhoto('Back of the card')).toBeOnTheScreen();
     expect(getCurrentRoute().params).toEqual({ customerId: customer.id });
   });
 
   test('a restart after the camera has returned opens Home', async () => {
-    const { api } = await renderCustomerScreen('CustomerForm');
+    await renderCustomerScreen('CustomerForm');
     await takeFrontPhoto();
-    await restartApp(api);
+    await restartApp();
     expect(getCurrentRoute().name).toBe('Home');
   });
 });

@@ -1,4 +1,11 @@
-import { expectAccessible, getButton, getField, signIn } from './support/actions.js';
+import {
+  expectAccessible,
+  getButton,
+  getField,
+  openTab,
+  signIn,
+  submitSignIn,
+} from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
 
 test('Acceptance check 1: New business', { tag: '@responsive' }, async ({ page }) => {
@@ -23,6 +30,21 @@ test('Acceptance check 1: New business', { tag: '@responsive' }, async ({ page }
   await expect(getButton(page, /^Active plans 0 /)).toBeVisible();
   await expect(getButton(page, 'Add your first customer')).toBeInViewport();
   await expectAccessible(page);
+});
+
+test('signing in after the session has ended returns to the open URL', async ({ page, shop }) => {
+  await signIn(page, shop.owner);
+  await openTab(page, 'Recovery');
+  await openTab(page, 'Overdue');
+  await expect(page).toHaveURL('/recovery?tab=overdue');
+
+  await shop.owner.delete('/me/devices');
+  // The change ends the page's long poll, and its next request is refused.
+  await shop.addCustomer();
+  await submitSignIn(page, shop.owner);
+
+  await expect(page.getByRole('heading', { name: 'Nothing is overdue' })).toBeVisible();
+  await expect(page).toHaveURL('/recovery?tab=overdue');
 });
 
 test('a forgotten password is reset with the e-mailed code', async ({ page, server, shop }) => {

@@ -2,9 +2,9 @@ import { Card } from '../Card.js';
 import { AmountField } from '../form/AmountField.js';
 import { CnicField } from '../form/CnicField.js';
 import { PhoneField } from '../form/PhoneField.js';
-import { PhotoField } from '../form/PhotoField.js';
 import { TextField } from '../form/TextField.js';
 import { CnicNotices } from './CnicNotices.js';
+import { CnicPhotoFields } from './CnicPhotoFields.js';
 
 const NAME_INPUT_PROPS = { autoCapitalize: 'words', autoComplete: 'off', autoCorrect: false };
 
@@ -95,10 +95,7 @@ export function PersonFields({ form, kind, person, existingAction }) {
         />
         <AmountField form={form} name="monthlyIncome" label="Monthly income" isOptional />
       </Card>
-      <Card title="CNIC photos">
-        <PhotoField form={form} name="cnicFrontUrl" label="Front of the card" isOptional />
-        <PhotoField form={form} name="cnicBackUrl" label="Back of the card" isOptional />
-      </Card>
+      <CnicPhotoFields form={form} kind={kind} person={person} />
     </>
   );
 }

@@ -6,6 +6,7 @@ export const PERSON_KINDS = {
   customer: {
     path: '/customers',
     schema: customerFormSchema,
+    formPath: '/customers/form',
     detailScreen: 'CustomerDetail',
     idParam: 'customerId',
     otherKind: 'guarantor',
@@ -13,6 +14,7 @@ export const PERSON_KINDS = {
   guarantor: {
     path: '/guarantors',
     schema: guarantorFormSchema,
+    formPath: '/guarantors/form',
     detailScreen: 'GuarantorDetail',
     idParam: 'guarantorId',
     otherKind: 'customer',

@@ -1,6 +1,11 @@
 import { useState } from 'react';
 import { Linking, View } from 'react-native';
-import { choosePhoto, requestCameraPermission, takePhoto } from '../../services/photoPicker.js';
+import {
+  choosePhoto,
+  isPermissionError,
+  requestCameraPermission,
+  takePhoto,
+} from '../../services/photoPicker.js';
 import { Button } from '../Button.js';
 import { Notice } from '../Notice.js';
 import { PhotoThumbnail } from '../PhotoThumbnail.js';
@@ -8,17 +13,20 @@ import { FieldFrame } from './FieldFrame.js';
 
 const UNREADABLE_MESSAGE = 'That photo could not be read. Try another JPEG or PNG picture.';
 
-/** A photo from the camera or the gallery. `value` is a stored URL, a data URI or null. */
-export function PhotoInput({ label, value, onChange, error, kind, ...frameProps }) {
+/**
+ * A photo from the camera or the gallery. `value` is a stored URL, a data URI or null.
+ * `runPicker` is the result of useFormBackup.
+ */
+export function PhotoInput({ label, value, onChange, error, kind, runPicker, ...frameProps }) {
   const [failure, setFailure] = useState(null);
 
   async function addPhoto(pickPhoto) {
     setFailure(null);
     try {
-      const photo = await pickPhoto(kind);
+      const photo = await runPicker(() => pickPhoto(kind));
       if (photo) onChange(photo);
-    } catch {
-      setFailure('unreadable');
+    } catch (pickerError) {
+      setFailure(isPermissionError(pickerError) ? 'permissionDenied' : 'unreadable');
     }
   }
 
@@ -71,7 +79,7 @@ export function PhotoInput({ label, value, onChange, error, kind, ...frameProps 
         <Notice
           tone="warning"
           title="Permission needed"
-          message="Allow Qistwar to use the camera, or choose a photo from the gallery."
+          message="Allow Qistwar to use the camera (and storage, on an older phone), or choose a photo from the gallery."
         >
           <Button
             variant="inverse"

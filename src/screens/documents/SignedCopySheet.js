@@ -34,6 +34,7 @@ export function SignedCopySheet({ agreement, onClose }) {
         form={form}
         name="signedPhotoUrl"
         label="Signed copy"
+        formPath={`/plans/${agreement.planId}/agreement`}
         hint="Photograph the page with the signatures and thumbprints."
       />
       {!agreement.signed && (

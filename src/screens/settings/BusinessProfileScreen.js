@@ -44,6 +44,7 @@ export function BusinessProfileScreen() {
           name="logoUrl"
           label="Logo"
           kind="logo"
+          formPath="/settings/business"
           isOptional
           hint="Printed on agreements, receipts and statements."
         />

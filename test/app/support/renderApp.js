@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, render, waitFor } from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { App } from '../../../App.js';
 import { registerLaunch } from '../../../src/navigation/launch';
 import { navigationRef } from '../../../src/navigation/navigationRef.js';
@@ -75,4 +75,11 @@ export async function renderApp({
   render(<App services={services} />);
   await waitForScreen();
   if (route) await openRoute(route, params);
+}
+
+/** Unmounts the app and starts it again, with its storage as it was left. */
+export async function restartApp() {
+  await screen.unmountAsync();
+  render(<App services={{}} />);
+  await waitForScreen();
 }

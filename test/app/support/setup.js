@@ -36,6 +36,9 @@ jest.mock('expo-secure-store', () => {
   };
 });
 
+// jest-expo's mock of this native module lacks the function behind performAndroidHapticsAsync.
+jest.mock('expo-haptics');
+
 // Documents: a preview is a host element whose `source.html` a test reads, and printing and sharing
 // are recorded. Files go to the in-memory file system of expo-file-system's own mock.
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
@@ -51,6 +54,19 @@ jest.mock('../../../src/services/documentFontAssets.js', () => {
   const { createCacheFile } = jest.requireActual('./createCacheFile.js');
   const downloadAsync = async () => ({ localUri: createCacheFile('font.ttf', 'font') });
   return { getFontAsset: () => ({ downloadAsync }) };
+});
+
+// Photos: every picked image is encoded as the base64 text AAAA, and a resize is recorded.
+jest.mock('expo-image-picker');
+jest.mock('expo-image-manipulator', () => {
+  const { createCacheFile } = jest.requireActual('./createCacheFile.js');
+  const saveAsync = async () => ({ uri: createCacheFile('resized.jpg', 'photo'), base64: 'AAAA' });
+  const image = { saveAsync, release: jest.fn() };
+  const context = { resize: jest.fn(), renderAsync: async () => image, release: jest.fn() };
+  return {
+    ImageManipulator: { manipulate: () => context },
+    SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
+  };
 });
 
 // Jest does no layout, and FlashList renders only the rows that fit. This is the second half of
