@@ -2,7 +2,6 @@ import './src/styles/global.css';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { KitRoot } from './src/components/KitRoot.js';
 import { ErrorBoundary } from './src/components/shell/ErrorBoundary.js';
 import { ServicesContext } from './src/hooks/useServices.js';
@@ -21,14 +20,12 @@ export function App({ services }) {
 
   return (
     <ServicesContext value={services}>
-      <SafeAreaProvider>
-        <StatusBar style="dark" />
-        <KitRoot>
-          <ErrorBoundary>
-            <AppNavigation />
-          </ErrorBoundary>
-        </KitRoot>
-      </SafeAreaProvider>
+      <StatusBar style="dark" />
+      <KitRoot>
+        <ErrorBoundary>
+          <AppNavigation />
+        </ErrorBoundary>
+      </KitRoot>
     </ServicesContext>
   );
 }

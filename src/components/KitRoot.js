@@ -1,4 +1,5 @@
-import { KeyboardAvoidingView, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ConfirmationHost } from './ConfirmationHost.js';
 import { ToastHost } from './ToastHost.js';
 
@@ -11,11 +12,12 @@ const FILL_STYLE = { flex: 1 };
 export function KitRoot({ children }) {
   return (
     <KeyboardAvoidingView behavior="padding" style={FILL_STYLE}>
-      <View className="flex-1">
+      {/* Measured inside, so that the bottom inset is zero while the keyboard covers it. */}
+      <SafeAreaProvider>
         {children}
         <ConfirmationHost />
         <ToastHost />
-      </View>
+      </SafeAreaProvider>
     </KeyboardAvoidingView>
   );
 }

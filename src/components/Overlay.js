@@ -26,9 +26,9 @@ export function Overlay({ label, onClose, onBackdropPress, className, children }
       onShow={() => setIsPresented(true)}
       onRequestClose={() => onClose()}
     >
-      <SafeAreaProvider>
-        <View className="flex-1 bg-scrim">
-          <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <View className="flex-1 bg-scrim">
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+          <SafeAreaProvider>
             <SafeAreaView edges={['top']} style={styles.fill}>
               <View className={twMerge('flex-1', className)}>
                 <SlideIn offsetY={16} style={styles.panel}>
@@ -45,9 +45,9 @@ export function Overlay({ label, onClose, onBackdropPress, className, children }
               </View>
               <ToastHost />
             </SafeAreaView>
-          </KeyboardAvoidingView>
-        </View>
-      </SafeAreaProvider>
+          </SafeAreaProvider>
+        </KeyboardAvoidingView>
+      </View>
     </Modal>
   );
 }

@@ -4,7 +4,7 @@ import { twMerge } from 'tailwind-merge';
 import { TONES } from '../styles/tones.js';
 import { isolateText } from './bidiText.js';
 
-const MAX_FONT_SCALE = 1.6;
+export const MAX_FONT_SCALE = 1.6;
 const BASE_CLASSES = 'text-left font-normal text-base text-ink';
 const VARIANT_CLASSES = {
   display: 'font-bold text-3xl',

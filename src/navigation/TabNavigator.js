@@ -1,14 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { enableScreens } from 'react-native-screens';
 import { Icon } from '../components/Icon.js';
 import { useIsWide } from '../hooks/useIsWide.js';
 import { colors, fontFamilies } from '../styles/theme.js';
 import { LazyScreen } from './LazyScreen.js';
-
-// Off by default on web, where the keyboard would then reach the controls of hidden tabs.
-if (Platform.OS === 'web') enableScreens();
+import { TabScene } from './TabScene.js';
 
 const Tab = createBottomTabNavigator();
 
@@ -21,12 +17,15 @@ export function TabNavigator({ routes }) {
   return (
     <Tab.Navigator
       backBehavior="history"
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       tabBar={isWide ? () => null : undefined}
       screenOptions={{
         headerShown: false,
         tabBarHideOnKeyboard: true,
         tabBarActiveTintColor: colors.primary.DEFAULT,
         tabBarInactiveTintColor: colors.muted.DEFAULT,
+        // Five labels share a phone's width, and a larger font would truncate them.
+        tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: { fontFamily: fontFamilies.medium, fontSize: 11, lineHeight: 16 },
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, borderColor: colors.line },

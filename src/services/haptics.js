@@ -1,7 +1,8 @@
 import * as Haptics from 'expo-haptics';
 
+/** Unlike impactAsync, which runs the motor for 50 ms, this obeys the touch feedback setting. */
 export function playTapHaptic() {
-  Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light);
+  Haptics.performAndroidHapticsAsync(Haptics.AndroidHaptics.Virtual_Key);
 }
 
 export function playSuccessHaptic() {

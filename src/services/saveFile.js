@@ -7,9 +7,11 @@ import { shareFile } from './shareFile.js';
 async function downloadToFile({ path, params }, file) {
   // The native download cannot refresh an expired access token; this request does.
   await requestApi({ path: '/me' });
+  const url = httpClient.getUri({ url: path, params });
   const headers = { Authorization: `Bearer ${apiClient.store.getState().accessToken}` };
   try {
-    await File.downloadFileAsync(httpClient.getUri({ url: path, params }), file, { headers });
+    // A task's read timeout is 60 s. That of File.downloadFileAsync is 10 s, too short for mobile data.
+    await File.createDownloadTask(url, file, { headers }).downloadAsync();
   } catch {
     const message = 'The file could not be downloaded. Check your internet and try again.';
     throw new ApiError({ code: 'download_failed', message });

@@ -3,7 +3,7 @@ import { renderClearanceLetter } from '@qistwar/core/documents/clearanceLetter.j
 import { renderStatement } from '@qistwar/core/documents/statementPage.js';
 import { formatReceiptReference } from '@qistwar/core/receipt.js';
 import { buildStatement } from '@qistwar/core/statement.js';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
@@ -12,6 +12,7 @@ import { captureRef } from 'react-native-view-shot';
 import { saveFile } from '../../src/services/saveFile';
 import { pressButton } from './support/actions.js';
 import { createCacheFile } from './support/createCacheFile.js';
+import { mockDownloads } from './support/mockDownloads.js';
 import { createFakeShop, renderApp } from './support/renderApp.js';
 
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
@@ -65,6 +66,13 @@ describe('Agreement', () => {
     const { props } = await openAgreement();
     expect(props.javaScriptEnabled).toBe(false);
     expect(props.source.html).toContain('Rupees Seventy Thousand Only');
+  });
+
+  test('gets a new WebView after Android kills the renderer', async () => {
+    await openAgreement();
+    const killedView = screen.UNSAFE_getByType('WebView');
+    await fireEventAsync(killedView, 'renderProcessGone');
+    expect(screen.UNSAFE_getByType('WebView') === killedView).toBe(false);
   });
 
   test('prints with its fonts and logo embedded', async () => {
@@ -199,12 +207,13 @@ describe('Clearance letter', () => {
 });
 
 describe('saveFile', () => {
+  const createDownloadTask = mockDownloads();
+
   beforeEach(() => renderApp({ api, user: shop.owner }));
 
   test('downloads with the bearer token and shares the file under a safe name', async () => {
-    const downloadFileAsync = jest.spyOn(File, 'downloadFileAsync');
     await saveFile({ path: '/exports/plans', params: { open: true }, fileName: 'a/b 100%.csv' });
-    const [url, , { headers }] = downloadFileAsync.mock.lastCall;
+    const [url, , { headers }] = createDownloadTask.mock.lastCall;
     expect(url).toBe('https://qistwar.test/api/exports/plans?open=true');
     expect(headers.Authorization).toMatch(/^Bearer \S{20}/);
     expect(await waitForSharedFile()).toMatchObject({ name: 'a-b-100-.csv', mimeType: 'text/csv' });

@@ -15,13 +15,17 @@ import {
   screen,
   within,
 } from '@testing-library/react-native';
+import { File, Paths } from 'expo-file-system';
 import * as Haptics from 'expo-haptics';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
-import { Modal } from 'react-native';
+import { Dimensions, Modal } from 'react-native';
 import * as v from 'valibot';
 import { Button } from '../../src/components/Button.js';
 import { confirmAction } from '../../src/components/confirmAction.js';
+import { DoubleTapGuard } from '../../src/components/DoubleTapGuard.js';
+import { FigureCard } from '../../src/components/FigureCard.js';
+import { FigureGrid } from '../../src/components/FigureGrid.js';
 import { AmountField } from '../../src/components/form/AmountField.js';
 import { DateField } from '../../src/components/form/DateField.js';
 import { FormError } from '../../src/components/form/FormError.js';
@@ -32,13 +36,7 @@ import { KitRoot } from '../../src/components/KitRoot.js';
 import { QueryView } from '../../src/components/QueryView.js';
 import { showToast } from '../../src/components/showToast.js';
 import { fillFields, pressButton, pressControl } from './support/actions.js';
-
-jest.mock('expo-haptics');
-jest.mock('expo-image-picker');
-jest.mock('expo-image-manipulator', () => ({
-  ImageManipulator: { manipulate: jest.fn() },
-  SaveFormat: { JPEG: 'jpeg' },
-}));
+import { createPickerResult } from './support/createPickerResult.js';
 
 const schema = v.object({
   amount: createAmountField('the amount'),
@@ -55,7 +53,7 @@ function SampleForm({ onSubmit }) {
       <AmountField form={form} name="amount" label="Amount" />
       <DateField form={form} name="date" label="Date" maxDay="2027-01-20" />
       <PaymentMethodField form={form} />
-      <PhotoField form={form} name="photoUrl" label="Photo" />
+      <PhotoField form={form} name="photoUrl" label="Photo" formPath="/sample" />
       <FormError form={form} />
       <Button title="Save" onPress={form.submit} />
     </>
@@ -128,6 +126,26 @@ describe('forms', () => {
 });
 
 describe('photos', () => {
+  beforeEach(() => {
+    ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+    ImagePicker.launchCameraAsync.mockResolvedValue(createPickerResult());
+  });
+
+  test('a refused storage permission on Android 9 shows the same hint as the camera', async () => {
+    ImagePicker.launchCameraAsync.mockRejectedValue({ code: 'ERR_USER_REJECTED_PERMISSIONS' });
+    await renderForm();
+    await pressButton('Camera: Photo');
+    expect(await screen.findByText('Permission needed')).toBeOnTheScreen();
+  });
+
+  test('a photo leaves no file in the cache', async () => {
+    await renderForm();
+    await pressButton('Camera: Photo');
+    await screen.findByRole('button', { name: 'View Photo' });
+    expect(new File(Paths.cache, 'camera.jpg').exists).toBe(false);
+    expect(new File(Paths.cache, 'resized.jpg').exists).toBe(false);
+  });
+
   test('a refused camera permission shows a hint and leaves the photo optional', async () => {
     ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
     const onSubmit = await renderForm();
@@ -139,18 +157,10 @@ describe('photos', () => {
   });
 
   test('a camera photo is shrunk along its longer edge', async () => {
-    const resize = jest.fn();
-    const image = { saveAsync: async () => ({ base64: 'AAAA' }) };
-    ImageManipulator.manipulate.mockReturnValue({ resize, renderAsync: async () => image });
-    ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
-    ImagePicker.launchCameraAsync.mockResolvedValue({
-      canceled: false,
-      assets: [{ uri: 'file:///photo.jpg', width: 3000, height: 4000 }],
-    });
     const onSubmit = await renderForm();
     await pressButton('Camera: Photo');
     await pressButton('Save');
-    expect(resize).toHaveBeenCalledWith({ height: 1600 });
+    expect(ImageManipulator.manipulate().resize).toHaveBeenCalledWith({ height: 1600 });
     expect(onSubmit).toHaveBeenCalledWith(
       expect.objectContaining({ photoUrl: 'data:image/jpeg;base64,AAAA' }),
     );
@@ -169,6 +179,27 @@ describe('photos', () => {
     await renderForm();
     await pressButton('Gallery: Photo');
     expect(screen.getByRole('alert')).toHaveTextContent(/could not be read/);
+  });
+});
+
+describe('native layout', () => {
+  test.each([
+    [1, 'text-xl'],
+    [1.3, 'text-sm'],
+  ])('at font scale %d, a six-digit figure uses %s', async (fontScale, expectedClass) => {
+    await act(async () => Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } }));
+    await renderAsync(
+      <FigureGrid>
+        <FigureCard label="Overdue" value="Rs 125,000" />
+      </FigureGrid>,
+    );
+    const [figure] = screen.UNSAFE_getAllByProps({ children: 'Rs 125,000' });
+    expect(figure.props.className).toContain(expectedClass);
+  });
+
+  test('a DoubleTapGuard is never flattened, which would blur a field inside it', async () => {
+    await renderAsync(<DoubleTapGuard />);
+    expect(screen.root).toHaveProp('collapsable', false);
   });
 });
 
@@ -193,6 +224,12 @@ describe('feedback', () => {
     await act(async () => showToast('Saved'));
     expect(screen.getAllByText('Saved')).toHaveLength(1);
     expect(within(modal).getByText('Saved')).toBeOnTheScreen();
+  });
+
+  test("a tap plays the system's touch feedback", async () => {
+    await renderForm();
+    await pressButton('Save');
+    expect(Haptics.performAndroidHapticsAsync).toHaveBeenCalledWith('virtual-key');
   });
 
   test('a success toast plays the success haptic', () => {

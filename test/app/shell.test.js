@@ -171,6 +171,12 @@ describe('Home', () => {
   });
 });
 
+test('NotFound leads to Home', async () => {
+  await renderApp({ api, user: shop.owner, route: 'NotFound' });
+  await pressButton('Go to Home');
+  expect(getCurrentRoute().name).toBe('Home');
+});
+
 describe('screen loading', () => {
   function renderLazyScreen(name, loadScreen) {
     render(<LazyScreen route={{ name }} loadScreen={loadScreen} />);

@@ -4,7 +4,7 @@ import { twMerge } from 'tailwind-merge';
 import { colors } from '../../styles/theme.js';
 import { Icon } from '../Icon.js';
 import { IsPresentedContext } from '../IsPresentedContext.js';
-import { Text } from '../Text.js';
+import { MAX_FONT_SCALE, Text } from '../Text.js';
 import { FieldFrame, getBoxClasses } from './FieldFrame.js';
 import { preserveCaret } from './preserveCaret';
 
@@ -82,6 +82,7 @@ export function TextBox({
             setIsFocused(false);
             onBlur?.(event);
           }}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.muted.DEFAULT}
           cursorColor={colors.primary.DEFAULT}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}

@@ -41,7 +41,13 @@ export function AppLockGate({ children }) {
   if (!isRestored) return null;
   return (
     <>
-      <View aria-hidden={isLocked} className="flex-1" style={{ opacity: isLocked ? 0 : 1 }}>
+      {/* If Android flattened this view, each lock and unlock would reattach every screen. */}
+      <View
+        collapsable={false}
+        aria-hidden={isLocked}
+        className="flex-1"
+        style={{ opacity: isLocked ? 0 : 1 }}
+      >
         {children}
       </View>
       {isLocked && <UnlockModal />}
