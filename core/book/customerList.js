@@ -1,7 +1,7 @@
 import partition from 'lodash/partition.js';
 import { getRiskBand } from '../risk.js';
 import { listMissingProfileFields } from '../saleEligibility.js';
-import { normalizeIdentifier, parseSearchQuery } from '../search.js';
+import { getNamePrefix, normalizeIdentifier, parseSearchQuery } from '../search.js';
 import { summarizeAccount } from './figures.js';
 import { takePage } from './paging.js';
 
@@ -30,6 +30,11 @@ function compareByName(first, second) {
   return first.customer.id < second.customer.id ? -1 : 1;
 }
 
+function moveNameStartsFirst(accounts, searchQuery) {
+  const namePrefix = getNamePrefix(searchQuery);
+  return partition(accounts, ({ sortName }) => sortName.startsWith(namePrefix)).flat();
+}
+
 function moveKhataHoldersFirst(accounts, searchQuery) {
   const khataKey = normalizeIdentifier(searchQuery ?? '');
   if (!/\d/.test(khataKey)) return accounts;
@@ -39,8 +44,23 @@ function moveKhataHoldersFirst(accounts, searchQuery) {
 /** GET /customers, with the server's filters and order. */
 export function listBookCustomers(book, query, today) {
   const matches = [...book.accounts.values()].filter(createAccountFilter(query));
-  const sorted = moveKhataHoldersFirst(matches.sort(compareByName), query.q);
+  matches.sort(compareByName);
+  const sorted = moveKhataHoldersFirst(moveNameStartsFirst(matches, query.q), query.q);
   return takePage(sorted, query.limit, (account) => presentBookCustomer(account, today));
+}
+
+/** GET /blacklist, by name. The book lacks deleted customers, and each entry's author and date. */
+export function listBookBlacklist(book, { limit }, today) {
+  const page = listBookCustomers(book, { blacklisted: true, limit }, today);
+  const items = page.items.map(({ id, name, cnic, mobile, balance, blacklistReason }) => ({
+    customerId: id,
+    name,
+    cnic,
+    mobile,
+    balance,
+    reason: blacklistReason,
+  }));
+  return { ...page, items };
 }
 
 /** GET /cnic-check. The book knows only customers' CNICs. */

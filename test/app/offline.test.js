@@ -86,6 +86,18 @@ test('a cold start with no network shows the overdue list, searches and takes a 
   expect(await screen.findByText('Offline – 1 change pending')).toBeOnTheScreen();
 });
 
+test('a guarantor who was never opened is listed and opens offline', async () => {
+  await openWhileOffline('Guarantors');
+  await pressButton(new RegExp(plan.guarantors[0].name));
+  expect(await screen.findByRole('button', { name: /^Call / })).toBeOnTheScreen();
+});
+
+test('the Blacklist opens offline', async () => {
+  await shop.owner.post('/blacklist', { customerId: plan.customerId, reason: 'Left the city' });
+  await openWhileOffline('Blacklist');
+  expect(await screen.findByText('Left the city')).toBeOnTheScreen();
+});
+
 test('a refused customer shows why, and can be discarded', async () => {
   await openWhileOffline('CustomerForm');
   const cnic = '4210100000001';

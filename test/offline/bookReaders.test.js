@@ -3,6 +3,7 @@ import { after, test } from 'node:test';
 import isPlainObject from 'lodash/isPlainObject.js';
 import mapValues from 'lodash/mapValues.js';
 import omit from 'lodash/omit.js';
+import pick from 'lodash/pick.js';
 import { signInDevice } from '../support/testDevice.js';
 import { startTestServer } from '../support/testServer.js';
 import { createShop } from '../support/testShop.js';
@@ -63,7 +64,7 @@ await shop.addPayment(plans[1], 45_000);
 await shop.addPayment(await shop.addPlan(), 60_000);
 await shop.owner.post('/blacklist', { customerId: blacklisted.id, reason: 'Left town' });
 await shop.owner.post(`/customers/${urduNamed.id}/guarantors`, {
-  guarantorId: (await shop.addGuarantor()).id,
+  guarantorId: (await shop.addGuarantor({ name: 'Yasir Ali' })).id,
   relation: 'Uncle',
 });
 await shop.owner.post(`/customers/${late.id}/assign`, { memberId: shop.owner.member.id });
@@ -104,6 +105,31 @@ test("a search equals the server's", async () => {
   ]) {
     await assertEqualsServer('/customers', { q });
   }
+});
+
+async function assertListEqualsServer(path, params, fields) {
+  const pickFields = ({ items }) => items.map((item) => pick(item, fields));
+  const expected = pickFields(await shop.owner.get(`${path}?${new URLSearchParams(params)}`));
+  assert.notEqual(expected.length, 0);
+  assert.deepEqual(pickFields(await device.read(path, params)), expected);
+}
+
+test("the blacklist equals the server's", async () => {
+  const fields = ['customerId', 'name', 'cnic', 'mobile', 'balance', 'reason'];
+  await assertListEqualsServer('/blacklist', {}, fields);
+});
+
+test("a guarantor search equals the server's", async () => {
+  await assertListEqualsServer('/guarantors', { q: 'yasir' }, ['id', 'name', 'mobile']);
+});
+
+test("a guarantor's amount at stake equals the server's", async () => {
+  const path = `/guarantors/${plans[0].guarantors[0].id}`;
+  const pickStakes = ({ totalAtStake, customers }) => ({
+    totalAtStake,
+    customers: customers.map((customer) => pick(customer, ['id', 'name', 'relation', 'atStake'])),
+  });
+  assert.deepEqual(pickStakes(await device.read(path)), pickStakes(await shop.owner.get(path)));
 });
 
 test("a customer equals the server's", async () => {

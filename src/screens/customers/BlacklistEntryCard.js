@@ -44,9 +44,11 @@ export function BlacklistEntryCard({ entry }) {
       <PersonHeading person={{ ...entry, blacklisted: true }} />
       <View className="gap-0.5">
         <Text>{entry.reason}</Text>
-        <Text variant="small">
-          Added by {entry.createdByName} on {formatDay(getBusinessDay(entry.createdAt))}
-        </Text>
+        {entry.createdAt && (
+          <Text variant="small">
+            Added by {entry.createdByName} on {formatDay(getBusinessDay(entry.createdAt))}
+          </Text>
+        )}
       </View>
     </Card>
   );

@@ -27,7 +27,10 @@ export function GuarantorDetailScreen({ navigation, route }) {
           <>
             <BlacklistedCnicNotice kind="guarantor" reason={guarantor.blacklistReason} />
             <Card>
-              <ProfileHeader person={guarantor} onEdit={openForm} />
+              <ProfileHeader
+                person={guarantor}
+                onEdit={guarantor.isFromBook ? undefined : openForm}
+              />
               <View className="border-t border-line pt-3">
                 <Text variant="caption">Total at stake</Text>
                 <Money amount={guarantor.totalAtStake} variant="display" />
@@ -38,7 +41,7 @@ export function GuarantorDetailScreen({ navigation, route }) {
               ) : null}
             </Card>
             <GuaranteedCustomersCard customers={guarantor.customers} />
-            <ProfileCard person={guarantor} />
+            {!guarantor.isFromBook && <ProfileCard person={guarantor} />}
           </>
         )}
       </QueryView>

@@ -1,7 +1,12 @@
 import { addPaymentsToCachedCustomer } from '@qistwar/core/book/cachedDetails.js';
-import { checkBookCnic, listBookCustomers } from '@qistwar/core/book/customerList.js';
+import {
+  checkBookCnic,
+  listBookBlacklist,
+  listBookCustomers,
+} from '@qistwar/core/book/customerList.js';
 import { readBookCustomer } from '@qistwar/core/book/details.js';
 import { cnicCheckQuerySchema, customerListQuerySchema } from '@qistwar/core/schemas/customer.js';
+import { pageQuerySchema } from '@qistwar/core/schemas/list.js';
 
 export const customerReaders = [
   {
@@ -15,6 +20,13 @@ export const customerReaders = [
     read: ({ book, params, today, cached }) => readBookCustomer(book, params.id, today, cached),
     readCached: ({ cached, localRecords, today }) =>
       addPaymentsToCachedCustomer(cached, localRecords.payment, today),
+  },
+  {
+    path: '/blacklist',
+    query: pageQuerySchema,
+    // The server's last response is more complete than the book.
+    read: ({ book, query, today, cached }) =>
+      cached ? undefined : listBookBlacklist(book, query, today),
   },
   {
     path: '/cnic-check',

@@ -1,5 +1,6 @@
 import { customerReaders } from './customers.js';
 import { dashboardReaders } from './dashboard.js';
+import { guarantorReaders } from './guarantors.js';
 import { planReaders } from './plans.js';
 import { recoveryReaders } from './recovery.js';
 
@@ -11,6 +12,7 @@ import { recoveryReaders } from './recovery.js';
  */
 export const OFFLINE_READERS = [
   ...customerReaders,
+  ...guarantorReaders,
   ...planReaders,
   ...dashboardReaders,
   ...recoveryReaders,
