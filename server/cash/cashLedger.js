@@ -12,9 +12,12 @@ const INSERT_ENTRY = prepareStatement(`
   SELECT business_id, member_id, entered_on, amount FROM entry WHERE method = 'cash' AND is_owed
   ON CONFLICT (business_id, member_id, day) DO UPDATE SET amount = cash_days.amount + excluded.amount`);
 
+const SELECT_PAYMENT_ENTRY = `
+  SELECT amount, plan_id FROM cash_entries WHERE business_id = $1 AND id = $2`;
+
 // Money that is reversed in full leaves nothing to look for in the bank account.
 const SELECT_REVERSED_ENTRY = `
-  UPDATE cash_entries SET awaits_verification = awaits_verification AND amount > $3
+  UPDATE cash_entries SET awaits_verification = awaits_verification AND $3
   WHERE business_id = $1 AND id = $2
   RETURNING member_id, is_owed, method, date, plan_id, reference`;
 
@@ -70,8 +73,22 @@ export function addPaymentEntry(db, context, kind, payment) {
   });
 }
 
-/** Takes `amount` of the payment with this `clientId` back from the member who took it. */
-export async function reversePaymentEntry(db, context, kind, { clientId, amount }) {
-  const entry = await queryRow(db, SELECT_REVERSED_ENTRY, [context.businessId, clientId, amount]);
-  addCashEntry(db, context, { ...entry, kind, amount: -amount });
+/** Returns `{ amount, planId }` of the payment or held payment with this `clientId`, as taken. */
+export function findPaymentEntry(db, businessId, clientId) {
+  return queryRow(db, SELECT_PAYMENT_ENTRY, [businessId, clientId]);
+}
+
+/**
+ * Takes `amount` of the payment with this `clientId` back from the member who took it. `isPartial`
+ * means that some of it remains. `planId` replaces the entry's own, since a held payment may have
+ * been applied to another plan.
+ */
+export async function reversePaymentEntry(db, context, kind, reversal) {
+  const { clientId, amount, planId, isPartial = false } = reversal;
+  const entry = await queryRow(db, SELECT_REVERSED_ENTRY, [
+    context.businessId,
+    clientId,
+    isPartial,
+  ]);
+  addCashEntry(db, context, { ...entry, kind, amount: -amount, planId: planId ?? entry.planId });
 }

@@ -3,6 +3,7 @@ import { HANDOVER_STATUS_LABELS, validateHandover } from '@qistwar/core/cash/han
 import { RuleError } from '@qistwar/core/errors.js';
 import { formatRupees } from '@qistwar/core/money.js';
 import { hasPermission } from '@qistwar/core/roles.js';
+import isMatch from 'lodash/isMatch.js';
 import { insertRow, updateRow } from '../database/rows.js';
 import {
   createClientIdConflictError,
@@ -65,8 +66,7 @@ export function createHandover(context) {
     clientId,
     async repeat({ db, recordId }) {
       const handover = await readHandover(db, businessId, recordId);
-      if (handover.amount !== amount || handover.memberId !== memberId)
-        throw createClientIdConflictError();
+      if (!isMatch(handover, { amount, memberId, isReturn })) throw createClientIdConflictError();
       return handover;
     },
     async apply({ db }) {

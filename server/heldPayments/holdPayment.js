@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { formatRupees } from '@qistwar/core/money.js';
-import { addPaymentEntry } from '../cash/cashLedger.js';
+import { addPaymentEntry, findPaymentEntry } from '../cash/cashLedger.js';
 import { queryRow } from '../database/query.js';
 import { insertRow } from '../database/rows.js';
-import { HttpError, requireRecord } from '../http/errors.js';
+import { createClientIdConflictError, HttpError, requireRecord } from '../http/errors.js';
 import { runWrite } from '../writes/runWrite.js';
 
 const HOLD_ACTION = 'held_payment.create';
@@ -37,6 +37,13 @@ async function insertHeldPayment(db, context) {
   return id;
 }
 
+/** Answering another amount or plan as a repeat would make the device drop that payment. */
+async function validateRepeat(db, { businessId, clientId, amount, planId }) {
+  const entry = await findPaymentEntry(db, businessId, clientId);
+  const isSamePlan = entry.planId === null || entry.planId === planId;
+  if (entry.amount !== amount || !isSamePlan) throw createClientIdConflictError();
+}
+
 /**
  * Takes a refused payment from a present or former member of `body.businessId`. Payments and held
  * payments share the activity log's clientIds, so no clientId becomes both. A former member may
@@ -51,10 +58,12 @@ export async function holdPayment(requestContext) {
     action: HOLD_ACTION,
     clientId,
     repeatActions: [HOLD_ACTION, 'payment.create', 'plan.close'],
-    repeat: ({ action, recordId }) =>
-      action === HOLD_ACTION
+    async repeat({ db, action, recordId }) {
+      await validateRepeat(db, body);
+      return action === HOLD_ACTION
         ? { id: recordId, clientId, status: 'held' }
-        : { id: null, clientId, status: 'recorded' },
+        : { id: null, clientId, status: 'recorded' };
+    },
     apply: async ({ db }) => ({
       record: { id: await insertHeldPayment(db, context), clientId, status: 'held' },
       summary: `Sent a refused payment of ${formatRupees(body.amount)} for review`,

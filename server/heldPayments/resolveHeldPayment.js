@@ -53,8 +53,11 @@ export function resolveHeldPayment(context) {
       paymentId: planId && applyToPlan(db, context, account, heldPayment).id,
     };
     db.defer(updateRow(db, 'held_payments', { businessId, id: params.id }, resolution));
-    const returned = { clientId: heldPayment.clientId, amount: resolution.returnedAmount };
-    await reversePaymentEntry(db, context, 'held_returned', returned);
+    await reversePaymentEntry(db, context, 'held_returned', {
+      clientId: heldPayment.clientId,
+      amount: resolution.returnedAmount,
+      isPartial: appliedAmount > 0,
+    });
     return {
       record: await readHeldPayment(db, context, params.id),
       summary: describeResolution(resolution, account),

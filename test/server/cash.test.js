@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, describe, test } from 'node:test';
 import { assertRefusal } from '../support/assertRefusal.js';
+import { buildPaymentInput } from '../support/inputs.js';
 import { startTestServer } from '../support/testServer.js';
 import { createShop } from '../support/testShop.js';
 
@@ -182,4 +183,29 @@ test("another member's wallet payment is listed on later days until the owner ve
   );
   await owner.post(`/cash/entries/${items[0].id}/verify`);
   assert.deepEqual((await owner.get('/cash/entries?unverified=true')).items, []);
+});
+
+describe('a held transfer that is applied in part to another plan and then deleted', () => {
+  async function createDeletedTransfer() {
+    const { owner, agent, business, plan, addPlan } = await createCashShop();
+    const { id: planId } = await addPlan();
+    const transfer = { planId: plan.id, amount: 900, date: '2027-01-15', method: 'bank_transfer' };
+    const input = buildPaymentInput({ ...transfer, businessId: business.id, reason: 'Refused' });
+    const { id } = await agent.post('/held-payments', input);
+    const resolution = { planId, appliedAmount: 600 };
+    const { paymentId } = await owner.post(`/held-payments/${id}/resolve`, resolution);
+    await owner.delete(`/payments/${paymentId}`, { reason: 'Never arrived' });
+    return { owner, planId };
+  }
+
+  test('shows its deletion under that plan', async () => {
+    const { owner, planId } = await createDeletedTransfer();
+    const [entry] = (await owner.get('/cash/entries')).items;
+    assert.deepEqual([entry.amount, entry.planId], [-600, planId]);
+  });
+
+  test('leaves nothing to verify', async () => {
+    const { owner } = await createDeletedTransfer();
+    assert.deepEqual((await owner.get('/cash/entries?unverified=true')).items, []);
+  });
 });

@@ -73,6 +73,19 @@ test('a clientId recorded as a payment is not held', async () => {
   });
 });
 
+test('a known clientId with another amount is a conflict', async () => {
+  const plan = await shop.addPlan();
+  const { clientId } = await shop.addPayment(plan, 5000, {}, agent);
+
+  const response = await agent.request(
+    'post',
+    '/held-payments',
+    buildHoldInput(plan, { clientId }),
+  );
+
+  assertRefusal(response, 409, 'client_id_conflict');
+});
+
 test('a held clientId is not recorded as a payment', async () => {
   const input = buildHoldInput(await shop.addPlan());
   await agent.post('/held-payments', input);
