@@ -106,7 +106,7 @@ export function updatePlan(context) {
       );
       if (changes.length === 0) return { record: await readPlan(db, context, planId) };
 
-      await addAdvanceCorrections(db, context, plan, { ...plan, ...editedFields });
+      const originalPlan = { ...plan };
       Object.assign(plan, editedFields, { guarantorLinks: buildGuarantorLinks(guarantors) });
       addPlanEvent(db, context, plan, { kind: 'edited', changes });
       const replayedPlan = replayPlan(plan, today);
@@ -121,6 +121,7 @@ export function updatePlan(context) {
         });
       }
       await saveSearchText(db, businessId, account);
+      await addAdvanceCorrections(db, context, originalPlan, plan);
       return {
         record: await readPlan(db, context, planId),
         summary: `Edited the ${plan.productName} plan of ${customer.name}`,

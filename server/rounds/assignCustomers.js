@@ -3,11 +3,13 @@ import { formatCount } from '@qistwar/core/labels.js';
 import { queryRow, queryRows } from '../database/query.js';
 import { updateRow } from '../database/rows.js';
 import { requireRecord } from '../http/errors.js';
+import { lockTeam } from '../team/lockTeam.js';
 import { runWrite } from '../writes/runWrite.js';
 import { saveAreaMemberId } from './areaAssignments.js';
 
+// The lock makes a removal of the member wait, so that it also unassigns these customers.
 const SELECT_ACTIVE_MEMBER =
-  'SELECT name FROM members WHERE business_id = $1 AND id = $2 AND active';
+  'SELECT name FROM members WHERE business_id = $1 AND id = $2 AND active FOR SHARE';
 
 const SELECT_AREA = `
   SELECT area FROM customers WHERE business_id = $1 AND area_key = get_area_key($2) LIMIT 1`;
@@ -59,6 +61,8 @@ export function assignArea(context) {
   return runWrite(context, {
     action: 'area.assign',
     async apply({ db }) {
+      // Removing a member also updates many customers, in another order, which could deadlock.
+      await lockTeam(db, context);
       requireRecord(await queryRow(db, SELECT_AREA, [businessId, area]), 'area');
       const assigneeName = await loadAssigneeName(db, businessId, memberId);
       await saveAreaMemberId(db, businessId, area, memberId);

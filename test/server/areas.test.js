@@ -95,3 +95,15 @@ test('an area without customers is not found', async () => {
   });
   assertRefusal(response, 404, 'not_found');
 });
+
+test('a customer who is assigned while the member is being removed ends up unassigned', async () => {
+  const customers = [await shop.addCustomer({ area: 'Ichhra' }), await shop.addCustomer()];
+
+  await Promise.all([
+    shop.owner.delete(`/members/${agentId}`),
+    shop.owner.request('post', '/areas/assign', { area: 'Ichhra', memberId: agentId }),
+    shop.owner.request('post', `/customers/${customers[1].id}/assign`, { memberId: agentId }),
+  ]);
+
+  assert.deepEqual(await Promise.all(customers.map(readAssignee)), [null, null]);
+});
