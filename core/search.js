@@ -1,6 +1,8 @@
 import { normalizeDigits } from './digits.js';
 
 const MAX_SEARCH_TERMS = 6;
+// As phone boxes print it. Any other slash is kept: khata 12/3 is not 123.
+const SLASHED_IMEI = /(\d{6})\/(\d{2})\/(\d{6})\/(\d)/g;
 // Arabic keyboards type letters that look like Urdu ones but have other code points.
 const URDU_LETTER_BY_ARABIC = { ي: 'ی', ى: 'ی', ك: 'ک', ه: 'ہ', ة: 'ہ' };
 
@@ -8,6 +10,7 @@ const URDU_LETTER_BY_ARABIC = { ي: 'ی', ى: 'ی', ك: 'ک', ه: 'ہ', ة: 'ہ'
 export function normalizeForSearch(text) {
   return normalizeDigits(text)
     .toLowerCase()
+    .replace(SLASHED_IMEI, '$1$2$3$4')
     .replace(/[يىكهة]/g, (letter) => URDU_LETTER_BY_ARABIC[letter])
     .replace(/[-+().]|[\u064b-\u0652]/g, '')
     .replace(/\s+/g, ' ')
@@ -42,3 +45,6 @@ export function parseSearchQuery(query) {
   if (/^[\d ]+$/.test(normalized)) return [normalized.replaceAll(' ', '')];
   return normalized.split(' ').slice(0, MAX_SEARCH_TERMS);
 }
+
+/** Matches whose lowercase name starts with this text are listed before the other matches. */
+export const getNamePrefix = (query) => (query ?? '').trim().toLowerCase();

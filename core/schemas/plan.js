@@ -54,7 +54,7 @@ export const productEntries = {
 export const termEntries = {
   cashPrice: createAmountField('the cash price'),
   advance: createAmountField('the advance', 0),
-  advanceMethod: v.optional(paymentMethodField),
+  advanceMethod: makeOptional(paymentMethodField),
   markupPct: makeOptional(markupPctField),
   installmentAmount: makeOptional(createAmountField('the monthly amount')),
   months: createIntegerField('the months', 1, MAX_MONTHS),
@@ -104,7 +104,7 @@ export const closePlanSchema = v.object({
 export const cancelPlanSchema = v.object({
   reason: reasonField,
   refund: makeOptional(createAmountField('the refund', 0)),
-  refundMethod: v.optional(paymentMethodField, 'cash'),
+  refundMethod: v.nullish(paymentMethodField, 'cash'),
 });
 
 export const planListQuerySchema = v.object({

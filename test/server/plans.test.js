@@ -42,6 +42,11 @@ describe('creating a plan', () => {
     assert.deepEqual([retry.status, retry.body], [200, plan]);
   });
 
+  test('takes null for an optional field as absent', async () => {
+    const plan = await shop.addPlan({ advanceMethod: null, dueDay: null });
+    assert.deepEqual([plan.advanceMethod, plan.dueDay], ['cash', 15]);
+  });
+
   const invalidInputs = [
     { months: 0 },
     { months: 61 },
@@ -172,6 +177,12 @@ describe('closing a plan', () => {
       'refund',
     );
   });
+});
+
+test('the serial check finds an IMEI that was typed with slashes', async () => {
+  const plan = await shop.addPlan({ serial: '356938/03/564380/9' });
+  const { openPlans } = await staff.get('/serial-check?serial=356938035643809');
+  assert.equal(openPlans[0].id, plan.id);
 });
 
 test('the serial check finds an IMEI only while its plan is open', async () => {

@@ -38,5 +38,5 @@ export function formatInstallmentTerms(terms) {
   const lastAmount = getLastInstallmentAmount(terms);
   return lastAmount === installmentAmount || months === 1
     ? `${formatRupees(lastAmount)} × ${months}`
-    : `${formatRupees(installmentAmount)} × ${months - 1} + ${formatAmount(lastAmount)}`;
+    : `${formatRupees(installmentAmount)} × ${months - 1} +\u00a0${formatAmount(lastAmount)}`;
 }

@@ -28,7 +28,7 @@ function hasChanges(plan, edit) {
 function confirmEdit({ agreementNumber, productName, totalPayable }) {
   return confirmAction({
     title: 'This sale was already saved',
-    message: `Your first try went through as ${agreementNumber}: ${isolateText(productName)} for ${formatRupees(totalPayable)}. You have changed it since.`,
+    message: `Your first try went through, without your later changes:\n${agreementNumber}\n${isolateText(productName)}\nTotal ${formatRupees(totalPayable)}`,
     confirmLabel: 'Apply my changes',
     cancelLabel: 'Keep it as saved',
     tone: 'warning',
