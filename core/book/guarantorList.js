@@ -1,7 +1,7 @@
 import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 import uniqBy from 'lodash/uniqBy.js';
-import { buildSearchText, parseSearchQuery } from '../search.js';
+import { buildSearchText, getNamePrefix, parseSearchQuery } from '../search.js';
 import { listAccountGuarantors } from './details.js';
 import { getPlanBalance } from './figures.js';
 import { takePage } from './paging.js';
@@ -17,7 +17,12 @@ export function listBookGuarantors(book, { q, limit }) {
   const matches = guarantors.filter((guarantor) =>
     terms.every((term) => buildSearchText(guarantor).includes(term)),
   );
-  return takePage(sortByName(matches), limit, ({ id, name, mobile }) => ({ id, name, mobile }));
+  const namePrefix = getNamePrefix(q);
+  const sorted = sortBy(
+    sortByName(matches),
+    ({ name }) => !name.toLowerCase().startsWith(namePrefix),
+  );
+  return takePage(sorted, limit, ({ id, name, mobile }) => ({ id, name, mobile }));
 }
 
 /** GET /guarantors/:id, or undefined if the book does not hold the guarantor. */

@@ -1,19 +1,18 @@
 import { RISK_BAND_RANGES } from '@qistwar/core/risk.js';
 import { normalizeIdentifier } from '@qistwar/core/search.js';
 import { CUSTOMER_COLUMNS } from '../accounts/accountQuery.js';
-import { buildPage, decodeCursor } from '../database/paging.js';
-import { createParameters, prepareStatement, queryRow, queryRows } from '../database/query.js';
-import { buildSearchConditions } from '../database/searchConditions.js';
+import { prepareStatement, queryRow, queryRows } from '../database/query.js';
+import { searchPeople } from '../people/searchPeople.js';
 import { selectRecordCount } from '../totals/totalTables.js';
 import { presentCustomer } from './presentCustomer.js';
 
 // A short khata number also occurs inside many phones and CNICs, so its holder is listed first.
-const KHATA_MATCH_RANK = 0;
-const OTHER_RANK = 1;
-
 const SELECT_KHATA_HOLDERS = prepareStatement(`
   SELECT DISTINCT customer_id FROM plans WHERE business_id = $1 AND khata_key = $2
   ORDER BY customer_id LIMIT 20`);
+
+const SELECT_BLACKLIST_ENTRY = `
+  SELECT reason FROM blacklist_entries WHERE business_id = $1 AND customer_id = c.id`;
 
 async function findKhataHolderIds({ pool, businessId, query }) {
   if (!/\d/.test(normalizeIdentifier(query.q ?? ''))) return [];
@@ -25,54 +24,30 @@ async function findKhataHolderIds({ pool, businessId, query }) {
 }
 
 function buildFilterConditions(query, bind) {
-  const conditions = buildSearchConditions('c.search_text', query.q, bind);
+  const conditions = [];
   if (query.band) {
     const { min, max } = RISK_BAND_RANGES[query.band];
-    conditions.push(`a.risk_score BETWEEN ${bind(min)} AND ${bind(max)}`);
+    conditions.push(`EXISTS (
+      SELECT FROM accounts WHERE business_id = $1 AND customer_id = c.id
+        AND risk_score BETWEEN ${bind(min)} AND ${bind(max)})`);
   }
-  if (query.blacklisted === true) conditions.push('b.customer_id IS NOT NULL');
-  if (query.blacklisted === false) conditions.push('b.customer_id IS NULL');
+  if (query.blacklisted === true) conditions.push(`EXISTS (${SELECT_BLACKLIST_ENTRY})`);
+  if (query.blacklisted === false) conditions.push(`NOT EXISTS (${SELECT_BLACKLIST_ENTRY})`);
   return conditions;
 }
 
-async function selectRankedRows({ pool, businessId, query }, rank, khataHolderIds) {
-  const [cursorRank, ...cursorKeys] = query.cursor
-    ? decodeCursor(query.cursor, ['integer', 'text', 'uuid'])
-    : [];
-  if (cursorRank > rank || (rank === KHATA_MATCH_RANK && khataHolderIds.length === 0)) return [];
-
-  const { values, bind } = createParameters(businessId);
-  const conditions = ['c.business_id = $1', ...buildFilterConditions(query, bind)];
-  if (khataHolderIds.length > 0) {
-    conditions.push(
-      `c.id ${rank === KHATA_MATCH_RANK ? '= ANY' : '<> ALL'}(${bind(khataHolderIds)})`,
-    );
-  }
-  if (cursorRank === rank) conditions.push(`(c.sort_name, c.id) > (${cursorKeys.map(bind)})`);
-  return queryRows(
-    pool,
-    `SELECT ${CUSTOMER_COLUMNS}, a.balance, a.arrears, a.next_due_date, a.risk_score,
-            c.sort_name, ${rank} AS rank
-     FROM customers c
-     JOIN accounts a ON a.business_id = c.business_id AND a.customer_id = c.id
-     LEFT JOIN blacklist_entries b ON b.business_id = c.business_id AND b.customer_id = c.id
-     WHERE ${conditions.join(' AND ')}
-     ORDER BY c.sort_name, c.id LIMIT ${bind(query.limit + 1)}`,
-    values,
-  );
-}
-
 export async function listCustomers(context) {
-  const khataHolderIds = await findKhataHolderIds(context);
-  const rowsByRank = await Promise.all(
-    [KHATA_MATCH_RANK, OTHER_RANK].map((rank) => selectRankedRows(context, rank, khataHolderIds)),
-  );
-  return buildPage(
-    rowsByRank.flat(),
-    context.query.limit,
-    (row) => [row.rank, row.sortName, row.id],
-    ({ rank: _rank, sortName: _sortName, ...row }) => presentCustomer(row, row, context.member),
-  );
+  return searchPeople(context, {
+    table: 'customers',
+    alias: 'c',
+    columns: `${CUSTOMER_COLUMNS}, a.balance, a.arrears, a.next_due_date, a.risk_score`,
+    // LIMIT 1 makes it a lookup by key. As a plain join, it reads the whole blacklist.
+    joins: `JOIN accounts a ON a.business_id = $1 AND a.customer_id = c.id
+            LEFT JOIN LATERAL (${SELECT_BLACKLIST_ENTRY} LIMIT 1) b ON true`,
+    firstIds: await findKhataHolderIds(context),
+    buildConditions: (bind) => buildFilterConditions(context.query, bind),
+    presentRow: (row) => presentCustomer(row, row, context.member),
+  });
 }
 
 export function countCustomers({ pool, businessId }) {

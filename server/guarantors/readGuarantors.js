@@ -1,10 +1,9 @@
 import { getRiskBand } from '@qistwar/core/risk.js';
 import sumBy from 'lodash/sumBy.js';
 import { GUARANTOR_COLUMNS, loadGuarantorsById } from '../accounts/loadAccountDetails.js';
-import { buildPage, decodeCursor } from '../database/paging.js';
-import { createParameters, queryRows } from '../database/query.js';
-import { buildSearchConditions } from '../database/searchConditions.js';
+import { queryRows } from '../database/query.js';
 import { requireRecord } from '../http/errors.js';
+import { searchPeople } from '../people/searchPeople.js';
 import { presentGuarantor } from './presentGuarantor.js';
 
 // A guarantor is liable for the plans they stand on; a link to the customer alone stakes nothing.
@@ -48,29 +47,12 @@ export async function readGuarantor(db, { businessId, member }, guarantorId) {
   };
 }
 
-export async function listGuarantors({ pool, businessId, member, query }) {
-  const { values, bind } = createParameters(businessId);
-  const conditions = [
-    'g.business_id = $1',
-    ...buildSearchConditions('g.search_text', query.q, bind),
-  ];
-  if (query.cursor) {
-    conditions.push(
-      `(g.sort_name, g.id) > (${decodeCursor(query.cursor, ['text', 'uuid']).map(bind)})`,
-    );
-  }
-  const rows = await queryRows(
-    pool,
-    `SELECT ${GUARANTOR_COLUMNS}, g.sort_name, b.reason AS blacklist_reason FROM guarantors g
-     LEFT JOIN blacklist_entries b ON b.business_id = g.business_id AND b.cnic = g.cnic
-     WHERE ${conditions.join(' AND ')}
-     ORDER BY g.sort_name, g.id LIMIT ${bind(query.limit + 1)}`,
-    values,
-  );
-  return buildPage(
-    rows,
-    query.limit,
-    (row) => [row.sortName, row.id],
-    ({ sortName: _sortName, ...guarantor }) => presentGuarantor(guarantor, member),
-  );
+export function listGuarantors(context) {
+  return searchPeople(context, {
+    table: 'guarantors',
+    alias: 'g',
+    columns: `${GUARANTOR_COLUMNS}, b.reason AS blacklist_reason`,
+    joins: 'LEFT JOIN blacklist_entries b ON b.business_id = $1 AND b.cnic = g.cnic',
+    presentRow: (guarantor) => presentGuarantor(guarantor, context.member),
+  });
 }

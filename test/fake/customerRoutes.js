@@ -6,7 +6,7 @@ import {
 } from '@qistwar/core/schemas/customer.js';
 import { createGuarantorSchema } from '@qistwar/core/schemas/guarantor.js';
 import { searchQuerySchema } from '@qistwar/core/schemas/list.js';
-import { buildSearchText } from '@qistwar/core/search.js';
+import { buildSearchText, getNamePrefix } from '@qistwar/core/search.js';
 import groupBy from 'lodash/groupBy.js';
 import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
@@ -61,7 +61,10 @@ function searchPeople(people, query) {
   const matches = people.filter((person) =>
     matchesSearch(buildSearchText(person, person.plans), query),
   );
-  return sortBy(matches, ({ name }) => name.toLowerCase());
+  return sortBy(matches, [
+    ({ name }) => !name.toLowerCase().startsWith(getNamePrefix(query)),
+    ({ name }) => name.toLowerCase(),
+  ]);
 }
 
 function listCustomers(context) {

@@ -141,6 +141,21 @@ describe('search', () => {
   test('_ is a plain character', async () => assert.deepEqual(await searchNames({ q: '_' }), []));
   test('the holder of a khata number comes first', async () =>
     assert.deepEqual(await searchNames({ q: '771' }), ['Zubair Ali Khan', 'Asma 100% Noor']));
+  test('names that start with the query come before the other matches', async () => {
+    const { owner, addCustomer } = await createShop(server);
+    for (const name of ['Abid Raza', 'Raza Ali', 'Zain Raza', 'Raza Khan'])
+      await addCustomer({ name });
+
+    const firstPage = await owner.get('/customers?q=RAZA&limit=3');
+    const secondPage = await owner.get(`/customers?q=RAZA&limit=3&cursor=${firstPage.nextCursor}`);
+
+    assert.deepEqual(
+      [...firstPage.items, ...secondPage.items].map(({ name }) => name),
+      ['Raza Ali', 'Raza Khan', 'Abid Raza', 'Zain Raza'],
+    );
+  });
+  test('a long number must match in full, not only by its end', async () =>
+    assert.deepEqual(await searchNames({ q: '4210198765432' }), []));
   test('a band with no customers is empty', async () =>
     assert.deepEqual(await searchNames({ band: 'high' }), []));
 
