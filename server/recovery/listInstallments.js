@@ -10,7 +10,7 @@ import { createParameters, queryRows } from '../database/query.js';
 import { readSnapshot } from '../database/runTransaction.js';
 import { requireRecord } from '../http/errors.js';
 import { loadRecoveryAccounts } from './loadRecoveryAccounts.js';
-import { buildUnpaidCondition } from './recoveryFilter.js';
+import { selectUnpaidInstallments } from './recoveryFilter.js';
 
 const CURSOR_KEY_TYPES = ['day', 'uuid'];
 
@@ -19,7 +19,8 @@ const getSortKeys = ({ dueDate, planId }) => [dueDate, planId];
 
 function selectUnpaidKeys(db, { businessId, today, query }) {
   const { values, bind } = createParameters(businessId);
-  const conditions = [buildUnpaidCondition(query, bind)];
+  const lastDueDate = query.dueDate ?? (query.status === 'overdue' ? today : query.dueTo);
+  const conditions = ['plan.business_id = $1'];
   if (query.dueDate) conditions.push(`i.due_date = ${bind(query.dueDate)}`);
   if (query.dueFrom) conditions.push(`i.due_date >= ${bind(query.dueFrom)}`);
   if (query.dueTo) conditions.push(`i.due_date <= ${bind(query.dueTo)}`);
@@ -33,8 +34,9 @@ function selectUnpaidKeys(db, { businessId, today, query }) {
   }
   return queryRows(
     db,
-    `SELECT i.due_date, i.plan_id, i.seq, plan.customer_id FROM installments i
-     JOIN plans plan ON plan.business_id = $1 AND plan.id = i.plan_id
+    `SELECT i.due_date, i.plan_id, i.seq, plan.customer_id
+     FROM (${selectUnpaidInstallments(query, lastDueDate, bind)}) i
+     JOIN plans plan ON plan.id = i.plan_id
      WHERE ${conditions.join(' AND ')}
      ORDER BY i.due_date, i.plan_id LIMIT ${bind(query.limit + 1)}`,
     values,

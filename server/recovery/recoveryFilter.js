@@ -9,11 +9,23 @@ export function buildCustomerCondition({ area, memberId }, bind) {
   return conditions.join(' AND ');
 }
 
-/** Returns the SQL condition for the unpaid `installments i` of the customers that a query selects. */
-export function buildUnpaidCondition(query, bind) {
-  const condition = 'i.business_id = $1 AND i.outstanding > 0';
-  if (!query.area && !query.memberId) return condition;
-  return `${condition} AND i.plan_id IN (
-    SELECT p.id FROM customers c JOIN plans p ON p.business_id = $1 AND p.customer_id = c.id
-    WHERE ${buildCustomerCondition(query, bind)})`;
+const SELECT_UNPAID = `
+  SELECT due_date, plan_id, seq, outstanding FROM installments
+  WHERE business_id = $1 AND outstanding > 0`;
+
+/**
+ * Returns SQL for the unpaid installments of the customers that a query selects. It may leave out
+ * those due after the optional `lastDueDate`.
+ */
+export function selectUnpaidInstallments(query, lastDueDate, bind) {
+  if (!query.area && !query.memberId) return SELECT_UNPAID;
+  // OFFSET 0 makes the planner start from these customers, and not from the shop's installments.
+  return `
+    SELECT unpaid.* FROM customers c,
+      LATERAL (SELECT id FROM plans
+               WHERE business_id = $1 AND customer_id = c.id AND balance > 0 OFFSET 0) p,
+      LATERAL (${SELECT_UNPAID} AND plan_id = p.id OFFSET 0) unpaid
+    WHERE ${buildCustomerCondition(query, bind)}
+      AND (SELECT next_due_date FROM accounts WHERE business_id = $1 AND customer_id = c.id)
+          <= ${bind(lastDueDate ?? 'infinity')}`;
 }

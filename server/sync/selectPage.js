@@ -7,7 +7,10 @@ const MAX_ENTRIES_PER_PAGE = 1000;
 // Further behind than this, a device gets its book sooner by a rebuild.
 const MAX_ENTRIES_BEHIND = 20_000;
 const EMPTY_LOG_HEAD = { position: 0, nonce: 0 };
-const INITIAL_PROGRESS = [0, -1, '2000-01-01', '00000000-0000-0000-0000-000000000000'];
+const OWN_RANK = 0;
+const OTHER_RANK = 1;
+const LOWEST_KEYS = ['2000-01-01', '00000000-0000-0000-0000-000000000000'];
+const INITIAL_PROGRESS = [0, OWN_RANK, ...LOWEST_KEYS];
 
 const SELECT_HEAD = prepareStatement(`
   SELECT position, nonce FROM activity WHERE business_id = $1 ORDER BY position DESC LIMIT 1`);
@@ -19,17 +22,20 @@ const SELECT_ENTRIES = prepareStatement(`
   SELECT position, nonce, action, customer_ids, rebuilds_book FROM activity
   WHERE business_id = $1 AND position > $2 ORDER BY position LIMIT ${MAX_ENTRIES_PER_PAGE}`);
 
+// As in the index accounts_by_due_date.
+const DUE_DATE = "coalesce(a.next_due_date, '2199-12-31')";
+
+const selectRankedAccounts = (rank, memberOperator) => `
+  SELECT ${rank} AS rank, ${DUE_DATE} AS due_date, c.id
+  FROM accounts a JOIN customers c ON c.business_id = $1 AND c.id = a.customer_id
+  WHERE a.business_id = $1 AND c.assigned_member_id ${memberOperator} $2
+    AND (${DUE_DATE}, a.customer_id) > ($3, $4)
+  ORDER BY due_date, a.customer_id LIMIT $5`;
+
 // The member's own accounts first, then the soonest due. A sort key that changes between two pages
 // is harmless: that write is in the activity log, which the device reads after the last page.
-const SELECT_RANKED_ACCOUNTS = `
-  SELECT rank, due_date, id FROM (
-    SELECT (c.assigned_member_id IS DISTINCT FROM $2)::integer AS rank,
-           coalesce(a.next_due_date, '2199-12-31') AS due_date, c.id
-    FROM customers c JOIN accounts a ON a.business_id = c.business_id AND a.customer_id = c.id
-    WHERE c.business_id = $1
-  ) ranked
-  WHERE (rank, due_date, id) > ($3::bigint, $4::date, $5::uuid)
-  ORDER BY rank, due_date, id LIMIT $6`;
+const SELECT_OWN_ACCOUNTS = selectRankedAccounts(OWN_RANK, '=');
+const SELECT_OTHER_ACCOUNTS = selectRankedAccounts(OTHER_RANK, 'IS DISTINCT FROM');
 
 /** Returns `{ position, nonce }` of the business's latest activity entry. */
 export async function loadLogHead(db, businessId) {
@@ -42,11 +48,22 @@ async function isCursorUsable(db, businessId, { position, nonce }, head) {
   return (await queryRow(db, SELECT_NONCE, [businessId, position]))?.nonce === nonce;
 }
 
-async function selectRebuildPage(db, { businessId, member, query }, cursor) {
+async function selectAccountsAfter(db, { businessId, member }, [rank, ...keys], limit) {
+  const select = (statement, afterKeys, rowCount) =>
+    queryRows(db, statement, [businessId, member.id, ...afterKeys, rowCount]);
+  if (rank !== OWN_RANK) return select(SELECT_OTHER_ACCOUNTS, keys, limit);
+  const ownRows = await select(SELECT_OWN_ACCOUNTS, keys, limit);
+  return [
+    ...ownRows,
+    ...(await select(SELECT_OTHER_ACCOUNTS, LOWEST_KEYS, limit - ownRows.length)),
+  ];
+}
+
+async function selectRebuildPage(db, context, cursor) {
+  const { query } = context;
   const [sentCount, ...sortKeys] = cursor.progress ?? INITIAL_PROGRESS;
   const limit = Math.max(1, Math.min(MAX_ACCOUNTS_PER_PAGE, query.maxAccounts - sentCount));
-  const values = [businessId, member.id, ...sortKeys, limit + 1];
-  const rows = await queryRows(db, SELECT_RANKED_ACCOUNTS, values);
+  const rows = await selectAccountsAfter(db, context, sortKeys, limit + 1);
   const pageRows = rows.slice(0, limit);
   const truncated = rows.length > limit && sentCount + limit >= query.maxAccounts;
   const hasNextPage = rows.length > limit && !truncated;
