@@ -1,5 +1,6 @@
 import { userInfo } from 'node:os';
 import pg from 'pg';
+import { BatchingSocket } from './BatchingSocket.js';
 
 const MAX_CONNECTIONS = 20;
 const CONNECTION_TIMEOUT_MS = 10_000;
@@ -32,6 +33,7 @@ export function createPool(databaseUrl, onError = () => {}) {
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     // Statements that are issued together share one round trip.
     pipeline: true,
+    stream: () => new BatchingSocket(),
     options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
     // Without it, a query would wait forever for the reply of a database machine that is gone.
     keepAlive: true,
