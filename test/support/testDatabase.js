@@ -6,7 +6,7 @@ import { migrateDatabase } from '../../server/database/migrateDatabase.js';
 
 const fileSettings = existsSync('.env') ? parseEnv(readFileSync('.env', 'utf8')) : {};
 
-function buildDatabaseUrl(databaseName) {
+export function buildDatabaseUrl(databaseName) {
   const url = new URL(
     process.env.DATABASE_URL ?? fileSettings.DATABASE_URL ?? 'postgres://127.0.0.1',
   );
@@ -14,7 +14,7 @@ function buildDatabaseUrl(databaseName) {
   return url.href;
 }
 
-async function runAdminStatement(statement) {
+export async function runAdminStatement(statement) {
   const pool = createPool(buildDatabaseUrl('postgres'));
   try {
     await pool.query(statement);
