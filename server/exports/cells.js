@@ -1,14 +1,10 @@
 import { formatDateTime, getBusinessDay } from '@qistwar/core/days.js';
-import { formatPhone } from '@qistwar/core/phone.js';
 
 // Excel drops a leading zero, rounds an IMEI to 3.57E+14, and reads 12E3 and 12/3 as values.
 const CONVERTED_BY_EXCEL = /^(0\d+|\d{12,}|\d+e[+-]?\d+|\d+\.\d*0|\d{1,4}([/:-]\d{1,4}){1,2})$/i;
 
 /** For khata numbers, serials and references: an apostrophe keeps Excel from converting them. */
 export const formatIdentifierCell = (text) => (CONVERTED_BY_EXCEL.test(text) ? `'${text}` : text);
-
-/** A landline gets a dash as a mobile has, without which Excel would drop its leading zero. */
-export const formatPhoneCell = (phone) => formatPhone(phone).replace(/^(0\d{2})(\d+)$/, '$1-$2');
 
 /** `yyyy-MM-dd HH:mm` in Pakistan time, which Excel reads the same way in every locale. */
 export const formatTimeCell = (instant) =>

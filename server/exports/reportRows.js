@@ -1,7 +1,7 @@
 import { formatCnic } from '@qistwar/core/cnic.js';
 import { CATEGORY_LABELS, PAYMENT_METHOD_LABELS } from '@qistwar/core/labels.js';
+import { formatPhone } from '@qistwar/core/phone.js';
 import { FORGIVEN_KIND_LABELS, REPORT_SECTION_LABELS } from '@qistwar/core/reports/sections.js';
-import { formatPhoneCell } from './cells.js';
 
 /** Returns a heading row and, for each `{ count, amount }` item, a row that starts with its label. */
 function buildBreakdownRows(items, [labelHeading, countHeading], getLabel) {
@@ -40,7 +40,7 @@ function buildTopOverdueRows({ topOverdue }) {
     ...topOverdue.map(({ name, cnic, mobile, daysLate, count, amount }) => [
       name,
       formatCnic(cnic),
-      formatPhoneCell(mobile),
+      formatPhone(mobile),
       daysLate,
       count,
       amount,

@@ -76,6 +76,10 @@ describe('phones', () => {
     assert.equal(parsePhone('0300123456'), null));
   test('a mobile is shown as it is dialled', () =>
     assert.equal(formatPhone('+923001234567'), '0300-1234567'));
+  for (const landline of ['042-35761234', '051-2345678', '0992-334455', '05811-452233']) {
+    test(`${landline} is shown with a dash after its area code`, () =>
+      assert.equal(formatPhone(parsePhone(landline)), landline));
+  }
 });
 
 describe('IMEI', () => {

@@ -1,5 +1,6 @@
 import { ROLE_LABELS } from '@qistwar/core/labels.js';
-import { createLabelFormatter, formatFlagCell, formatPhoneCell, formatTimeCell } from '../cells.js';
+import { formatPhone } from '@qistwar/core/phone.js';
+import { createLabelFormatter, formatFlagCell, formatTimeCell } from '../cells.js';
 import { selectFilePath, selectMemberName } from './expressions.js';
 
 export const BUSINESS = {
@@ -8,7 +9,7 @@ export const BUSINESS = {
   columns: [
     ['Name', 't.name'],
     ['City', 't.city'],
-    ['Phone', 't.phone', formatPhoneCell],
+    ['Phone', 't.phone', formatPhone],
     ['Logo', selectFilePath('t.logo_file_id')],
     ['Default markup %', 't.default_markup_pct'],
     ['Agreement terms', 't.agreement_terms'],
@@ -24,7 +25,7 @@ export const TEAM = {
   sortKeys: ['t.id'],
   columns: [
     ['Name', 't.name'],
-    ['E-mail', '(SELECT email FROM users WHERE id = t.user_id AND t.active)'],
+    ['Email', '(SELECT email FROM users WHERE id = t.user_id AND t.active)'],
     ['Role', 't.role', createLabelFormatter(ROLE_LABELS)],
     ['In the team', 't.active', formatFlagCell],
     ['Joined', 't.created_at', formatTimeCell],

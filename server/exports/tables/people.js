@@ -1,13 +1,14 @@
 import { formatCnic } from '@qistwar/core/cnic.js';
-import { formatPhoneCell, formatTimeCell } from '../cells.js';
+import { formatPhone } from '@qistwar/core/phone.js';
+import { formatTimeCell } from '../cells.js';
 import { selectFilePath, selectMemberName } from './expressions.js';
 
 const PERSON_COLUMNS = [
   ['Name', 't.name'],
   ["Father's name", 't.father_name'],
   ['CNIC', 't.cnic', formatCnic],
-  ['Mobile', 't.mobile', formatPhoneCell],
-  ['Other phone', 't.alt_phone', formatPhoneCell],
+  ['Mobile', 't.mobile', formatPhone],
+  ['Other phone', 't.alt_phone', formatPhone],
   ['Address', 't.address'],
   ['Occupation', 't.occupation'],
   ['Monthly income', 't.monthly_income'],

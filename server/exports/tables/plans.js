@@ -5,11 +5,11 @@ import {
   PLAN_EVENT_LABELS,
   PLAN_STATUS_LABELS,
 } from '@qistwar/core/labels.js';
+import { formatPhone } from '@qistwar/core/phone.js';
 import {
   createLabelFormatter,
   formatFlagCell,
   formatIdentifierCell,
-  formatPhoneCell,
   formatTimeCell,
 } from '../cells.js';
 import { joinById, selectFilePath, selectMemberName } from './expressions.js';
@@ -18,7 +18,7 @@ import { joinById, selectFilePath, selectMemberName } from './expressions.js';
 export const SALE_COLUMNS = [
   ['Customer', 'c.name'],
   ['CNIC', 'c.cnic', formatCnic],
-  ['Mobile', 'c.mobile', formatPhoneCell],
+  ['Mobile', 'c.mobile', formatPhone],
   ['Khata number', 'p.khata_number', formatIdentifierCell],
   ['Product', 'p.product_name'],
 ];

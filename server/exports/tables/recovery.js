@@ -1,5 +1,6 @@
+import { formatPhone } from '@qistwar/core/phone.js';
 import { VISIT_OUTCOME_LABELS } from '@qistwar/core/rounds/visits.js';
-import { createLabelFormatter, formatPhoneCell, formatTimeCell } from '../cells.js';
+import { createLabelFormatter, formatTimeCell } from '../cells.js';
 import { selectMemberName } from './expressions.js';
 
 export const REMINDERS = {
@@ -10,7 +11,7 @@ export const REMINDERS = {
     ['Sent by', selectMemberName('t.sent_by')],
     ['Kind', 't.kind'],
     ['Channel', 't.channel'],
-    ['Mobile', 't.mobile', formatPhoneCell],
+    ['Mobile', 't.mobile', formatPhone],
     ['Message', 't.text'],
     ['Customer ID', 't.customer_id'],
   ],
