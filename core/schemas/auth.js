@@ -10,7 +10,7 @@ const MAX_PASSWORD_LENGTH = 200;
 const MAX_EMAIL_LENGTH = 254;
 const MAX_TOKEN_LENGTH = 1000;
 const CODE_PATTERN = new RegExp(`^[A-Z0-9]{${CODE_LENGTH}}$`);
-const EMAIL_MESSAGE = 'Enter an e-mail address, like name@example.com.';
+const EMAIL_MESSAGE = 'Enter an email address, like name@example.com.';
 
 export const emailField = v.pipe(
   v.string(EMAIL_MESSAGE),
@@ -65,7 +65,7 @@ export const forgotPasswordSchema = v.object({ email: emailField });
 
 export const resetPasswordSchema = v.object({
   email: emailField,
-  code: createCodeField('the code in the e-mail'),
+  code: createCodeField('the code in the email'),
   password: newPasswordField,
 });
 

@@ -25,7 +25,7 @@ export async function signUp(context) {
       [randomUUID(), body.email, body.name, passwordHash, now],
     );
     if (!user) {
-      const message = 'An account with this e-mail already exists. Sign in instead.';
+      const message = 'An account with this email already exists. Sign in instead.';
       throw new HttpError(409, 'email_exists', message, { email: message });
     }
     return startSession(db, context, user.id);
@@ -42,7 +42,7 @@ async function findUserByCredentials(pool, email, password) {
 }
 
 function createWrongCredentialsError() {
-  return new HttpError(401, 'wrong_credentials', 'The e-mail or password is wrong.');
+  return new HttpError(401, 'wrong_credentials', 'The email or password is wrong.');
 }
 
 export async function signIn(context) {

@@ -10,7 +10,7 @@ const BODY = html`
   <p><a class="button" href="/settings/delete-account">Sign in and delete</a></p>
   <h2>If you own a business</h2>
   <p>
-    Every owner gets an e-mail, and the app shows a countdown. For ${DELETION_DELAY_DAYS} days
+    Every owner gets an email, and the app shows a countdown. For ${DELETION_DELAY_DAYS} days
     everything keeps working, and any owner can withdraw the request. Then your login and all the
     business's customers, guarantors, plans, payments, agreements, photos and history are deleted
     for good.
@@ -21,7 +21,7 @@ const BODY = html`
     that you made. You can then delete your login too.
   </p>
   <h2>If you have no business</h2>
-  <p>Your login, with your e-mail address, password and devices, is deleted at once.</p>
+  <p>Your login, with your email address, password and devices, is deleted at once.</p>
   <h2>Backups</h2>
   <p>Deleted data stays in the server's backups until those are replaced.</p>
 `;

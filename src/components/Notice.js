@@ -21,7 +21,7 @@ export function Notice({ tone = 'primary', icon, title, message, className, chil
       className={twMerge('gap-3 rounded-xl p-3', TONES[tone].tint, className)}
     >
       <View className="flex-row gap-2.5">
-        <Icon name={icon ?? TONE_ICONS[tone]} tone={tone} />
+        <Icon name={icon ?? TONE_ICONS[tone]} tone={tone} className="h-5 justify-center" />
         <View className="flex-1 gap-0.5">
           {title ? (
             <Text variant="label" tone={tone} className="font-semibold">

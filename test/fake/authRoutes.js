@@ -19,7 +19,7 @@ function startSession({ usersByAccessToken, usersByRefreshToken }, user) {
 function signUp(context) {
   const { users, body } = context;
   if (users.some(({ email }) => email === body.email)) {
-    const message = 'An account with this e-mail already exists. Sign in instead.';
+    const message = 'An account with this email already exists. Sign in instead.';
     throw createConflictError('email_exists', 'email', message);
   }
   const user = { id: randomUUID(), ...body, member: null, shop: null };
@@ -31,7 +31,7 @@ function signIn(context) {
   const { users, body } = context;
   const user = users.find(({ email }) => email === body.email);
   if (user?.password !== body.password) {
-    throw new HttpError(401, 'wrong_credentials', 'The e-mail or password is wrong.');
+    throw new HttpError(401, 'wrong_credentials', 'The email or password is wrong.');
   }
   return startSession(context, user);
 }

@@ -54,7 +54,7 @@ export function DueAccountCard({ installment, showsArrears = false, isInPanel = 
     >
       {customer.arrears > 0 && (
         <NoteLine icon="wallet-outline">
-          Total arrears {formatRupees(customer.arrears)} of {formatRupees(customer.balance)}
+          {formatRupees(customer.arrears)} overdue of {formatRupees(customer.balance)} owed
         </NoteLine>
       )}
       <FollowUpNotes followUp={installment} today={today} />

@@ -2,7 +2,7 @@ export const routes = [
   {
     name: 'ImportRegister',
     path: 'import',
-    title: 'Import register',
+    title: 'Import your register',
     access: 'manageBusiness',
     loadScreen: () => import('../../screens/imports/ImportRegisterScreen.js'),
   },

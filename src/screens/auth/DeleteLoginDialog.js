@@ -26,7 +26,7 @@ export function DeleteLoginDialog({ onClose }) {
       icon="trash-outline"
       tone="danger"
       title="Delete your account?"
-      message="Your e-mail address and password are erased at once. This cannot be undone."
+      message="Your email address and password are erased at once. This cannot be undone."
     >
       <PasswordField form={form} name="password" label="Password" />
       <SubmitButton form={form} variant="danger" title="Delete account" />

@@ -17,7 +17,7 @@ export function ResetPasswordScreen({ navigation, route }) {
 
   return (
     <AuthPage
-      title="Check your e-mail"
+      title="Check your email"
       message="If this address has an account, we have sent it a code. Look in spam too."
     >
       <EmailField form={form} name="email" label="Email" autoComplete="username" nextField="code" />

@@ -20,7 +20,7 @@ export function StepPage({ flow, icon, tone, title, description, footer, childre
 
   return (
     <Screen
-      title="Import register"
+      title="Import your register"
       subtitle={joinDetails([
         `Step ${stepIndex + 1} of ${STEPS.length}`,
         stepIndex > 0 && upload.file.name,

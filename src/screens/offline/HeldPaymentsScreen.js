@@ -39,6 +39,7 @@ export function HeldPaymentsScreen() {
         empty={
           <EmptyState
             icon="checkmark-done-outline"
+            tone="success"
             title={status === 'held' ? 'Nothing to review' : 'Nothing resolved yet'}
             message="A payment taken offline that no longer fits its plan waits here for the owner."
           />

@@ -40,7 +40,7 @@ export function PayerSearch({ onPick }) {
       toolbar={
         <SearchField
           label="Search customers"
-          placeholder="Name, CNIC, phone, khata"
+          placeholder="Name, CNIC, phone, khata, IMEI"
           autoFocus
           {...fieldProps}
           {...keyboardProps}

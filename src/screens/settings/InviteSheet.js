@@ -27,11 +27,11 @@ function buildEmailNotice({ email, emailStatus }) {
     sent: { tone: 'success', message: `Sent to ${email}.` },
     pending: {
       tone: 'warning',
-      message: `The e-mail to ${email} is delayed. Send the code by SMS too.`,
+      message: `The email to ${email} is delayed. Send the code by SMS too.`,
     },
     failed: {
       tone: 'warning',
-      message: `The e-mail to ${email} could not be sent. Send the code by SMS or copy it.`,
+      message: `The email to ${email} could not be sent. Send the code by SMS or copy it.`,
     },
   };
   return noticeByStatus[emailStatus];

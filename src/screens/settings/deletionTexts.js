@@ -9,7 +9,7 @@ export const DELETION_TEXTS = {
     consequences: [
       `After ${DELETION_DELAY_DAYS} days, all customers, plans, payments, agreements and photos are deleted for good, and so is your login.`,
       'Until then everything keeps working, and you can change your mind.',
-      'Every owner gets an e-mail, and the whole team sees a countdown.',
+      'Every owner gets an email, and the whole team sees a countdown.',
     ],
   },
   membership: {

@@ -17,7 +17,7 @@ export function listBusinessLinks(business) {
       value: `${business.defaultMarkupPct}%`,
     },
     { screen: 'AgreementTerms', icon: 'document-text-outline', title: 'Agreement terms' },
-    { screen: 'MessageTemplates', icon: 'logo-whatsapp', title: 'Message templates' },
+    { screen: 'MessageTemplates', icon: 'logo-whatsapp', title: 'WhatsApp messages' },
   ].map((link) => ({ ...link, access: 'manageBusiness' }));
 }
 
@@ -26,7 +26,7 @@ export const TEAM_LINKS = [
     screen: 'Team',
     icon: 'people-outline',
     title: 'Team',
-    subtitle: 'Invite staff and recovery agents',
+    subtitle: 'Invite staff and agents',
     access: 'manageBusiness',
   },
   {
