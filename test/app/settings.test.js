@@ -2,6 +2,8 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { createLocalPush } from '../../dev/services/localPush.js';
 import { createLocalSubscriptions } from '../../dev/services/localSubscriptions.js';
+import { createClientId } from '../../src/services/clientId.js';
+import { saveChange } from '../../src/stores/saveChange.js';
 import { fillFields, pressButton, pressControl } from './support/actions.js';
 import { createFakeShop, getCurrentRoute, renderApp } from './support/renderApp.js';
 
@@ -166,6 +168,17 @@ describe('deletion', () => {
   test("a staff member's request leads to business set-up", async () => {
     await requestDeletion(await shop.addMember('staff'), 'Leave business');
     await expectText('Set up your business');
+  });
+
+  test('a member cannot leave with a change that is not sent', async () => {
+    const { id: customerId } = await shop.addCustomer();
+    await renderApp({ api, user: await shop.addMember('recovery'), route: 'DeleteAccount' });
+    api.setOffline(true);
+    const body = { clientId: createClientId(), customerId, text: 'Please pay' };
+    await act(() => saveChange({ path: '/reminders', body }));
+    await fillFields({ 'Your password': 'any password' });
+    await pressButton('Leave business');
+    await expectText(/has 1 change not sent yet/);
   });
 });
 

@@ -1,6 +1,5 @@
 import { formatCount } from '@qistwar/core/labels.js';
-import { device } from '../../stores/device.js';
-import { isPending } from '../../stores/outbox/outboxItem.js';
+import { countPendingChanges } from '../../stores/outbox/countPendingChanges.js';
 import { signOut } from '../../stores/sessionActions.js';
 import { confirmAction } from '../confirmAction.js';
 
@@ -26,6 +25,5 @@ function buildQuestion(pendingCount) {
 
 /** Asks, with a warning if the Outbox holds changes, and then signs out. */
 export async function confirmSignOut() {
-  const pendingCount = device.getWorkspace().outbox.getItems().filter(isPending).length;
-  if (await confirmAction(buildQuestion(pendingCount))) await signOut();
+  if (await confirmAction(buildQuestion(countPendingChanges()))) await signOut();
 }

@@ -1,4 +1,6 @@
 import { getDeletionScope } from '@qistwar/core/deletion.js';
+import { RuleError } from '@qistwar/core/errors.js';
+import { formatCount } from '@qistwar/core/labels.js';
 import { deleteRequestSchema } from '@qistwar/core/schemas/auth.js';
 import { View } from 'react-native';
 import { Button } from '../../components/Button.js';
@@ -9,10 +11,19 @@ import { useSchemaForm } from '../../components/form/useSchemaForm.js';
 import { Screen } from '../../components/Screen.js';
 import { DeletionNotice } from '../../components/settings/DeletionNotice.js';
 import { Text } from '../../components/Text.js';
+import { countPendingChanges } from '../../stores/outbox/countPendingChanges.js';
 import { saveProfileChange } from '../../stores/saveProfileChange.js';
 import { useSessionStore } from '../../stores/sessionStore.js';
 import { DELETION_TEXTS } from './deletionTexts.js';
 import { SettingsForm } from './SettingsForm.js';
+
+/** A former member cannot send what is still in the Outbox, and that may be cash they took. */
+function validateEmptyOutbox() {
+  const pendingCount = countPendingChanges();
+  if (pendingCount === 0) return;
+  const message = `This device has ${formatCount(pendingCount, 'change')} not sent yet. You can leave once the shop has everything.`;
+  throw new RuleError('changes_pending', message);
+}
 
 export function DeleteAccountScreen({ navigation }) {
   const { member, business } = useSessionStore();
@@ -25,6 +36,7 @@ export function DeleteAccountScreen({ navigation }) {
   });
 
   async function requestDeletion({ password }) {
+    if (scope === 'membership') validateEmptyOutbox();
     const isConfirmed = await confirmAction({
       title: `${actionLabel}?`,
       message: confirmation,
