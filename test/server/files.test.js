@@ -20,6 +20,16 @@ const uploadAndDownload = async (content) =>
   owner.request('get', (await sendUpload(content)).body.url);
 
 describe('an upload', () => {
+  test('cannot be the logo if it is a PDF', async () => {
+    const { url } = (await sendUpload('%PDF-1.4')).body;
+    assertRefusal(
+      await owner.request('patch', '/business', { logoUrl: url }),
+      422,
+      'invalid_input',
+      'logoUrl',
+    );
+  });
+
   test('loses its EXIF data', async () => {
     const photo = await createImage()
       .withExif({ IFD3: { GPSLatitude: '31/1 32/1 0/1' } })
