@@ -10,8 +10,10 @@ const BODY = html`
   <h2>What is stored</h2>
   <ul>
     <li>
-      <strong>Your login:</strong> your name, your e-mail address, a hash of your password, and the
-      kind of each device that you are signed in on, with when it was last used.
+      <strong>Your login:</strong> your name, your email address, a hash of your password, and the
+      kind of each device that you are signed in on, with when it was last used. To stop password
+      guessing, a one-way hash of your email and network address is kept for 30 days after a
+      sign-in.
     </li>
     <li>
       <strong>Your business:</strong> its name, city, phone, logo, settings and team, and a log of
@@ -27,7 +29,7 @@ const BODY = html`
   <p>
     Only the members of that business, as far as their role allows. Recovery agents do not see CNIC
     photos, income or agreements. Risk scores and blacklists are never shared between businesses.
-    Qistwar shows no advertising, has no trackers and sells no data. Your e-mail address goes to a
+    Qistwar shows no advertising, has no trackers and sells no data. Your email address goes to a
     mail server only to send you invites, reset codes and deletion notices.
   </p>
   <h2>On your device</h2>
