@@ -1,16 +1,17 @@
 const androidPreset = require('jest-expo/android/jest-preset');
 
 const [, babelOptions] = androidPreset.transform['\\.[jt]sx?$'];
+const configFile = require.resolve('./test/app/support/babel.config.cjs');
 
 module.exports = {
   preset: 'jest-expo/android',
   roots: ['<rootDir>/test/app'],
   setupFilesAfterEnv: ['<rootDir>/test/app/support/setup.js'],
-  // The default leaves one core idle, which is half of a small CI machine.
-  maxWorkers: 2,
+  // With a cold cache, a second worker would compile the same libraries again.
+  maxWorkers: 1,
+  workerIdleMemoryLimit: '1GB',
   testTimeout: 60_000,
   transform: {
-    // Jest runs the app as CommonJS, where the routes' `import()` calls need a transform.
-    '\\.[jt]sx?$': ['babel-jest', { ...babelOptions, plugins: ['dynamic-import-node'] }],
+    '\\.[jt]sx?$': ['babel-jest', { ...babelOptions, configFile }],
   },
 };

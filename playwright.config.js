@@ -29,6 +29,8 @@ export default defineConfig({
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
+  // Node runs the server as it is, so Playwright need not compile it.
+  build: { external: ['**/core/**', '**/server/**'] },
   use: {
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',

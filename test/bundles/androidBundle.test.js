@@ -12,7 +12,7 @@ test('the Android bundle compiles and holds no file from dev/, test/ or server/'
   runExpo(
     'export',
     '--platform=android',
-    '--max-workers=2',
+    '--max-workers=1',
     '--source-maps',
     `--output-dir=${OUTPUT_DIRECTORY}`,
     ...BYTECODE_FLAGS,

@@ -27,6 +27,8 @@ export async function runAdminStatement(statement) {
 export async function createTestDatabase() {
   const databaseName = `qistwar_test_${randomBytes(6).toString('hex')}`;
   await runAdminStatement(`CREATE DATABASE ${databaseName}`);
+  // The data need not survive a crash, so a commit need not wait for the disk.
+  await runAdminStatement(`ALTER DATABASE ${databaseName} SET synchronous_commit = off`);
   const databaseUrl = buildDatabaseUrl(databaseName);
   const pool = createPool(databaseUrl);
 

@@ -1,5 +1,9 @@
-import { AxeBuilder } from '@axe-core/playwright';
+import { readFileSync } from 'node:fs';
 import { expect } from '@playwright/test';
+
+const AXE_SOURCE = readFileSync(new URL(import.meta.resolve('axe-core/axe.min.js')), 'utf8');
+// A document preview is a sandboxed iframe, in which axe cannot run.
+const AXE_OPTIONS = { iframes: false, resultTypes: ['violations'] };
 
 /** Finds a field on the visible screen. The screens beneath it in the stack stay in the DOM. */
 export function getField(page, label) {
@@ -29,11 +33,11 @@ export async function openTab(page, name) {
 
 /** Fails on any serious or critical axe violation in the page as it stands. */
 export async function expectAccessible(page) {
-  // A document preview is a sandboxed iframe, in which axe cannot run.
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ iframes: false })
-    .analyze();
+  if (!(await page.evaluate(() => 'axe' in globalThis))) await page.evaluate(AXE_SOURCE);
+  const violations = await page.evaluate(
+    async (options) => (await globalThis.axe.run(options)).violations,
+    AXE_OPTIONS,
+  );
   const seriousViolations = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) =>
