@@ -20,10 +20,14 @@ export const runCleanups = once(async () => {
   if (errors.length > 0) throw new AggregateError(errors, 'Cleanup failed');
 });
 
-// The test runner calls no `after` hook in an interrupted run.
-for (const signal of ['SIGINT', 'SIGTERM']) {
-  process.on(signal, () => runCleanups().finally(() => process.exit(1)));
+function exitAfterCleanups() {
+  // The test runner has exited, and a write to its pipe would end this process too early.
+  process.stdout.on('error', () => {});
+  runCleanups().finally(() => process.exit(1));
 }
+
+// An interrupted run calls no `after` hook.
+process.on('SIGINT', exitAfterCleanups).on('SIGTERM', exitAfterCleanups);
 
 export async function createTemporaryDirectory(prefix) {
   const directory = await mkdtemp(path.join(tmpdir(), prefix));

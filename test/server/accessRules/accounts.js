@@ -38,6 +38,7 @@ export const accountRules = {
   'PATCH /me': { allow: SIGNED_IN, prepare: () => ({ body: { name: 'New Name' } }) },
   'POST /me/password': {
     allow: SIGNED_IN,
+    changesCaller: true,
     prepare: (_, { password }) => ({ body: { currentPassword: password, newPassword: password } }),
   },
   'GET /me/devices': { allow: SIGNED_IN },

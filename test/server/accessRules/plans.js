@@ -36,12 +36,21 @@ export const planRules = {
   'GET /plans/:id': { allow: ALL_ROLES, prepare: preparePlanRequest('') },
   'PATCH /plans/:id': {
     allow: COUNTER_ROLES,
+    async prepare(shop) {
+      const { id } = await shop.addGuarantor();
+      return {
+        path: `/plans/${(await shop.addPlan()).id}`,
+        body: { guarantorIds: [id], guarantorRelations: { [id]: 'Cousin' } },
+      };
+    },
+  },
+  'POST /plans/:id/close': {
+    allow: OWNER,
     prepare: async (shop) => ({
-      path: `/plans/${(await shop.addPlan()).id}`,
-      body: { guarantorIds: [(await shop.addGuarantor()).id] },
+      path: `/plans/${(await shop.addPlan()).id}/close`,
+      body: { kind: 'settled', reason: 'Paid early', payment: buildPaymentInput({ amount: 500 }) },
     }),
   },
-  'POST /plans/:id/close': { allow: OWNER, prepare: preparePlanRequest('/close', WRITE_OFF) },
   'POST /plans/:id/cancel': {
     allow: OWNER,
     prepare: preparePlanRequest('/cancel', { reason: 'Returned', refund: 500 }),
