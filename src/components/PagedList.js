@@ -20,6 +20,7 @@ export function PagedList({
   renderItem,
   empty,
   header,
+  footer,
   keyExtractor = getItemId,
   width = 'content',
   resetKey,
@@ -54,6 +55,7 @@ export function PagedList({
           {query.hasMore && (
             <ActivityIndicator aria-label="Loading more" color={colors.primary.DEFAULT} />
           )}
+          {footer ? <View className={twMerge('gap-3 py-3', columnClasses)}>{footer}</View> : null}
         </View>
       }
       onEndReached={query.hasMore ? query.loadMore : undefined}

@@ -26,7 +26,7 @@ test('Acceptance check 5: Overdue', async ({ page, shop, server }) => {
 
   const card = getCard(page, 'Imran Yousaf');
   await expect(card).toContainText('1 day late');
-  await expect(card).toContainText('Total arrears Rs 10,000');
+  await expect(card).toContainText('Rs 10,000 overdue of');
   await expect(getButton(card, 'Call Tariq Mehmood')).toBeVisible();
   await expectAccessible(page);
   await card.getByText('Imran Yousaf').click();
@@ -108,6 +108,9 @@ test('a round is worked offline and its cash balances', async ({
   const bookDownloaded = page.waitForRequest(/sync\/changes.*since=/);
   await signIn(page, agent);
   await expect(page.getByText('0 of 3 done')).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Collect from/ }).first()).toBeInViewport({
+    ratio: 1,
+  });
   await bookDownloaded;
   await page.context().setOffline(true);
 
@@ -122,6 +125,7 @@ test('a round is worked offline and its cash balances', async ({
   await getButton(page, 'Save promise').click();
   await expect(page.getByText('3 of 3 done')).toBeVisible();
   await expect(page.getByText('Offline – 3 changes pending')).toBeVisible();
+  await expect(getButton(page, 'Cash in hand Rs 20,000 pending Rs 20,000')).toBeVisible();
 
   await page.context().setOffline(false);
   await getButton(ownerPage, 'Back').click();

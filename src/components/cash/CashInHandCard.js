@@ -7,33 +7,37 @@ import { Money } from '../Money.js';
 import { useCashBalances } from './useCashBalances.js';
 
 function describeStatus({ unsentAmount, pendingAmount, isOwn }) {
-  if (isOwn && unsentAmount > 0) return `And ${formatRupees(unsentAmount)} not sent yet`;
+  if (isOwn && unsentAmount > 0) return `${formatRupees(unsentAmount)} pending`;
   if (pendingAmount > 0)
-    return `${formatRupees(pendingAmount)} ${isOwn ? 'waiting for the owner' : 'to confirm'}`;
+    return `${formatRupees(pendingAmount)} ${isOwn ? 'unconfirmed' : 'to confirm'}`;
   return null;
 }
 
-/** Home's line for a member's own cash, or for an owner the team's. A lone owner has none. */
-export function CashInHandCard() {
+/**
+ * Home's line for a member's own cash, or for an owner the team's. A lone owner has none.
+ * With `isNested` it is a short row for use inside another card.
+ */
+export function CashInHandCard({ isNested = false }) {
   const navigation = useNavigation();
   const { ownBalance, otherBalances, unsentAmount } = useCashBalances();
   const isOwn = Boolean(ownBalance);
   const balances = isOwn ? [ownBalance] : otherBalances;
   if (balances.length === 0) return null;
 
-  return (
-    <Card bodyClassName="py-1">
-      <ListRow
-        icon="wallet-outline"
-        title={isOwn ? 'Cash in hand' : 'Team cash'}
-        subtitle={describeStatus({
-          unsentAmount,
-          pendingAmount: sumBy(balances, 'pendingAmount'),
-          isOwn,
-        })}
-        right={<Money amount={sumBy(balances, 'inHand')} variant="strong" />}
-        onPress={() => navigation.navigate('Cash')}
-      />
-    </Card>
+  const heldAmount = sumBy(balances, 'inHand') + (isOwn ? unsentAmount : 0);
+  const row = (
+    <ListRow
+      icon={isNested ? undefined : 'wallet-outline'}
+      className={isNested && '-mb-3 border-t border-line'}
+      title={isOwn ? 'Cash in hand' : 'Team cash'}
+      subtitle={describeStatus({
+        unsentAmount,
+        pendingAmount: sumBy(balances, 'pendingAmount'),
+        isOwn,
+      })}
+      right={<Money amount={heldAmount} variant="strong" />}
+      onPress={() => navigation.navigate('Cash')}
+    />
   );
+  return isNested ? row : <Card bodyClassName="py-1">{row}</Card>;
 }

@@ -55,6 +55,7 @@ export function RoundCard({ item, today }) {
   const isOwing = customer.amountDue > 0 || item.amountToCollect > 0;
   const showsAmountDue =
     customer.amountDue > 0 && (item.paidToday > 0 || progress.amount !== customer.amountDue);
+  const spansPlans = !item.isDone && item.paymentAmount < item.amountToCollect;
   const caption = joinDetails([
     isOwing && oldestUnpaid.plan.productName,
     item.reason === 'broken_promise' && customer.area,
@@ -69,6 +70,11 @@ export function RoundCard({ item, today }) {
     >
       {isOwing && customer.address && (
         <NoteLine icon="location-outline">{customer.address}</NoteLine>
+      )}
+      {spansPlans && (
+        <NoteLine icon="layers-outline" tone="warning">
+          More than one plan: record {formatRupees(item.paymentAmount)} first, then the rest
+        </NoteLine>
       )}
       {showsAmountDue && (
         <NoteLine icon="wallet-outline">Total due: {formatRupees(customer.amountDue)}</NoteLine>

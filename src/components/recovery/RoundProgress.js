@@ -1,7 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { usePermission } from '../../hooks/usePermission.js';
-import { Button } from '../Button.js';
 import { Card } from '../Card.js';
 import { Money } from '../Money.js';
 import { Notice } from '../Notice.js';
@@ -17,25 +15,11 @@ function Figure({ label, amount, tone }) {
   );
 }
 
-/** How far along the round for `filter` is, with the way to its run sheet. */
-export function RoundProgress({ round, filter }) {
-  const navigation = useNavigation();
+export function RoundProgress({ round, children, ...cardProps }) {
   const collectedLabel = usePermission('viewAllReports') ? 'Collected' : 'You collected';
   const accountCount = round.items.length;
   return (
-    <Card
-      title="Today's round"
-      action={
-        <Button
-          title="Run sheet"
-          icon="print-outline"
-          variant="ghost"
-          size="small"
-          className="-mr-3"
-          onPress={() => navigation.navigate('RunSheet', filter)}
-        />
-      }
-    >
+    <Card bodyClassName="gap-2 py-3" {...cardProps}>
       <View className="flex-row flex-wrap gap-3">
         <Figure label="Still to collect" amount={round.remainingAmount} tone="primary" />
         <Figure label={collectedLabel} amount={round.collectedAmount} tone="success" />
@@ -51,6 +35,7 @@ export function RoundProgress({ round, filter }) {
           {round.doneCount} of {accountCount} done
         </Text>
       </View>
+      {children}
       {round.isTruncated && (
         <Notice
           tone="warning"

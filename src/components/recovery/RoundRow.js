@@ -16,7 +16,7 @@ function GroupHeading({ group: { key, title, items } }) {
     <View className="mt-2 flex-row items-baseline gap-3">
       <Text
         role="heading"
-        aria-level={3}
+        aria-level={2}
         variant="strong"
         tone={key === 'broken' ? 'danger' : undefined}
         className="flex-1"

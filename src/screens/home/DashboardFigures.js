@@ -6,14 +6,14 @@ import { FigureGrid } from '../../components/FigureGrid.js';
 import { usePermission } from '../../hooks/usePermission.js';
 import { useToday } from '../../hooks/useToday.js';
 
-export function DashboardFigures({ dashboard }) {
+export function DashboardFigures({ dashboard, wideColumnCount }) {
   const { dueToday, overdueTotal, collectedToday, activePlans, pendingAmount } = dashboard;
   const navigation = useNavigation();
   const today = useToday();
   const collectorCaption = usePermission('viewAllReports') ? 'By the whole team' : 'By you';
 
   return (
-    <FigureGrid>
+    <FigureGrid wideColumnCount={wideColumnCount}>
       <FigureCard
         label="Due today"
         value={formatRupees(dueToday.amount)}

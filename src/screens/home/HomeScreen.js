@@ -8,13 +8,14 @@ import { DeletionNotice } from '../../components/settings/DeletionNotice.js';
 import { useQuery } from '../../hooks/useQuery.js';
 import { useToday } from '../../hooks/useToday.js';
 import { useSessionStore } from '../../stores/sessionStore.js';
+import { AgentHome } from './AgentHome.js';
 import { DashboardFigures } from './DashboardFigures.js';
+import { FindCustomerButton } from './FindCustomerButton.js';
 import { FirstCustomerCard } from './FirstCustomerCard.js';
 import { QuickActions } from './QuickActions.js';
 import { TodaysWork } from './TodaysWork.js';
 
-export function HomeScreen() {
-  const { business, member } = useSessionStore();
+function ShopHome({ business, member }) {
   const today = useToday();
   const query = useQuery('/dashboard');
 
@@ -24,6 +25,7 @@ export function HomeScreen() {
       width="wide"
       title={business.name}
       subtitle={joinDetails([formatDay(today), member.name])}
+      right={query.data?.hasCustomers && <FindCustomerButton />}
       onRefresh={query.refresh}
       isRefreshing={query.isRefreshing}
     >
@@ -36,10 +38,16 @@ export function HomeScreen() {
             <DashboardFigures dashboard={dashboard} />
             {dashboard.hasCustomers && <QuickActions />}
             {dashboard.hasCustomers && <CashInHandCard />}
-            {dashboard.hasCustomers && <TodaysWork role={member.role} />}
+            {dashboard.hasCustomers && <TodaysWork />}
           </>
         )}
       </QueryView>
     </Screen>
   );
+}
+
+export function HomeScreen() {
+  const { business, member } = useSessionStore();
+  if (member.role === 'recovery') return <AgentHome member={member} />;
+  return <ShopHome business={business} member={member} />;
 }

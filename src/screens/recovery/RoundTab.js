@@ -1,19 +1,21 @@
-import { PagedList } from '../../components/PagedList.js';
+import { RoundList } from '../../components/recovery/RoundList.js';
 import { RoundProgress } from '../../components/recovery/RoundProgress.js';
-import { EmptyRound, listRoundRows, RoundRow } from '../../components/recovery/RoundRow.js';
-import { useQuery } from '../../hooks/useQuery.js';
+import { RunSheetButton } from '../../components/recovery/RunSheetButton.js';
 
 export function RoundTab({ filter, emptyAction }) {
-  const query = useQuery('/round', filter);
-  const round = query.data;
-  const rows = listRoundRows(round?.items ?? []);
   return (
-    <PagedList
-      query={{ ...query, items: rows }}
-      resetKey={JSON.stringify(filter)}
-      header={rows.length > 0 && <RoundProgress round={round} filter={filter} />}
-      empty={<EmptyRound {...emptyAction} />}
-      renderItem={(row) => <RoundRow row={row} today={round.date} />}
+    <RoundList
+      filter={filter}
+      emptyAction={emptyAction}
+      renderHeader={(round) =>
+        round && (
+          <RoundProgress
+            round={round}
+            title="Today's round"
+            action={<RunSheetButton filter={filter} variant="ghost" className="-mr-3" />}
+          />
+        )
+      }
     />
   );
 }
