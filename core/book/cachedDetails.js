@@ -1,6 +1,8 @@
 import differenceBy from 'lodash/differenceBy.js';
+import sumBy from 'lodash/sumBy.js';
 import { describeBookPlan } from './details.js';
 import { summarizeAccount } from './figures.js';
+import { readBookGuarantor } from './guarantorList.js';
 import { addLocalPayment } from './localChanges.js';
 
 // For an account that is not in the book but was opened while online. The server's response lists
@@ -19,4 +21,17 @@ export function addPaymentsToCachedCustomer(customer, localPayments, today) {
   const plans = customer.plans.map((plan) => addPaymentsToCachedPlan(plan, localPayments, today));
   const unclosedPlans = plans.filter((plan) => !plan.closure);
   return { ...customer, ...summarizeAccount({ plans: unclosedPlans }, today), plans };
+}
+
+/** Returns a guarantor as the server gave them, with the book's amounts for the accounts it holds. */
+export function updateCachedGuarantor(guarantor, book) {
+  const bookCustomers = readBookGuarantor(book, guarantor.id)?.customers ?? [];
+  const customers = guarantor.customers.map((customer) => {
+    if (!book.accounts.has(customer.id)) return customer;
+    return {
+      ...customer,
+      atStake: bookCustomers.find(({ id }) => id === customer.id)?.atStake ?? 0,
+    };
+  });
+  return { ...guarantor, customers, totalAtStake: sumBy(customers, 'atStake') };
 }

@@ -39,6 +39,8 @@ export function mergeChanges(previousBook, pages, { memberId, maxAccounts, today
     book.isPartial ||= page.truncated;
     book.cursor = page.cursor;
     book.collected = page.collected;
+    book.cashBalance = page.cashBalance;
+    book.clockSample = page.clockSample;
     book.members = page.members ?? book.members;
   }
 

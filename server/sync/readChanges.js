@@ -1,6 +1,7 @@
 import { packAccount } from '@qistwar/core/book/accountFormat.js';
 import { encodeColumns } from '@qistwar/core/book/columns.js';
 import difference from 'lodash/difference.js';
+import { getVisibleMemberId, loadCashBalances } from '../cash/cashBalances.js';
 import { getCollectorId, SELECT_COLLECTED_AMOUNT } from '../dashboard/collections.js';
 import { prepareStatement, queryRow, queryRows } from '../database/query.js';
 import { readSnapshot } from '../database/runTransaction.js';
@@ -26,19 +27,25 @@ async function loadCollected(db, { businessId, member, today }) {
   return { date: today, amount };
 }
 
+async function loadOwnCashBalance(db, { businessId, member }) {
+  const memberId = getVisibleMemberId(member);
+  return memberId && (await loadCashBalances(db, businessId, memberId))[0];
+}
+
 /**
  * Returns one page of GET /sync/changes from one snapshot. After a page with `more` false, the
- * device's book, `collected` and `recordedClientIds` therefore all describe the same instant.
+ * device's book, `collected`, `cashBalance` and `recordedClientIds` therefore describe one instant.
  */
 export function readChanges(context) {
-  const { pool, businessId, member, query } = context;
+  const { pool, clock, businessId, member, query } = context;
   return readSnapshot(pool, async (db) => {
     const head = await loadLogHead(db, businessId);
     const since = query.since ? decodeSyncCursor(member, query.since) : null;
     const { customerIds, cursor, ...flags } = await selectPage(db, context, since, head);
-    const [accounts, collected, recordedClientIds, members] = await Promise.all([
+    const [accounts, collected, cashBalance, recordedClientIds, members] = await Promise.all([
       loadBookAccounts(db, context, customerIds),
       loadCollected(db, context),
+      loadOwnCashBalance(db, context),
       findRecordedClientIds(db, context),
       flags.profileChanged ? queryRows(db, SELECT_ACTIVE_MEMBERS, [businessId]) : undefined,
     ]);
@@ -54,8 +61,10 @@ export function readChanges(context) {
       accounts: query.layout === 'columns' ? encodeColumns(packedAccounts) : packedAccounts,
       removed: difference(customerIds, existingIds),
       collected,
+      cashBalance,
       recordedClientIds,
       members,
+      serverTime: clock.now(),
     };
   });
 }

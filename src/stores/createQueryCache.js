@@ -5,6 +5,7 @@ import { isRefusal } from '../services/apiError.js';
 const MAX_ENTRY_COUNT = 200;
 // Some responses, such as the list of signed-in devices, change without an entry in the change feed.
 const MAX_AGE_ON_FOCUS_MS = 30_000;
+const SLOW_RESPONSE_MS = 1000;
 
 function appendPage(list, page) {
   // A row whose sort key changed between two requests can be on both pages.
@@ -16,11 +17,13 @@ function appendPage(list, page) {
  * The last response to each GET, in memory. `store` holds `entries` by key and `revision`, which
  * every change raises. An entry `{ data, error, pageCount, revision, outboxRevision }` is stale when
  * its `revision` differs; `outboxRevision` is `getOutboxRevision()` when `data` was requested.
+ * `isSlow` is set while a response is late and `data` is absent or lacks this device's last change.
  */
 export function createQueryCache({ request, getOutboxRevision, clock }) {
   const store = createStore(() => ({ entries: new Map(), revision: 0 }));
   const loadsByKey = new Map();
   const observerCountByKey = new Map();
+  let ownChangeRevision = 0;
 
   const getEntry = (key) => store.getState().entries.get(key);
 
@@ -34,9 +37,16 @@ export function createQueryCache({ request, getOutboxRevision, clock }) {
     store.setState({ entries });
   }
 
+  function markSlow(key) {
+    const entry = getEntry(key);
+    if (!entry?.data || entry.revision < ownChangeRevision)
+      setEntry(key, { ...entry, isSlow: true });
+  }
+
   async function fetchPages({ key, path, params, pageCount }) {
     const { revision } = store.getState();
     const outboxRevision = getOutboxRevision();
+    const cancelSlowTimer = clock.schedule(() => markSlow(key), SLOW_RESPONSE_MS);
     let entry = getEntry(key);
     try {
       if (entry?.revision !== revision || entry.error) {
@@ -58,6 +68,8 @@ export function createQueryCache({ request, getOutboxRevision, clock }) {
     } catch (error) {
       // After a refusal, the earlier data is deleted or no longer this member's to see.
       setEntry(key, { outboxRevision, ...(!isRefusal(error) && entry), error, revision });
+    } finally {
+      cancelSlowTimer();
     }
   }
 
@@ -101,5 +113,10 @@ export function createQueryCache({ request, getOutboxRevision, clock }) {
     store.setState(({ revision }) => ({ revision: revision + 1 }));
   }
 
-  return { store, loadQuery, watchQuery, retainEntry, invalidateAll };
+  function invalidateAfterOwnChange() {
+    invalidateAll();
+    ownChangeRevision = store.getState().revision;
+  }
+
+  return { store, loadQuery, watchQuery, retainEntry, invalidateAll, invalidateAfterOwnChange };
 }

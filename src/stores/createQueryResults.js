@@ -31,7 +31,10 @@ export function createQueryResults({ api, queryCache, offlineBook, outbox, membe
    */
   function isResponseUsable(entry, isStale) {
     const { items, revision } = outbox.store.getState();
-    if (items.some(isPending) || (entry && entry.outboxRevision !== revision)) return false;
+    if (items.some(isPending)) return false;
+    // Only the offline banner says that a book is partial, so a partial one waits for the timeout.
+    if (entry?.isSlow && !offlineBook.getBook()?.isPartial) return false;
+    if ((entry?.data || entry?.error) && entry.outboxRevision !== revision) return false;
     if (entry?.error && !isRefusal(entry.error)) return false;
     return api.store.getState().isOnline || !isStale;
   }

@@ -1,3 +1,4 @@
+import { correctDeviceTime } from '@qistwar/core/clockCorrection.js';
 import noop from 'lodash/noop.js';
 import { createCanceledError } from '../services/apiError.js';
 import { createPhotoUploader, uploadLocalPhotos } from '../services/photoUploads.js';
@@ -17,8 +18,9 @@ const FIRST_RECONNECT_DELAY_MS = 1000;
  * replaced when one of them changes, so nothing passes from one user to the next.
  */
 export function createWorkspace(dependencies) {
-  const { api, session, cacheStorage, outboxStorage, createPhotoPart, clock, limits } =
-    dependencies;
+  const { api, session, cacheStorage, outboxStorage, createPhotoPart, limits } = dependencies;
+  const deviceClock = dependencies.clock;
+  const clock = { ...deviceClock, now: getCorrectedTime };
   const { user, member } = session.store.getState();
   let isClosed = false;
   let opening = null;
@@ -29,6 +31,11 @@ export function createWorkspace(dependencies) {
     if (isClosed) throw createCanceledError();
     const headers = { ...options.headers, ...(member && { 'X-Business-Id': member.businessId }) };
     return api.request({ ...options, headers });
+  }
+
+  function getCorrectedTime() {
+    const deviceMs = deviceClock.now().getTime();
+    return new Date(correctDeviceTime(deviceMs, offlineBook.getBook()?.clockSample));
   }
 
   const uploadPhoto = createPhotoUploader({ request, createPhotoPart });
@@ -53,13 +60,14 @@ export function createWorkspace(dependencies) {
     offlineBook,
     outbox,
     clock,
+    deviceClock,
     onPage: handleSyncPage,
   });
   const liveUpdates = createLiveUpdates({ syncEngine, clock });
 
   async function handleItemSaved() {
     await outbox.removeSentItems(offlineBook.getBook()?.recordedClientIds ?? []);
-    queryCache.invalidateAll();
+    queryCache.invalidateAfterOwnChange();
   }
 
   async function handleSyncPage({ more, profileChanged }) {
@@ -142,6 +150,7 @@ export function createWorkspace(dependencies) {
   }
 
   return {
+    clock,
     queryCache,
     queryResults,
     offlineBook,

@@ -6,7 +6,7 @@ import { buildBook } from './recoveryRoutes.js';
 
 /** Returns the whole book as one page, which is a valid response to any cursor. */
 function buildRebuildPage(context, cursor) {
-  const { shop, query, today } = context;
+  const { shop, query, now, today } = context;
   const { accounts, members } = buildBook(context);
   const payments = presentPlans(context).flatMap((plan) => plan.payments);
   const clientIds = [...shop.customers, ...shop.reminders, ...shop.visits, ...payments].map(
@@ -26,6 +26,7 @@ function buildRebuildPage(context, cursor) {
     },
     recordedClientIds: clientIds.filter((clientId) => query.clientIds?.includes(clientId)),
     members,
+    serverTime: now,
   };
 }
 

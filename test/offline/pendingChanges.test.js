@@ -131,3 +131,64 @@ for (const [description, fault] of Object.entries({ request: loseRequest, reply:
     assert.equal((await device.read(`/customers/${plan.customerId}`)).balance, 59_000);
   });
 }
+
+test("a pending payment lowers the amount at stake on a guarantor's page that was open before", async () => {
+  const { plan, device, savePayment } = await createScenario(server);
+  const path = `/guarantors/${plan.guarantors[0].id}`;
+  const { cnic } = await device.read(path);
+  device.disconnect();
+
+  await savePayment(1000);
+
+  const guarantor = await device.read(path);
+  assert.deepEqual([guarantor.totalAtStake, guarantor.cnic], [59_000, cnic]);
+});
+
+test('cash in hand is known after a cold start with no network', async () => {
+  const { device, savePayment } = await createScenario(server);
+  await savePayment(1000);
+  await device.sync();
+  await savePayment(200);
+  await savePayment(30, { method: 'mobile_wallet' });
+
+  device.disconnect();
+  await device.restart();
+
+  assert.equal((await device.read('/cash')).items[0].inHand, 1200);
+});
+
+test('cash in hand names the queued payment that it already includes', async () => {
+  const scenario = await createScenario(server);
+  const { device } = scenario;
+  await savePaymentWithLostReply(scenario);
+
+  await device.pullChanges();
+
+  const { items, recordedClientIds } = await device.read('/cash');
+  assert.deepEqual([items[0].inHand, recordedClientIds], [1000, [device.getOutboxItems()[0].id]]);
+});
+
+/** Returns the data that a screen shows once its request for `path` is slow. */
+async function readDuringSlowRequest(device, path) {
+  await new Promise((resolve) => {
+    device.network.planFault(`GET ${path}`, () => new Promise(resolve));
+    device.read(path);
+  });
+  await device.runTimers();
+  return device.getResult(path).data;
+}
+
+test('the book answers while the first response is slow', async () => {
+  const { plan, device } = await createScenario(server);
+
+  assert.equal((await readDuringSlowRequest(device, `/plans/${plan.id}`)).balance, 60_000);
+});
+
+test('a response from before a saved payment is not shown while the next one is slow', async () => {
+  const { plan, device, savePayment } = await createScenario(server);
+  await device.read(`/plans/${plan.id}`);
+
+  await savePayment(1000);
+
+  assert.equal((await readDuringSlowRequest(device, `/plans/${plan.id}`)).balance, 59_000);
+});

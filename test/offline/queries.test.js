@@ -5,6 +5,7 @@ import { test } from 'node:test';
 import { create as createAxios } from 'axios';
 import { ApiError, createOfflineError } from '../../src/services/apiError.js';
 import { createApiClient } from '../../src/services/createApiClient.js';
+import { systemClock } from '../../src/services/systemClock.js';
 import { createQueryCache } from '../../src/stores/createQueryCache.js';
 import { createTestClock } from '../support/testClock.js';
 
@@ -13,7 +14,7 @@ const QUERY = { key: 'list', path: '/list', params: {}, pageCount: 1 };
 /** A cache over a list with one row a page. Setting `source.error` fails its requests. */
 function createListCache() {
   const source = { ids: ['a', 'b', 'c'], requestCount: 0, error: null };
-  const clock = createTestClock();
+  const clock = { ...systemClock, ...createTestClock() };
   async function request({ params: { cursor = 0 } }) {
     source.requestCount += 1;
     if (source.error) throw source.error;

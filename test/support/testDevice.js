@@ -17,7 +17,7 @@ const buildQuery = (path, params) => ({
 });
 
 /** Starts the app's real data layer. After `kill()`, none of its I/O starts or completes. */
-function startApp({ server, network, storage, limits }) {
+function startApp({ server, network, storage, limits, clockErrorMs }) {
   let isKilled = false;
   const timers = new Set();
   const haltIfKilled = () => (isKilled ? new Promise(() => {}) : Promise.resolve());
@@ -35,7 +35,7 @@ function startApp({ server, network, storage, limits }) {
     clear: () => appStorage.multiRemove(['tokens']),
   };
   const clock = {
-    now: server.clock.now,
+    now: () => new Date(server.clock.now().getTime() + clockErrorMs),
     schedule(callback, delayMs) {
       const timer = { callback, delayMs };
       timers.add(timer);
@@ -61,14 +61,17 @@ function startApp({ server, network, storage, limits }) {
 }
 
 /** A phone that talks to `server` (`{ apiUrl, clock }`). Its timers fire only by `runTimers()`. */
-export function createTestDevice(server, { storage = createMemoryStorage(), limits } = {}) {
+export function createTestDevice(
+  server,
+  { storage = createMemoryStorage(), limits, clockErrorMs = 0 } = {},
+) {
   const network = createTestNetwork(server.apiUrl);
-  let app = startApp({ server, network, storage, limits });
+  let app = startApp({ server, network, storage, limits, clockErrorMs });
   const getWorkspace = () => app.getWorkspace();
 
   /** Returns the `{ data, error }` that a screen would show now, without a request. */
   function getResult(path, params) {
-    const today = getBusinessDay(server.clock.now());
+    const today = getBusinessDay(getWorkspace().clock.now());
     return getWorkspace().queryResults.createSelector(buildQuery(path, params), today)();
   }
 
@@ -113,7 +116,7 @@ export function createTestDevice(server, { storage = createMemoryStorage(), limi
     /** Kills the app wherever it is and starts it again from what it had stored. */
     async restart() {
       app.kill();
-      app = startApp({ server, network, storage, limits });
+      app = startApp({ server, network, storage, limits, clockErrorMs });
       await app.session.restoreSession();
       await getWorkspace().waitUntilOpen();
     },

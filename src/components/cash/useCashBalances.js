@@ -5,13 +5,14 @@ import { useSessionStore } from '../../stores/sessionStore.js';
 
 /**
  * Returns the GET /cash query with the member's `ownBalance` and `otherBalances`. `unsentAmount`
- * is the cash in this device's Outbox. It is kept apart from `inHand`, which may already include a
- * payment whose reply was lost.
+ * is the cash in this device's Outbox that `ownBalance.inHand` does not include yet.
  */
 export function useCashBalances() {
   const memberId = useSessionStore((session) => session.member?.id);
   const query = useQuery('/cash');
-  const unsentItems = usePendingItems().filter(({ payload }) => payload.method === 'cash');
+  const unsentItems = usePendingItems().filter(
+    ({ id, payload }) => payload.method === 'cash' && !query.data?.recordedClientIds?.includes(id),
+  );
   const balances = query.data?.items ?? [];
   return {
     query,

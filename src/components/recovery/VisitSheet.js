@@ -6,6 +6,7 @@ import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { useClientId } from '../../hooks/useClientId.js';
 import { useToday } from '../../hooks/useToday.js';
+import { getCurrentTime } from '../../stores/currentTime.js';
 import { saveChange } from '../../stores/saveChange.js';
 import { Button } from '../Button.js';
 import { FormError } from '../form/FormError.js';
@@ -51,7 +52,7 @@ export function VisitSheet({ customer, onClose }) {
     defaultValues: { outcome: null, note: '', promisedDate: '', promisedAmount: '' },
     async onSubmit(values) {
       const visit = validateVisit(values, { visitDay: today, balance: customer.balance });
-      const visitedAt = new Date().toISOString();
+      const visitedAt = getCurrentTime().toISOString();
       const body = { clientId, customerId: customer.id, ...visit, visitedAt };
       await saveChange({ path: '/visits', label: customer.name, body });
       showToast(visit.outcome === 'promised' ? 'Promise saved' : 'Visit saved');

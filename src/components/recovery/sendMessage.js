@@ -1,6 +1,7 @@
 import { buildMessageText } from '@qistwar/core/messages/fillTemplate.js';
 import { createClientId } from '../../services/clientId.js';
 import { deliverMessage } from '../../services/messaging.js';
+import { getCurrentTime } from '../../stores/currentTime.js';
 import { saveChange } from '../../stores/saveChange.js';
 import { showErrorToast } from '../showToast.js';
 
@@ -25,7 +26,7 @@ function logMessage(channel, { kind, customer, installmentId, mobile, text }) {
       channel,
       mobile,
       text,
-      sentAt: new Date().toISOString(),
+      sentAt: getCurrentTime().toISOString(),
     },
   });
 }

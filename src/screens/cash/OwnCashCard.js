@@ -9,15 +9,16 @@ import { Text } from '../../components/Text.js';
 
 export function OwnCashCard({ balance, unsentAmount, onHandOver }) {
   const navigation = useNavigation();
+  const heldAmount = balance.inHand + unsentAmount;
   return (
     <Card>
-      <Text variant="caption">{balance.inHand < 0 ? 'The shop owes you' : 'You are holding'}</Text>
-      <Money amount={Math.abs(balance.inHand)} variant="display" tone="primary" />
+      <Text variant="caption">{heldAmount < 0 ? 'The shop owes you' : 'You are holding'}</Text>
+      <Money amount={Math.abs(heldAmount)} variant="display" tone="primary" />
       {unsentAmount > 0 && (
         <Notice
           tone="warning"
           icon="cloud-upload-outline"
-          message={`${formatRupees(unsentAmount)} more is on this device and will be added once it is sent.`}
+          message={`${formatRupees(unsentAmount)} of this is pending. You can hand it over once it has synced.`}
         />
       )}
       {getHandoverLimit(balance) > 0 && <Button title="Hand over cash" onPress={onHandOver} />}

@@ -8,7 +8,7 @@ import { createBookStorage } from './createBookStorage.js';
 /**
  * The device's copy of the accounts of `member`'s business. `store` holds `isLoaded` and `book`,
  * which is null before the first download and otherwise `{ accounts, cursor, members, collected,
- * recordedClientIds, isPartial, builtOn, syncedAt }`.
+ * cashBalance, clockSample, recordedClientIds, isPartial, builtOn, syncedAt }`.
  */
 export function createOfflineBook({ storage, member, clock, limits }) {
   const store = createStore(() => ({ book: null, isLoaded: false }));

@@ -1,8 +1,10 @@
 import { unpackAccount } from '@qistwar/core/book/accountFormat.js';
 import { decodeColumns } from '@qistwar/core/book/columns.js';
+import { buildClockSample } from '@qistwar/core/clockCorrection.js';
 import { getBusinessDay } from '@qistwar/core/days.js';
 import { MAX_CHECKED_CLIENT_IDS } from '@qistwar/core/schemas/sync.js';
 import { createMutex } from '../../services/createMutex.js';
+import { isSendable } from '../outbox/outboxItem.js';
 
 // Beyond the time that the server may hold the poll. It allows for a full page on a slow network.
 const PAGE_TIMEOUT_MS = 20_000;
@@ -11,9 +13,9 @@ const listIds = (items) => items.map((item) => item.id);
 
 /**
  * Brings `offlineBook` up to the server's state. `onPage(page)` runs for each page that has
- * changes; if it rejects, the next pull fetches that page again.
+ * changes; if it rejects, the next pull fetches that page again. `deviceClock` is uncorrected.
  */
-export function createSyncEngine({ request, offlineBook, outbox, clock, onPage }) {
+export function createSyncEngine({ request, offlineBook, outbox, clock, deviceClock, onPage }) {
   const runExclusive = createMutex();
   // Kept across failures, so that an interrupted download resumes.
   let unappliedPages = [];
@@ -34,9 +36,15 @@ export function createSyncEngine({ request, offlineBook, outbox, clock, onPage }
     const maxAccounts = offlineBook.getMaxAccounts();
     const params = { since, wait, clientIds, maxAccounts, layout: 'columns' };
     const timeout = wait * 1000 + PAGE_TIMEOUT_MS;
+    const sentMs = deviceClock.now().getTime();
     const page = await request({ path: '/sync/changes', params, timeout, signal });
+    const receivedMs = deviceClock.now().getTime();
     if (page.cursor !== since) await onPage(page);
-    unappliedPages.push({ ...page, accounts: decodeColumns(page.accounts).map(unpackAccount) });
+    unappliedPages.push({
+      ...page,
+      accounts: decodeColumns(page.accounts).map(unpackAccount),
+      clockSample: buildClockSample({ serverTime: page.serverTime, sentMs, receivedMs }),
+    });
     return page;
   }
 
@@ -47,7 +55,10 @@ export function createSyncEngine({ request, offlineBook, outbox, clock, onPage }
    */
   async function pullPage(options) {
     const sentIds = listIds(listItems('sent'));
-    const checkedIds = listIds(listItems('queued')).slice(0, MAX_CHECKED_CLIENT_IDS);
+    const checkedIds = listIds(outbox.getItems().filter(isSendable)).slice(
+      0,
+      MAX_CHECKED_CLIENT_IDS,
+    );
     const page = await fetchPage(options, checkedIds);
 
     const attemptedItems = [

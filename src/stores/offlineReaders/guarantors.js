@@ -1,3 +1,4 @@
+import { updateCachedGuarantor } from '@qistwar/core/book/cachedDetails.js';
 import { listBookGuarantors, readBookGuarantor } from '@qistwar/core/book/guarantorList.js';
 import { searchQuerySchema } from '@qistwar/core/schemas/list.js';
 
@@ -11,5 +12,6 @@ export const guarantorReaders = [
   {
     path: '/guarantors/:id',
     read: ({ book, params, cached }) => (cached ? undefined : readBookGuarantor(book, params.id)),
+    readCached: ({ book, cached }) => (book ? updateCachedGuarantor(cached, book) : cached),
   },
 ];

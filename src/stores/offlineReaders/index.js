@@ -1,3 +1,4 @@
+import { cashReaders } from './cash.js';
 import { customerReaders } from './customers.js';
 import { dashboardReaders } from './dashboard.js';
 import { guarantorReaders } from './guarantors.js';
@@ -16,4 +17,5 @@ export const OFFLINE_READERS = [
   ...planReaders,
   ...dashboardReaders,
   ...recoveryReaders,
+  ...cashReaders,
 ];
