@@ -37,8 +37,12 @@ export function createApiClient({ http, tokenStorage }) {
         body,
       });
       if (session !== activeSession) return;
-      await tokenStorage.save({ accessToken, refreshToken });
-      Object.assign(session, { accessToken, refreshToken });
+      // On a full disk the stored refresh token stays in use: it works until its successor is used.
+      session.refreshToken = await tokenStorage.save({ accessToken, refreshToken }).then(
+        () => refreshToken,
+        () => session.refreshToken,
+      );
+      session.accessToken = accessToken;
       if (session === activeSession) store.setState({ accessToken });
     } catch (error) {
       if (error.status === 401 && session === activeSession) session.onExpired();

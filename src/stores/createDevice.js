@@ -2,7 +2,9 @@ import { createStore } from 'zustand/vanilla';
 import { createSession } from './createSession.js';
 import { createWorkspace } from './createWorkspace.js';
 
-const getScopeKey = ({ user, member }) => [user?.id, member?.id, member?.role].join('/');
+// With `status`, a signed-out start also opens a workspace, which removes any book left in storage.
+const getScopeKey = ({ status, user, member }) =>
+  [status, user?.id, member?.id, member?.role].join('/');
 
 /**
  * The whole data layer of one phone or browser tab, built from what it is handed: `api`,

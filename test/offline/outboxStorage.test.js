@@ -4,7 +4,7 @@ import { after, test } from 'node:test';
 import { signInDevice } from '../support/testDevice.js';
 import { startTestServer } from '../support/testServer.js';
 import { waitUntil } from '../support/waitUntil.js';
-import { createLocalPhoto, createScenario } from './support.js';
+import { ACCESS_TOKEN_EXPIRY_MS, createLocalPhoto, createScenario } from './support.js';
 
 const server = await startTestServer();
 after(server.stop);
@@ -65,6 +65,44 @@ test('two tabs that send together record each payment once', async () => {
 
   assert.deepEqual((await listServerAmounts()).sort(), [1000, 2000]);
   assert.deepEqual(device.storage.listKeys('outbox'), []);
+});
+
+test('a tab sends the payment of a tab that was closed while saving it', async () => {
+  const { user, device, savePayment, listServerAmounts } = await createScenario(server);
+  const secondTab = await signInDevice(server, user, { storage: device.storage });
+  device.network.planFault('POST /payments', () => new Promise(() => {}));
+  savePayment(1000);
+  await waitUntil(() => device.network.countRequests('POST /payments') === 1);
+
+  await secondTab.sync();
+
+  assert.deepEqual(await listServerAmounts(), [1000]);
+});
+
+test("another tab's confirmed payment counts once in a tab that goes offline", async () => {
+  const { user, plan, device, savePayment } = await createScenario(server);
+  const secondTab = await signInDevice(server, user, { storage: device.storage });
+  await savePayment(1000);
+  await secondTab.pullChanges();
+
+  secondTab.disconnect();
+  await secondTab.sendOutbox();
+
+  assert.equal((await secondTab.read(`/plans/${plan.id}`)).balance, 59_000);
+});
+
+test('with no storage, an expired token is still refreshed', async () => {
+  const { device, savePayment, listServerAmounts } = await createScenario(server);
+  device.storage.capacity = 0;
+
+  for (const amount of [1000, 2000]) {
+    server.clock.advance(ACCESS_TOKEN_EXPIRY_MS);
+    await savePayment(amount);
+  }
+  await device.restart();
+
+  assert.deepEqual(await listServerAmounts(), [1000, 2000]);
+  assert.equal(device.getSession().status, 'signedIn');
 });
 
 test('in full storage, a payment takes the place of part of the book', async () => {

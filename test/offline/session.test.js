@@ -139,3 +139,23 @@ test("a queued customer never lands in the user's next business", async () => {
 
   assert.deepEqual(await user.get('/customers/count'), { count: 0 });
 });
+
+test('the book of an app killed while signing out is removed at the next start', async () => {
+  const { device } = await createScenario(server);
+  await device.storage.multiRemove(['tokens', 'profile']);
+
+  await device.restart();
+
+  assert.deepEqual(device.storage.listKeys('book/'), []);
+});
+
+test("a device whose clock is days ahead keeps the server's time after an offline restart", async () => {
+  const deviceOptions = { clockErrorMs: 3 * 24 * 60 * 60 * 1000 };
+  const { device } = await createScenario(server, { deviceOptions });
+
+  device.disconnect();
+  await device.restart();
+  server.clock.setDay('2027-01-16');
+
+  assert.deepEqual(device.getWorkspace().clock.now(), server.clock.now());
+});

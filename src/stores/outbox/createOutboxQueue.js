@@ -30,16 +30,20 @@ export function createOutboxQueue({ storage, userId, businessId }) {
     }));
   }
 
-  /** At the start, an item still marked `isSubmitting` was left by a killed app. */
+  /** An item still marked `isSubmitting` may have been left by a killed app or a closed tab. */
+  async function readStoredItems() {
+    return (await itemStorage.loadItems()).map((item) => ({ ...item, isSubmitting: false }));
+  }
+
   async function loadItems() {
-    const storedItems = await itemStorage.loadItems();
-    setItems(storedItems.map((item) => ({ ...item, isSubmitting: false })));
+    setItems(await readStoredItems());
   }
 
   /** Takes in what other tabs have queued, corrected or discarded. */
   async function reloadItems() {
-    const canAdopt = (item) => item.businessId === businessId && !item.isSubmitting;
-    const storedItems = (await itemStorage.loadItems()).filter(
+    // This tab's book may already include a sent item, which would then count twice.
+    const canAdopt = (item) => item.businessId === businessId && item.status !== 'sent';
+    const storedItems = (await readStoredItems()).filter(
       (item) => canAdopt(item) || findItem(item.id),
     );
     // An item that another tab has sent stays, because this tab's book may not include it yet.
