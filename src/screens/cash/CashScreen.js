@@ -12,6 +12,7 @@ import { usePermission } from '../../hooks/usePermission.js';
 import { HandoverCard } from './HandoverCard.js';
 import { HandoverSheet } from './HandoverSheet.js';
 import { OwnCashCard } from './OwnCashCard.js';
+import { PendingHandovers } from './PendingHandovers.js';
 import { TeamCashList } from './TeamCashList.js';
 
 const TAB_OPTIONS = [
@@ -21,7 +22,6 @@ const TAB_OPTIONS = [
 
 function CurrentCash({ canManage }) {
   const { query, ownBalance, otherBalances, unsentAmount } = useCashBalances();
-  const pendingQuery = usePagedQuery('/handovers', { status: 'pending' });
   const [selectedBalance, setSelectedBalance] = useState(null);
 
   return (
@@ -36,9 +36,7 @@ function CurrentCash({ canManage }) {
                 onHandOver={() => setSelectedBalance(ownBalance)}
               />
             )}
-            {pendingQuery.items.map((handover) => (
-              <HandoverCard key={handover.id} handover={handover} />
-            ))}
+            <PendingHandovers />
             {canManage && <TeamCashList balances={otherBalances} onSelect={setSelectedBalance} />}
           </>
         )}

@@ -7,12 +7,15 @@ import { Notice } from '../../components/Notice.js';
 import { QueryView } from '../../components/QueryView.js';
 import { Screen } from '../../components/Screen.js';
 import { useQuery } from '../../hooks/useQuery.js';
+import { useToday } from '../../hooks/useToday.js';
 import { DayStepper, useSelectedDay } from './DayStepper.js';
 import { MemberDayCard } from './MemberDayCard.js';
+import { PendingHandovers } from './PendingHandovers.js';
 import { UnverifiedEntriesCard } from './UnverifiedEntriesCard.js';
 
 export function DaySheetScreen({ navigation }) {
   const date = useSelectedDay();
+  const isToday = useToday() === date;
   const query = useQuery('/day-sheet', { date });
 
   return (
@@ -47,6 +50,7 @@ export function DaySheetScreen({ navigation }) {
             {isTruncated && (
               <Notice message="The totals are complete, but not every line to check is shown. Open a member to see all their entries." />
             )}
+            {isToday && <PendingHandovers />}
             {members.map((member) => (
               <MemberDayCard key={member.memberId} member={member} date={date} />
             ))}

@@ -13,6 +13,7 @@ import { showErrorToast, showToast } from '../../components/showToast.js';
 import { Text } from '../../components/Text.js';
 import { usePermission } from '../../hooks/usePermission.js';
 import { saveChange } from '../../stores/saveChange.js';
+import { useSessionStore } from '../../stores/sessionStore.js';
 import { RejectHandoverSheet } from './RejectHandoverSheet.js';
 
 const TONE_BY_STATUS = { pending: 'warning', confirmed: 'success', rejected: 'danger' };
@@ -33,7 +34,8 @@ async function confirmHandover({ id, amount, memberName }) {
 export function HandoverCard({ handover }) {
   const { amount, memberName, status, isReturn, rejectReason, createdAt } = handover;
   const [isRejecting, setIsRejecting] = useState(false);
-  const canDecide = usePermission('manageCash') && status === 'pending';
+  const isOwn = useSessionStore((session) => session.member?.id === handover.memberId);
+  const canDecide = usePermission('manageCash') && status === 'pending' && !isOwn;
   const footer = canDecide && (
     <>
       <Button
