@@ -7,6 +7,7 @@ import { Icon } from '../components/Icon.js';
 import { Logo } from '../components/shell/Logo.js';
 import { Text } from '../components/Text.js';
 import { Touchable } from '../components/Touchable.js';
+import { useSearchShortcut } from '../hooks/useSearchShortcut';
 import { useSessionStore } from '../stores/sessionStore.js';
 import { colors } from '../styles/theme.js';
 
@@ -50,6 +51,8 @@ function MemberSummary() {
 export function NavigationRail({ routes, stackState, navigation }) {
   const selectedName = getFocusedRouteNameFromRoute(stackState.routes[0]) ?? 'Home';
   const requestedTab = stackState.routes[0].params?.requestedTab;
+  const openTab = (name) => navigation.popTo('Tabs', { requestedTab: name });
+  useSearchShortcut(() => openTab('Customers'));
 
   // Closing the pushed screens and changing the tab are separate updates. As one, they would replace
   // the browser's first history entry, and Back would leave the portal and sign the user out.
@@ -70,7 +73,7 @@ export function NavigationRail({ routes, stackState, navigation }) {
             key={route.name}
             route={route}
             isSelected={route.name === selectedName}
-            onPress={() => navigation.popTo('Tabs', { requestedTab: route.name })}
+            onPress={() => openTab(route.name)}
           />
         ))}
       </View>

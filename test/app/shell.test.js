@@ -156,6 +156,7 @@ describe('Home', () => {
     ['Overdue', { name: 'Recovery', params: { tab: 'overdue' } }],
     ['Collected today', { name: 'Payments' }],
     ['Active plans', { name: 'Plans', params: { status: 'active' } }],
+    ['Find a customer', { name: 'Customers', params: { startSearch: true } }],
     ['New sale', { name: 'NewPlan' }],
     ['Record payment', { name: 'RecordPayment' }],
   ])('"%s" opens %j', async (buttonName, expectedRoute) => {

@@ -79,7 +79,7 @@ test("the browser's Back button asks before it discards a form", async ({ page, 
 });
 
 test(
-  'the keyboard alone finds a customer and starts a payment',
+  'the keyboard alone finds a customer, starts a payment and sends a reminder',
   { tag: '@desktop' },
   async ({ page, shop }) => {
     await shop.addCustomer({ name: 'Adnan Sheikh' });
@@ -97,6 +97,15 @@ test(
     await page.keyboard.press('Tab');
     await page.keyboard.press('Enter');
     await expect(getField(page, 'Amount')).toHaveValue('10,000');
+
+    await test.step('Ctrl+K returns to the search, from which Tab reaches a reminder', async () => {
+      await page.keyboard.press('Control+k');
+      await expect(getField(page, 'Search customers')).toBeFocused();
+      for (const key of ['Enter', 'Tab', 'Tab', 'Tab', 'Tab', 'Tab', 'Enter']) {
+        await page.keyboard.press(key);
+      }
+      await expect(page.getByRole('dialog')).toContainText('Assalam o Alaikum Zeeshan Haider');
+    });
   },
 );
 

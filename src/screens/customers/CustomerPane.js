@@ -18,7 +18,7 @@ export function CustomerPane({ ref, customerId, onDeleted, onEscape }) {
           icon="person-outline"
           tone="neutral"
           title="Choose a customer"
-          message="Type to search, move with ↑ and ↓, and press Enter to open. Escape returns to the search."
+          message="Type to search, move with ↑ and ↓, and press Enter to open. Ctrl+K returns to this search from any page."
         />
       )}
     </View>

@@ -62,6 +62,13 @@ export function CustomersScreen({ navigation, route }) {
   });
   const isFiltered = searchTerm !== '' || filter !== 'all';
   const hasNoCustomers = !isFiltered && customerCount === 0;
+  const isSearchRequested = Boolean(route.params?.startSearch);
+
+  function startRequestedSearch() {
+    clearSearch();
+    setFilter('all');
+    navigation.setParams({ startSearch: undefined });
+  }
 
   return (
     <Screen
@@ -87,6 +94,8 @@ export function CustomersScreen({ navigation, route }) {
               label="Search customers"
               placeholder="Name, CNIC, phone, khata, IMEI"
               className={isWide ? 'w-[340px]' : ''}
+              autoFocus={isSearchRequested}
+              onFocus={isSearchRequested ? startRequestedSearch : undefined}
               {...fieldProps}
               {...keyboardProps}
             />

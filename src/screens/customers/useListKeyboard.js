@@ -1,6 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
 import { useIsWide } from '../../hooks/useIsWide.js';
+import { useSearchShortcut } from '../../hooks/useSearchShortcut';
 
 const INDEX_STEP_BY_KEY = { ArrowDown: 1, ArrowUp: -1 };
 
@@ -17,6 +18,7 @@ export function useListKeyboard({ listRef, items, selectedId, onSelect, onEscape
       if (isWide) fieldRef.current?.focus();
     }, [isWide]),
   );
+  useSearchShortcut(() => fieldRef.current?.focus());
 
   function handleKeyPress(event) {
     const { key } = event.nativeEvent;
@@ -30,5 +32,11 @@ export function useListKeyboard({ listRef, items, selectedId, onSelect, onEscape
     listRef.current.scrollToIndex({ index, viewPosition: 0.5 });
   }
 
-  return isWide ? { ref: fieldRef, onKeyPress: handleKeyPress, blurOnSubmit: false } : {};
+  if (!isWide) return {};
+  return {
+    ref: fieldRef,
+    onKeyPress: handleKeyPress,
+    blurOnSubmit: false,
+    selectTextOnFocus: true,
+  };
 }

@@ -5,7 +5,6 @@ import { formatPhone } from '@qistwar/core/phone.js';
 import { getInstallmentTotal } from '@qistwar/core/schedule.js';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { Avatar } from '../../../components/Avatar.js';
 import { Card } from '../../../components/Card.js';
 import { ListRow } from '../../../components/ListRow.js';
 import { Money } from '../../../components/Money.js';
@@ -14,6 +13,7 @@ import { describeDueAmount } from '../../../components/plans/describeDueAmount.j
 import { PendingAmountBadge } from '../../../components/plans/PendingAmountBadge.js';
 import { PlanProgress } from '../../../components/plans/PlanProgress.js';
 import { CallButton } from '../../../components/recovery/CallButton.js';
+import { CustomerMessageButton } from '../../../components/recovery/CustomerMessageButton.js';
 import { StatusBadge } from '../../../components/StatusBadge.js';
 import { Text } from '../../../components/Text.js';
 import { describeEvent } from './describeEvent.js';
@@ -63,8 +63,12 @@ export function BalanceCard({ plan }) {
       <ListRow
         title={customer.name}
         subtitle={formatPhone(customer.mobile)}
-        left={<Avatar name={customer.name} size={40} />}
-        action={<CallButton mobile={customer.mobile} name={customer.name} isCompact />}
+        action={
+          <>
+            <CallButton mobile={customer.mobile} name={customer.name} isCompact />
+            <CustomerMessageButton customer={customer} isCompact />
+          </>
+        }
         onPress={() => navigation.navigate('CustomerDetail', { customerId: customer.id })}
         className="mt-1 border-t border-line"
       />
