@@ -2,7 +2,7 @@ import { allocatePayment } from './allocation.js';
 import { formatDay } from './days.js';
 import { PAYMENT_METHOD_LABELS } from './labels.js';
 import { formatRupees } from './money.js';
-import { describeInstallments, getInstallmentTotal } from './schedule.js';
+import { describeInstallments, getInstallmentTotal, summarizeInstallments } from './schedule.js';
 
 /**
  * Returns a receipt's reference, such as `R-3F2A-9C41-B7D0`: the first 48 bits of the payment's
@@ -44,8 +44,11 @@ export function buildReceipt(plan, payment) {
   const installments = describeInstallments({ ...plan, paidAmount }, payment.date);
   const discount = isSettlementPayment(plan, payment) ? payment.balanceAfter : 0;
   const balance = payment.balanceAfter - discount;
-  const nextInstallment =
-    balance > 0 ? installments.find(({ outstanding }) => outstanding > 0) : null;
+  const owedInstallments = balance > 0 ? installments : [];
+  const { arrears, nextDueDate, nextDueAmount } = summarizeInstallments(
+    owedInstallments,
+    payment.date,
+  );
   return {
     reference: formatReceiptReference(payment.clientId),
     date: payment.date,
@@ -61,14 +64,30 @@ export function buildReceipt(plan, payment) {
     ),
     discount,
     balance,
-    nextDueDate: nextInstallment?.dueDate ?? null,
-    nextDueAmount: nextInstallment?.outstanding ?? 0,
+    overdue: arrears > 0 ? arrears : null,
+    nextDueDate,
+    // With arrears, the oldest installment alone would understate what the customer must pay next.
+    nextDueAmount: arrears > 0 ? null : nextDueAmount,
   };
+}
+
+function listDueLines({ overdue, nextDueDate, nextDueAmount }) {
+  if (!nextDueDate) return [];
+  if (overdue) {
+    return [
+      { label: 'Still overdue', value: formatRupees(overdue) },
+      { label: 'Overdue since', value: formatDay(nextDueDate) },
+    ];
+  }
+  return [
+    { label: 'Next due date', value: formatDay(nextDueDate) },
+    { label: 'Next amount', value: formatRupees(nextDueAmount) },
+  ];
 }
 
 /** Returns a receipt's groups of `{ label, value, isTotal? }`, the same on paper and as a picture. */
 export function listReceiptLines(receipt) {
-  const { discount, nextDueDate } = receipt;
+  const { discount } = receipt;
   const paymentLines = [
     { label: 'Receipt', value: receipt.reference },
     { label: 'Date', value: formatDay(receipt.date) },
@@ -83,8 +102,7 @@ export function listReceiptLines(receipt) {
   const balanceLines = [
     { label: 'Discount', value: discount > 0 && formatRupees(discount) },
     { label: 'Balance', value: formatRupees(receipt.balance), isTotal: true },
-    { label: 'Next due date', value: nextDueDate && formatDay(nextDueDate) },
-    { label: 'Next amount', value: nextDueDate && formatRupees(receipt.nextDueAmount) },
+    ...listDueLines(receipt),
   ];
   return [paymentLines, balanceLines].map((lines) => lines.filter(({ value }) => value));
 }

@@ -11,6 +11,7 @@ const LEFT_TO_RIGHT_MARK = '\u200e';
 const NUMBER_FORMATTERS = {
   amount: formatRupees,
   balance: formatRupees,
+  overdue: formatRupees,
   dueDate: formatDay,
   date: formatDay,
   nextDueDate: formatDay,

@@ -25,6 +25,7 @@ export const MESSAGE_KINDS = {
       'date',
       'reference',
       'paidFor',
+      'overdue',
       'nextDueDate',
       'nextDueAmount',
     ],

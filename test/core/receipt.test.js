@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { fillTemplate } from '@qistwar/core/messages/fillTemplate.js';
 import { buildReceipt, formatReceiptReference, listReceiptLines } from '@qistwar/core/receipt.js';
 import { replayPlan } from '@qistwar/core/replay.js';
 import { buildPlan } from '../support/planFixtures.js';
@@ -27,6 +28,23 @@ test('the reference is the start of the clientId', () => {
 test('a receipt gives the balance and what falls due next', () => {
   const [{ balance, nextDueDate, nextDueAmount }] = buildReceipts([buildPayment(15_000)]);
   assert.deepEqual([balance, nextDueDate, nextDueAmount], [45_000, '2027-03-10', 5_000]);
+});
+
+test('a receipt for a plan that is still behind gives all that is overdue', () => {
+  const [receipt] = buildReceipts([buildPayment(500, '2027-04-15')]);
+  const [, balanceLines] = listReceiptLines(receipt);
+  assert.deepEqual(balanceLines.slice(1), [
+    { label: 'Still overdue', value: 'Rs 29,500' },
+    { label: 'Overdue since', value: '10/02/2027' },
+  ]);
+});
+
+test('a receipt message has the overdue line or the next due line, never both', () => {
+  const template = 'Overdue {overdue}\nNext {nextDueAmount}';
+  const [lateReceipt] = buildReceipts([buildPayment(500, '2027-04-15')]);
+  const [onTimeReceipt] = buildReceipts([buildPayment(10_000)]);
+  assert.equal(fillTemplate(template, lateReceipt), 'Overdue Rs 29,500');
+  assert.equal(fillTemplate(template, onTimeReceipt), 'Next Rs 10,000');
 });
 
 for (const [amount, expectedText] of [

@@ -16,6 +16,16 @@ import { Screen } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
 import { useIsWide } from '../../hooks/useIsWide.js';
 
+function DueSummary({ receipt: { overdue, nextDueDate, nextDueAmount } }) {
+  if (!nextDueDate) return <Notice tone="success" icon="ribbon" title="This plan is paid off" />;
+  if (overdue) {
+    return <DetailRow label="Still overdue" value={formatRupees(overdue)} tone="danger" />;
+  }
+  return (
+    <DetailRow label={`Next due ${formatDay(nextDueDate)}`} value={formatRupees(nextDueAmount)} />
+  );
+}
+
 function ReceiptSummary({ receipt, isPending }) {
   return (
     <Card>
@@ -34,14 +44,7 @@ function ReceiptSummary({ receipt, isPending }) {
         />
       )}
       <DetailRow label="New balance" value={formatRupees(receipt.balance)} isTotal />
-      {receipt.nextDueDate ? (
-        <DetailRow
-          label={`Next due ${formatDay(receipt.nextDueDate)}`}
-          value={formatRupees(receipt.nextDueAmount)}
-        />
-      ) : (
-        <Notice tone="success" icon="ribbon" title="This plan is paid off" />
-      )}
+      <DueSummary receipt={receipt} />
     </Card>
   );
 }

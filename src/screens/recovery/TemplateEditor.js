@@ -31,6 +31,7 @@ function buildPreviewValues(kind, today) {
     date: today,
     reference: 'R-3F2A-9C41-B7D0',
     paidFor: 'Installment 1',
+    overdue: 10_000,
     nextDueDate: addMonths(today, 1),
     nextDueAmount: 10_000,
   };
