@@ -27,7 +27,7 @@ module.exports = {
     },
     extend: {
       borderRadius: { dialog: '20px' },
-      maxWidth: { dialog: '400px', form: '560px', content: '760px', wide: '1240px' },
+      maxWidth: { dialog: '400px', form: '560px', content: '768px', wide: '1240px' },
       width: { panel: '380px' },
     },
   },

@@ -1,6 +1,6 @@
 import { useContext } from 'react';
 import { View } from 'react-native';
-import { useIsWide } from '../hooks/useIsWide.js';
+import { useIsCompact } from '../hooks/useIsCompact.js';
 import { Card } from './Card.js';
 import { LongestValueLengthContext } from './FigureGrid.js';
 import { Icon } from './Icon.js';
@@ -15,7 +15,7 @@ function getNarrowSizeClass(length) {
 
 export function FigureCard({ label, value, caption, tone, icon, onPress, className = 'grow' }) {
   const length = Math.max(String(value).length, useContext(LongestValueLengthContext));
-  const sizeClass = useIsWide() ? 'text-2xl' : getNarrowSizeClass(length);
+  const sizeClass = useIsCompact() ? getNarrowSizeClass(length) : 'text-2xl';
   return (
     <Card onPress={onPress} className={className} bodyClassName="gap-1">
       <View className="flex-row items-center gap-1">

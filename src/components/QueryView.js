@@ -25,14 +25,14 @@ function describeError(error) {
 }
 
 /** Renders `children(data)`, or else the query's loading or error state, styled by `className`. */
-export function QueryView({ query, skeletonRowCount, className, children }) {
+export function QueryView({ query, skeletonRowCount, hasFigures, className, children }) {
   if (query.data) return children(query.data);
   return (
     <View className={twMerge('grow', className)}>
       {query.error ? (
         <EmptyState {...describeError(query.error)} actionLabel="Retry" onAction={query.refresh} />
       ) : (
-        <Skeleton rowCount={skeletonRowCount} />
+        <Skeleton rowCount={skeletonRowCount} hasFigures={hasFigures} />
       )}
     </View>
   );

@@ -5,6 +5,7 @@ import { createShimmerPlaceholder } from 'react-native-shimmer-placeholder';
 import { twMerge } from 'tailwind-merge';
 import { colors } from '../styles/theme.js';
 import { Card } from './Card.js';
+import { FigureGrid } from './FigureGrid.js';
 
 const ShimmerPlaceholder = createShimmerPlaceholder(LinearGradient);
 const SHIMMER_COLORS = [colors.fill, colors.line, colors.fill];
@@ -21,7 +22,22 @@ function Shimmer({ width, height }) {
   );
 }
 
-export function Skeleton({ rowCount = 4, className }) {
+function FigureShimmers() {
+  return (
+    <FigureGrid>
+      {times(4, (index) => (
+        <Card key={index} bodyClassName="overflow-hidden">
+          <Shimmer width={72} height={14} />
+          <Shimmer width={110} height={26} />
+          <Shimmer width={88} height={12} />
+        </Card>
+      ))}
+    </FigureGrid>
+  );
+}
+
+/** Placeholder rows. With `hasFigures`, placeholders for a FigureGrid come before them. */
+export function Skeleton({ rowCount = 4, hasFigures = false, className }) {
   return (
     <View
       accessible
@@ -29,6 +45,7 @@ export function Skeleton({ rowCount = 4, className }) {
       aria-label="Loading"
       className={twMerge('gap-3', className)}
     >
+      {hasFigures && <FigureShimmers />}
       {times(rowCount, (index) => (
         <Card key={index} bodyClassName="flex-row items-center overflow-hidden">
           <Shimmer width={44} height={44} />

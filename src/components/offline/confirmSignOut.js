@@ -7,7 +7,7 @@ function buildQuestion(pendingCount) {
   if (pendingCount === 0) {
     return {
       title: 'Sign out?',
-      message: 'The customers kept on this device for offline use will be removed from it.',
+      message: 'The offline copy of your customers is removed from this device.',
       confirmLabel: 'Sign out',
       icon: 'log-out-outline',
     };

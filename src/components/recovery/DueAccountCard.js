@@ -2,7 +2,7 @@ import { formatCount } from '@qistwar/core/labels.js';
 import { buildReminder } from '@qistwar/core/messages/reminders.js';
 import { formatRupees } from '@qistwar/core/money.js';
 import { useNavigation } from '@react-navigation/native';
-import { useIsWide } from '../../hooks/useIsWide.js';
+import { useIsCompact } from '../../hooks/useIsCompact.js';
 import { useToday } from '../../hooks/useToday.js';
 import { joinDetails } from '../bidiText.js';
 import { Button } from '../Button.js';
@@ -20,7 +20,7 @@ import { LogVisitButton } from './LogVisitButton.js';
 export function DueAccountCard({ installment, showsArrears = false, isInPanel = false }) {
   const navigation = useNavigation();
   const today = useToday();
-  const isCompact = !useIsWide() || isInPanel;
+  const isCompact = useIsCompact() || isInPanel;
   const { customer, plan, planId } = installment;
   const amount = showsArrears ? plan.arrears : installment.outstanding;
   const scope = showsArrears

@@ -2,7 +2,7 @@ import { buildReminder } from '@qistwar/core/messages/reminders.js';
 import { formatRupees } from '@qistwar/core/money.js';
 import { VISIT_OUTCOME_LABELS } from '@qistwar/core/rounds/visits.js';
 import { useNavigation } from '@react-navigation/native';
-import { useIsWide } from '../../hooks/useIsWide.js';
+import { useIsCompact } from '../../hooks/useIsCompact.js';
 import { joinDetails } from '../bidiText.js';
 import { Button } from '../Button.js';
 import { AccountCard, describeLateness } from './AccountCard.js';
@@ -15,7 +15,8 @@ function describeProgress(item, today) {
   const { customer, paidToday, lastVisit } = item;
   if (!item.isDone) {
     const status = describeLateness(item.oldestUnpaid, today);
-    return { status, amount: item.amountToCollect };
+    const amountTone = status.tone === 'danger' ? 'danger' : undefined;
+    return { status, amount: item.amountToCollect, amountTone };
   }
   if (paidToday > 0) {
     const status = { label: 'Collected', tone: 'success', icon: 'checkmark' };
@@ -27,21 +28,21 @@ function describeProgress(item, today) {
 
 function RoundActions({ item: { customer, oldestUnpaid, paymentAmount }, today }) {
   const navigation = useNavigation();
-  const isWide = useIsWide();
+  const isCompact = useIsCompact();
   const payment = { planId: oldestUnpaid.planId, amount: paymentAmount };
   return (
     <>
       <ContactButtons
         person={customer}
         message={buildReminder(oldestUnpaid, today)}
-        isCompact={!isWide}
+        isCompact={isCompact}
       />
-      <LogVisitButton customer={customer} size="small" {...(!isWide && { icon: null })} />
+      <LogVisitButton customer={customer} size="small" {...(isCompact && { icon: null })} />
       <Button
         title="Collect"
         aria-label={`Collect from ${customer.name}`}
         size="small"
-        className={isWide ? 'ml-auto px-6' : 'flex-1'}
+        className={isCompact ? 'flex-1' : 'ml-auto px-6'}
         onPress={() => navigation.navigate('RecordPayment', payment)}
       />
     </>

@@ -34,7 +34,7 @@ export function DaySheetScreen({ navigation }) {
       isRefreshing={query.isRefreshing}
     >
       <DayStepper />
-      <QueryView query={query}>
+      <QueryView query={query} hasFigures>
         {({ members, isTruncated }) => (
           <>
             <FigureGrid>

@@ -1,16 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { ActionButton } from '../../components/recovery/ActionButton.js';
-import { useIsWide } from '../../hooks/useIsWide.js';
+import { HeaderButton } from '../../components/HeaderButton.js';
 
 export function FindCustomerButton() {
   const navigation = useNavigation();
   return (
-    <ActionButton
-      title="Find a customer"
+    <HeaderButton
+      label="Find a customer"
       icon="search-outline"
-      variant="secondary"
-      size="small"
-      isCompact={!useIsWide()}
       onPress={() => navigation.navigate('Customers', { startSearch: true })}
     />
   );

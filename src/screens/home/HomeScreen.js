@@ -31,7 +31,7 @@ function ShopHome({ business, member }) {
     >
       <DeletionNotice />
       <HeldPaymentsNotice />
-      <QueryView query={query}>
+      <QueryView query={query} hasFigures>
         {(dashboard) => (
           <>
             {!dashboard.hasCustomers && <FirstCustomerCard />}

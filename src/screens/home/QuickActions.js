@@ -3,12 +3,12 @@ import { View } from 'react-native';
 import { Icon } from '../../components/Icon.js';
 import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
-import { useIsWide } from '../../hooks/useIsWide.js';
+import { useIsCompact } from '../../hooks/useIsCompact.js';
 import { usePermission } from '../../hooks/usePermission.js';
 import { colors } from '../../styles/theme.js';
 
 function QuickAction({ title, icon, isPrimary, onPress }) {
-  const layoutClasses = useIsWide() ? 'min-h-14 basis-0 flex-row gap-2' : 'gap-1';
+  const layoutClasses = useIsCompact() ? 'gap-1' : 'min-h-14 basis-0 flex-row gap-2';
   const colorClasses = isPrimary ? 'border-primary bg-primary' : 'border-line bg-card';
   return (
     <Touchable

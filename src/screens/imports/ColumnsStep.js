@@ -53,7 +53,7 @@ export function ColumnsStep({ flow }) {
   return (
     <StepPage
       flow={flow}
-      icon="grid"
+      icon="grid-outline"
       title="Check the columns"
       description={`The headings are in row ${report.headerRow}. Tap a column to change what it holds.`}
       footer={

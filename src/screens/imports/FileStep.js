@@ -19,7 +19,7 @@ export function FileStep({ flow }) {
   return (
     <StepPage
       flow={flow}
-      icon="document-text"
+      icon="document-text-outline"
       title="Bring in your register"
       description="Choose the Excel (.xlsx) or CSV file as you keep it. Nothing is saved until you have checked it."
       footer={

@@ -11,7 +11,7 @@ export function ImportingStep({ flow }) {
   return (
     <StepPage
       flow={flow}
-      icon="cloud-upload"
+      icon="cloud-upload-outline"
       title="Importing your register"
       description="Either every account is saved or none is. A large register can take a minute."
     >

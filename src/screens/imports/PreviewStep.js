@@ -28,7 +28,7 @@ export function PreviewStep({ flow }) {
   return (
     <StepPage
       flow={flow}
-      icon="calculator"
+      icon="calculator-outline"
       title={hasAccounts ? 'Check the totals' : 'No accounts to import'}
       description={
         hasAccounts

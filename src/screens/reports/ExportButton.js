@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Button } from '../../components/Button.js';
 import { toOptions } from '../../components/form/toOptions.js';
-import { IconButton } from '../../components/IconButton.js';
+import { HeaderButton } from '../../components/HeaderButton.js';
 import { ListRow } from '../../components/ListRow.js';
 import { RowList } from '../../components/RowList.js';
 import { Sheet } from '../../components/Sheet.js';
@@ -30,12 +30,7 @@ export function ExportButton({ range }) {
 
   return (
     <>
-      <IconButton
-        icon="download-outline"
-        label="Export CSV"
-        variant="secondary"
-        onPress={() => setIsOpen(true)}
-      />
+      <HeaderButton icon="download-outline" label="Export CSV" onPress={() => setIsOpen(true)} />
       <Sheet
         isOpen={isOpen}
         title="Export CSV"

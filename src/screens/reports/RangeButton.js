@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { Button } from '../../components/Button.js';
 import { DateField } from '../../components/form/DateField.js';
 import { useSchemaForm } from '../../components/form/useSchemaForm.js';
-import { IconButton } from '../../components/IconButton.js';
+import { HeaderButton } from '../../components/HeaderButton.js';
 import { Sheet } from '../../components/Sheet.js';
 
 function RangeSheet({ range: { from, to }, onSubmit, onClose }) {
@@ -33,7 +33,7 @@ export function RangeButton({ range, onChange }) {
 
   return (
     <>
-      <IconButton
+      <HeaderButton
         icon="calendar-outline"
         label="Choose dates"
         variant={range.preset === CUSTOM_RANGE ? 'primary' : 'secondary'}

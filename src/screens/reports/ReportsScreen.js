@@ -80,7 +80,9 @@ export function ReportsScreen({ navigation, route: { params = {} } }) {
       onRefresh={query.refresh}
       isRefreshing={query.isRefreshing}
     >
-      <QueryView query={query}>{(report) => <Report report={report} />}</QueryView>
+      <QueryView query={query} hasFigures>
+        {(report) => <Report report={report} />}
+      </QueryView>
     </Screen>
   );
 }

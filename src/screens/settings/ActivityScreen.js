@@ -25,9 +25,9 @@ const ICON_BY_RECORD = {
   invite: 'mail-outline',
   member: 'people-outline',
   payment: 'cash-outline',
-  plan: 'pricetag-outline',
+  plan: 'bag-handle-outline',
   reminder: 'logo-whatsapp',
-  visit: 'walk-outline',
+  visit: 'clipboard-outline',
 };
 const DESTRUCTIVE_VERBS = ['delete', 'cancel', 'close', 'remove', 'undo', 'request_deletion'];
 

@@ -6,7 +6,7 @@ export const visitOperation = {
   op: 'visit',
   path: '/visits',
   schema: createVisitSchema,
-  icon: 'walk-outline',
+  icon: 'clipboard-outline',
   describe: ({ outcome }) => `Visit: ${VISIT_OUTCOME_LABELS[outcome]}`,
   getAuthorFields: (member) => ({ visitedBy: member.id }),
   applyToBook(book, visit) {
