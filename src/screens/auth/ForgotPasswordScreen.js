@@ -17,7 +17,7 @@ export function ForgotPasswordScreen({ navigation }) {
   });
 
   return (
-    <AuthPage title="Forgot your password?" message="We will email you a code to set a new one.">
+    <AuthPage title="Forgot your password?" message="We will email you a code to reset it.">
       <EmailField form={form} name="email" label="Email" />
       <SubmitButton form={form} title="Send code" />
       <Button

@@ -1,6 +1,7 @@
 import { listSheetTotals } from '@qistwar/core/cash/daySheet.js';
 import { formatRupees } from '@qistwar/core/money.js';
 import { Button } from '../../components/Button.js';
+import { EmptyState } from '../../components/EmptyState.js';
 import { FigureCard } from '../../components/FigureCard.js';
 import { FigureGrid } from '../../components/FigureGrid.js';
 import { Notice } from '../../components/Notice.js';
@@ -51,6 +52,13 @@ export function DaySheetScreen({ navigation }) {
               <Notice message="The totals are complete, but not every line to check is shown. Open a member to see all their entries." />
             )}
             {isToday && <PendingHandovers />}
+            {members.length === 0 && (
+              <EmptyState
+                icon="reader-outline"
+                title="No money taken on this day"
+                message="Each member's payments, advances and hand-overs are listed here."
+              />
+            )}
             {members.map((member) => (
               <MemberDayCard key={member.memberId} member={member} date={date} />
             ))}

@@ -30,7 +30,7 @@ export function CustomersEmptyState({ isFiltered }) {
     >
       {canImport && (
         <Button
-          variant="ghost"
+          variant="tint"
           title="Import your register"
           onPress={() => navigation.navigate('ImportRegister')}
         />

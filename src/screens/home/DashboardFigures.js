@@ -18,14 +18,14 @@ export function DashboardFigures({ dashboard, wideColumnCount }) {
         label="Due today"
         value={formatRupees(dueToday.amount)}
         caption={formatCount(dueToday.count, 'installment')}
-        tone="warning"
+        tone={dueToday.amount > 0 ? 'warning' : 'neutral'}
         onPress={() => navigation.navigate('Recovery', { tab: 'calendar' })}
       />
       <FigureCard
         label="Overdue"
         value={formatRupees(overdueTotal)}
         caption={overdueTotal > 0 ? 'To be recovered' : 'Nobody is late'}
-        tone="danger"
+        tone={overdueTotal > 0 ? 'danger' : 'neutral'}
         onPress={() => navigation.navigate('Recovery', { tab: 'overdue' })}
       />
       <FigureCard

@@ -36,14 +36,14 @@ export function BalanceFigures({ report }) {
         label="Overdue"
         value={formatRupees(arrears.total)}
         caption={formatCount(arrears.count, 'installment')}
-        tone="danger"
+        tone={arrears.total > 0 ? 'danger' : 'neutral'}
         onPress={() => navigation.navigate('Recovery', { tab: 'overdue' })}
       />
       <FigureCard
         label="Default rate"
         value={`${report.defaultRate}%`}
         caption={describeDefaults(report)}
-        tone="danger"
+        tone={report.defaultRate > 0 ? 'danger' : 'neutral'}
         onPress={() => navigation.navigate('Plans', { status: 'defaulted', to: report.to })}
       />
     </FigureGrid>

@@ -36,6 +36,7 @@ export function CollectionsChart({ report }) {
           className="w-44"
         />
       </View>
+      {report.collections.total === 0 && <Text variant="caption">No payments on these days.</Text>}
       <BarChart bars={bars} startsAtEnd />
     </Card>
   );
