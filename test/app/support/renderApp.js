@@ -10,6 +10,9 @@ import { signOut } from '../../../src/stores/sessionActions.js';
 import { createFakeApi } from '../../fake/createFakeApi.js';
 import { createShop } from '../../support/testShop.js';
 
+// A screen and its libraries are compiled when it first opens.
+const SCREEN_TIMEOUT_MS = 120_000;
+
 export const EMPTY_DASHBOARD = {
   dueToday: { count: 0, amount: 0 },
   overdueTotal: 0,
@@ -38,8 +41,9 @@ export function getCurrentRoute() {
 }
 
 function waitForScreen() {
-  return waitFor(() =>
-    expect(navigationRef.isReady() && getCachedScreen(getCurrentRoute().name)).toBeTruthy(),
+  return waitFor(
+    () => expect(navigationRef.isReady() && getCachedScreen(getCurrentRoute().name)).toBeTruthy(),
+    { timeout: SCREEN_TIMEOUT_MS },
   );
 }
 
