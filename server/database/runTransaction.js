@@ -1,3 +1,5 @@
+export const BEGIN_SNAPSHOT = 'BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY';
+
 /**
  * Runs `work(db)` in a transaction and returns its result.
  *
@@ -44,5 +46,5 @@ export async function runTransaction(pool, work, beginStatement = 'BEGIN') {
 
 /** Runs several reads against one snapshot, so that their figures agree with each other. */
 export function readSnapshot(pool, work) {
-  return runTransaction(pool, work, 'BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY');
+  return runTransaction(pool, work, BEGIN_SNAPSHOT);
 }

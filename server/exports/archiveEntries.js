@@ -58,21 +58,21 @@ const AGREEMENT_PAGES = {
   ],
 };
 
-async function* readFileEntries(context) {
-  for await (const rows of readBatches(context, FILE_CONTENTS)) {
+async function* readFileEntries({ pool, businessId }) {
+  for await (const rows of readBatches(pool, businessId, FILE_CONTENTS)) {
     yield* rows.map(([name, content]) => ({ name, content, isCompressed: true }));
   }
 }
 
 /** Agreements go in as their stored pages, because rendering a PDF of each would take hours. */
-async function* readAgreementEntries(context) {
-  const loadLogo = memoize((fileId) => loadLogoDataUri(context.pool, context.businessId, fileId));
+async function* readAgreementEntries({ pool, businessId }) {
+  const loadLogo = memoize((fileId) => loadLogoDataUri(pool, businessId, fileId));
   const loadFontUri = (fileName) => `fonts/${fileName}`;
   for (const fileName of await readdir(FONT_DIRECTORY)) {
     const content = await readFile(new URL(fileName, FONT_DIRECTORY));
     yield { name: `agreements/fonts/${fileName}`, content };
   }
-  for await (const rows of readBatches(context, AGREEMENT_PAGES)) {
+  for await (const rows of readBatches(pool, businessId, AGREEMENT_PAGES)) {
     for (const [number, html] of rows) {
       const logoDataUri = await loadLogo(findLogoFileId(html));
       const page = await embedAssets(html, { loadFontUri, logoDataUri });
@@ -81,11 +81,15 @@ async function* readAgreementEntries(context) {
   }
 }
 
-/** Yields everything that a business has stored, as entries for createZipStream. */
-export async function* readArchiveEntries(context) {
+/**
+ * Yields everything that a business has stored, as entries for createZipStream. It closes `snapshot`
+ * after the CSV files, because the photos that follow can take hours to download.
+ */
+export async function* readArchiveEntries(context, snapshot) {
   for (const [name, table] of Object.entries(TABLES_BY_FILE_NAME)) {
-    yield { name, content: readCsvChunks(context, table) };
+    yield { name, content: readCsvChunks(snapshot, context.businessId, table) };
   }
+  snapshot.close();
   yield* readAgreementEntries(context);
   yield* readFileEntries(context);
 }

@@ -6,14 +6,14 @@ const DEFAULT_BATCH_SIZE = 500;
 
 /**
  * Yields the rows of `table` as batches of arrays: the values of its columns, then of its sort keys.
- * Each batch is a query of its own that continues after the last sort keys, so no connection or
- * transaction is held while the consumer waits. A table has:
+ * Each batch is a query that continues after the last sort keys, so `db` must be a snapshot if those
+ * keys can change. A table has:
  * - `source`: the FROM clause, with a WHERE clause in which $1 is the business;
  * - `columns`: `[heading, SQL expression, formatCell?]`, where `formatCell` never receives null;
  * - `sortKeys`: indexed columns that are unique together;
  * - optionally `buildConditions(bind)` and `batchSize`.
  */
-export async function* readBatches({ pool, businessId }, table) {
+export async function* readBatches(db, businessId, table) {
   const { source, columns, sortKeys, buildConditions, batchSize = DEFAULT_BATCH_SIZE } = table;
   const expressions = [...columns.map(([, expression]) => expression), ...sortKeys];
   let lastKeys = null;
@@ -21,7 +21,7 @@ export async function* readBatches({ pool, businessId }, table) {
     const { values, bind } = createParameters(businessId);
     const clauses = [source, ...(buildConditions?.(bind) ?? [])];
     if (lastKeys) clauses.push(`(${sortKeys}) > (${lastKeys.map(bind)})`);
-    const { rows } = await pool.query({
+    const { rows } = await db.query({
       text: `SELECT ${expressions} FROM ${clauses.join(' AND ')}
              ORDER BY ${sortKeys} LIMIT ${batchSize}`,
       values,
@@ -40,9 +40,9 @@ function formatRow(row, columns) {
 }
 
 /** Yields `table` as the text of a CSV file, a batch at a time. */
-export async function* readCsvChunks(context, table) {
+export async function* readCsvChunks(db, businessId, table) {
   yield BYTE_ORDER_MARK + formatCsvRows([table.columns.map(([heading]) => heading)]);
-  for await (const rows of readBatches(context, table)) {
+  for await (const rows of readBatches(db, businessId, table)) {
     yield formatCsvRows(rows.map((row) => formatRow(row, table.columns)));
   }
 }

@@ -7,7 +7,7 @@ import { createZipStream } from './createZipStream.js';
 import { buildCsvFile } from './csv.js';
 import { readCsvChunks } from './readTable.js';
 import { buildReportRows } from './reportRows.js';
-import { sendDownload } from './sendDownload.js';
+import { sendExport } from './sendExport.js';
 import { PAYMENTS } from './tables/money.js';
 import { CUSTOMERS } from './tables/people.js';
 import { PLANS } from './tables/plans.js';
@@ -19,8 +19,9 @@ async function sendReport(context) {
 }
 
 function sendTable(context, fileName, table) {
-  const source = Readable.from(readCsvChunks(context, table), { objectMode: false });
-  return sendDownload(context.response, fileName, source);
+  return sendExport(context, fileName, (snapshot) =>
+    Readable.from(readCsvChunks(snapshot, context.businessId, table), { objectMode: false }),
+  );
 }
 
 const sendCustomers = (context) => sendTable(context, 'customers.csv', CUSTOMERS);
@@ -32,8 +33,9 @@ function sendPayments(context) {
 }
 
 function sendArchive(context) {
-  const source = createZipStream(readArchiveEntries(context), context.now);
-  return sendDownload(context.response, `qistwar-${context.today}.zip`, source);
+  return sendExport(context, `qistwar-${context.today}.zip`, (snapshot) =>
+    createZipStream(readArchiveEntries(context, snapshot), context.now),
+  );
 }
 
 const access = 'manageBusiness';

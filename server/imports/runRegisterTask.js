@@ -1,20 +1,26 @@
 import { unescape } from 'node:querystring';
 import { shortenCell } from '@qistwar/core/register/cells.js';
+import { createBusinessQueue } from '../http/createBusinessQueue.js';
 import { HttpError } from '../http/errors.js';
-import { createUploadQueue } from './createUploadQueue.js';
 import { runInProcess } from './runInProcess.js';
 
 const MAX_SMALL_FILE_BYTES = 256 * 1024;
 const MAX_FILE_NAME_LENGTH = 120;
 
+function createBusyError() {
+  const message = 'Other registers are being imported just now. Try again in a minute.';
+  return new HttpError(429, 'import_busy', message);
+}
+
 // One process for each queue bounds the memory in use, and a small file never waits for a large one.
+// The counts are limited because a waiting upload stays in memory.
 const SMALL_FILES = {
-  enqueue: createUploadQueue({ maxCount: 50, maxCountPerBusiness: 10 }),
+  enqueue: createBusinessQueue({ maxCount: 50, maxCountPerBusiness: 10, createBusyError }),
   readTimeoutMs: 20_000,
   reusesProcess: true,
 };
 const LARGE_FILES = {
-  enqueue: createUploadQueue({ maxCount: 4, maxCountPerBusiness: 2 }),
+  enqueue: createBusinessQueue({ maxCount: 4, maxCountPerBusiness: 2, createBusyError }),
   readTimeoutMs: 60_000,
   reusesProcess: false,
 };

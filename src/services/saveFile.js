@@ -13,7 +13,8 @@ async function downloadToFile({ path, params }, file) {
     // A task's read timeout is 60 s. That of File.downloadFileAsync is 10 s, too short for mobile data.
     await File.createDownloadTask(url, file, { headers }).downloadAsync();
   } catch {
-    const message = 'The file could not be downloaded. Check your internet and try again.';
+    const message =
+      'The file could not be downloaded. Check your internet, or try again in a minute.';
     throw new ApiError({ code: 'download_failed', message });
   }
 }
