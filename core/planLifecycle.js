@@ -34,6 +34,13 @@ export function validatePlanAction(plan, action) {
   if (refusal) throw new RuleError('action_not_allowed', refusal);
 }
 
+/** `expectedBalance`, if given, is the balance that the user saw when they confirmed an action. */
+export function validateExpectedBalance(plan, expectedBalance) {
+  if ((expectedBalance ?? plan.balance) === plan.balance) return;
+  const message = `The balance has just changed to ${formatRupees(plan.balance)}. Check the figures and try again.`;
+  throw new RuleError('plan_changed', message);
+}
+
 /** All the money received for a plan, which is the most that a cancellation can refund. */
 export const getReceivedAmount = (plan) => plan.advance + plan.paidAmount;
 

@@ -5,19 +5,18 @@ import {
   createAmountField,
   createChoiceField,
   createDayField,
-  createIdField,
   makeOptional,
+  memberIdField,
   reasonField,
 } from './fields.js';
 import { flagField, pageEntries } from './list.js';
 
-const memberIdField = makeOptional(createIdField('Choose a team member.'));
 const dateField = makeOptional(createDayField('the day'));
 
 export const createHandoverSchema = v.object({
   clientId: clientIdField,
   amount: createAmountField('the amount'),
-  memberId: memberIdField,
+  memberId: makeOptional(memberIdField),
   isReturn: v.optional(v.boolean('Use true or false.'), false),
 });
 
@@ -31,7 +30,7 @@ export const handoverListQuerySchema = v.object({
 export const cashEntryListQuerySchema = v.object({
   ...pageEntries,
   date: dateField,
-  memberId: memberIdField,
+  memberId: makeOptional(memberIdField),
   unverified: flagField,
 });
 

@@ -80,6 +80,8 @@ export function createIdField(message) {
   return v.pipe(v.string(message), v.uuid(message), v.toLowerCase());
 }
 
+export const MEMBER_MESSAGE = 'Choose a team member.';
+export const memberIdField = createIdField(MEMBER_MESSAGE);
 export const clientIdField = createIdField('clientId must be a UUID.');
 export const cnicField = createParsedField(
   parseCnic,

@@ -18,6 +18,7 @@ import {
   createParsedField,
   createTextField,
   makeOptional,
+  memberIdField,
   paymentMethodField,
   reasonField,
 } from './fields.js';
@@ -83,7 +84,22 @@ export const createPlanSchema = v.object({
   ...editableEntries,
 });
 
-export const updatePlanSchema = v.partial(v.object(editableEntries));
+// Not an amount field, because a price with its markup can exceed MAX_AMOUNT.
+const expectedAmountField = createIntegerField('the expected amount', 0, Number.MAX_SAFE_INTEGER);
+
+/** The terms that determine a schedule and its balance. */
+export const expectedTermEntries = {
+  totalPayable: expectedAmountField,
+  advance: expectedAmountField,
+  openingAmount: expectedAmountField,
+  months: termEntries.months,
+  firstDueDate: termEntries.firstDueDate,
+  dueDay: termEntries.dueDay,
+};
+
+export const updatePlanSchema = v.partial(
+  v.object({ ...editableEntries, expectedTerms: v.object(expectedTermEntries) }),
+);
 
 export const referenceField = makeOptional(createTextField('the transaction reference', 60));
 
@@ -99,12 +115,14 @@ export const closePlanSchema = v.object({
     }),
   ),
   itemValue: makeOptional(createAmountField("the item's value", 0)),
+  expectedBalance: makeOptional(expectedAmountField),
 });
 
 export const cancelPlanSchema = v.object({
   reason: reasonField,
   refund: makeOptional(createAmountField('the refund', 0)),
   refundMethod: v.nullish(paymentMethodField, 'cash'),
+  expectedBalance: makeOptional(expectedAmountField),
 });
 
 export const planListQuerySchema = v.object({
@@ -113,6 +131,9 @@ export const planListQuerySchema = v.object({
   status: makeOptional(createChoiceField('a status', PLAN_STATUS_LABELS)),
   category: makeOptional(productEntries.category),
   open: flagField,
+  cancelled: flagField,
+  hasAdvance: flagField,
+  memberId: makeOptional(memberIdField),
   from: makeOptional(createDayField('the start date')),
   to: makeOptional(createDayField('the end date')),
   closureKind: makeOptional(createChoiceField('how the plan ended', CLOSURE_KIND_LABELS)),

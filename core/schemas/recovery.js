@@ -8,16 +8,14 @@ import {
   createAmountField,
   createChoiceField,
   createDayField,
-  createIdField,
   createParsedField,
   createTextField,
   makeOptional,
+  MEMBER_MESSAGE,
+  memberIdField,
 } from './fields.js';
 import { flagField, pageEntries } from './list.js';
 import { planIdField } from './plan.js';
-
-const MEMBER_MESSAGE = 'Choose a team member.';
-const memberIdField = createIdField(MEMBER_MESSAGE);
 
 function parseInstant(text) {
   const isValid =

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { ROLE_LABELS } from '../labels.js';
 import { createCodeField, emailField } from './auth.js';
-import { createChoiceField, createIdField, makeOptional } from './fields.js';
+import { createChoiceField, makeOptional, memberIdField } from './fields.js';
 import { flagField, pageEntries } from './list.js';
 
 const roleField = createChoiceField('a role', ROLE_LABELS);
@@ -16,5 +16,5 @@ export const memberListQuerySchema = v.object({ ...pageEntries, includeRemoved: 
 
 export const activityQuerySchema = v.object({
   ...pageEntries,
-  memberId: makeOptional(createIdField('Choose a member.')),
+  memberId: makeOptional(memberIdField),
 });

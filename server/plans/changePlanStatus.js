@@ -1,6 +1,10 @@
 import { createFieldError } from '@qistwar/core/errors.js';
 import { PLAN_EVENT_LABELS } from '@qistwar/core/labels.js';
-import { validatePlanAction, validateRefund } from '@qistwar/core/planLifecycle.js';
+import {
+  validateExpectedBalance,
+  validatePlanAction,
+  validateRefund,
+} from '@qistwar/core/planLifecycle.js';
 import { replayPlan } from '@qistwar/core/replay.js';
 import { findPlan } from '../accounts/loadAccount.js';
 import { saveAccount } from '../accounts/saveAccount.js';
@@ -29,6 +33,7 @@ function runPlanAction(context, action, buildEvent) {
       const plan = findPlan(account, planId);
       const state = replayPlan(plan, context.today);
       validatePlanAction(state, action);
+      validateExpectedBalance(state, context.body?.expectedBalance);
       const event = buildEvent({ db, plan, state });
       addPlanEvent(db, context, plan, event);
       saveAccount(db, context, account);

@@ -179,6 +179,26 @@ describe('closing a plan', () => {
   });
 });
 
+describe('a preview that another write has outdated', () => {
+  for (const action of ['close', 'cancel']) {
+    test(`makes ${action} fail`, async () => {
+      const plan = await shop.addPlan();
+      await shop.addPayment(plan, 3000, {}, staff);
+      const body = { kind: 'settled', reason: 'Agreed', expectedBalance: plan.balance };
+      const response = await owner.request('post', `/plans/${plan.id}/${action}`, body);
+      assertRefusal(response, 422, 'plan_changed');
+    });
+  }
+
+  test('makes an edit of the terms fail', async () => {
+    const plan = await shop.addPlan();
+    const path = `/plans/${plan.id}`;
+    await staff.patch(path, { months: 12, expectedTerms: { ...plan, months: 12 } });
+    const body = { markupPct: 30, expectedTerms: { ...plan, totalPayable: 75_000 } };
+    assertRefusal(await owner.request('patch', path, body), 422, 'plan_changed');
+  });
+});
+
 test('the serial check finds an IMEI that was typed with slashes', async () => {
   const plan = await shop.addPlan({ serial: '356938/03/564380/9' });
   const { openPlans } = await staff.get('/serial-check?serial=356938035643809');

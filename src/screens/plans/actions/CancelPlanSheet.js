@@ -20,7 +20,10 @@ export function CancelPlanSheet({ plan, onClose }) {
     defaultValues: { reason: '', refund: '', refundMethod: 'cash' },
     async onSubmit(body) {
       validateRefund(plan, body.refund ?? 0);
-      await saveChange({ path: `/plans/${plan.id}/cancel`, body });
+      await saveChange({
+        path: `/plans/${plan.id}/cancel`,
+        body: { ...body, expectedBalance: plan.balance },
+      });
       showToast('Sale cancelled');
       onClose();
     },

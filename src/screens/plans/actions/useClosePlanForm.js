@@ -43,7 +43,13 @@ export function useClosePlanForm(plan, onClosed) {
       reference: '',
     },
     async onSubmit({ kind, reason, itemValue, ...payment }) {
-      const body = { kind, reason, itemValue, payment: payment.amount === null ? null : payment };
+      const body = {
+        kind,
+        reason,
+        itemValue,
+        payment: payment.amount === null ? null : payment,
+        expectedBalance: plan.balance,
+      };
       await saveChange({ path: `/plans/${plan.id}/close`, body });
       showToast(`Plan closed as ${PLAN_EVENT_LABELS[kind].toLowerCase()}`);
       onClosed();
