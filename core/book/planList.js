@@ -1,9 +1,19 @@
+import isNil from 'lodash/isNil.js';
 import omit from 'lodash/omit.js';
 import orderBy from 'lodash/orderBy.js';
 import { getPlanBalance } from './figures.js';
 import { takePage } from './paging.js';
 
 const OPEN_STATUSES = ['active', 'defaulted'];
+// These select the plans behind a report's figure, to which the open ones alone would not add up.
+const REPORT_FILTERS = [
+  'closureKind',
+  'closedFrom',
+  'closedTo',
+  'cancelled',
+  'hasAdvance',
+  'memberId',
+];
 
 function createPlanFilter({ customerId, status, category, from, to }) {
   return (plan) =>
@@ -17,7 +27,7 @@ function createPlanFilter({ customerId, status, category, from, to }) {
 
 /** The open plans of GET /plans, newest sale first. Undefined if `query` asks only for others. */
 export function listBookPlans(book, query) {
-  if (query.closureKind || query.closedFrom || query.closedTo) return undefined;
+  if (REPORT_FILTERS.some((name) => !isNil(query[name]))) return undefined;
   if (query.open === false || (query.status && !OPEN_STATUSES.includes(query.status))) {
     return undefined;
   }

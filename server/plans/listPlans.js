@@ -16,6 +16,11 @@ function buildConditions(query, bind) {
   if (query.category) conditions.push(`p.category = ${bind(query.category)}`);
   if (query.open === true) conditions.push('p.balance > 0');
   if (query.open === false) conditions.push('p.balance = 0');
+  if (query.cancelled === true) conditions.push("p.status = 'cancelled'");
+  if (query.cancelled === false) conditions.push("p.status <> 'cancelled'");
+  if (query.hasAdvance === true) conditions.push('p.advance > 0');
+  if (query.hasAdvance === false) conditions.push('p.advance = 0');
+  if (query.memberId) conditions.push(`p.created_by = ${bind(query.memberId)}`);
   if (query.from) conditions.push(`p.sale_date >= ${bind(query.from)}`);
   if (query.to) conditions.push(`p.sale_date <= ${bind(query.to)}`);
   if (query.closureKind) conditions.push(`p.closure_kind = ${bind(query.closureKind)}`);
@@ -35,7 +40,9 @@ export async function listPlans({ pool, businessId, query }) {
   const rows = await queryRows(
     pool,
     `SELECT ${selectFields('p', PLAN_FIELDS)}, p.status, p.paid_amount, p.balance, p.forgiven_amount,
-            p.closure_kind, p.closed_on, p.entry_number, c.name AS customer_name
+            p.closure_kind, p.closed_on, p.entry_number, c.name AS customer_name,
+            (SELECT coalesce(sum(refund), 0) FROM plan_events
+             WHERE business_id = p.business_id AND plan_id = p.id) AS refund
      FROM plans p JOIN customers c ON c.business_id = p.business_id AND c.id = p.customer_id
      WHERE ${buildConditions(query, bind).join(' AND ')}
      ORDER BY p.sale_date DESC, p.entry_number DESC LIMIT ${bind(query.limit + 1)}`,

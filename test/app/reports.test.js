@@ -55,6 +55,16 @@ describe('Reports', () => {
     });
   });
 
+  test("a staff member's Advances opens only their own, with each amount", async () => {
+    const staff = await shop.addMember('staff');
+    await shop.addPlan();
+    await staff.post('/plans', await shop.preparePlanInput({ advance: 7000 }));
+    await openScreen('Reports', { preset: 'today' }, staff);
+    await pressButton(/^Advances/);
+    await screen.findByText('Rs 7,000 advance');
+    expect(screen.queryByText('Rs 10,000 advance')).toBeNull();
+  });
+
   test('says Unknown, not Rs 0, when no collection has a known markup', async () => {
     await shop.addPayment(await shop.addPlan(), 6000);
     const report = await shop.owner.get(`/reports?from=${today}&to=${today}`);

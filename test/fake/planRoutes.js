@@ -61,16 +61,26 @@ function createPlan(context) {
   return presentPlan(context, plan);
 }
 
+const matchesFlag = (flag, value) => flag === undefined || flag === value;
+
 function listPlans(context) {
-  const { customerId, status, category, open } = context.query;
-  const plans = filterRecords(presentPlans(context), { customerId, status, category })
+  const { customerId, status, category, open, cancelled, hasAdvance, memberId } = context.query;
+  const plans = filterRecords(presentPlans(context), {
+    customerId,
+    status,
+    category,
+    createdBy: memberId,
+  })
     .filter((plan) => isInRange(plan.saleDate, context.query))
-    .filter((plan) => open === undefined || open === plan.balance > 0)
+    .filter((plan) => matchesFlag(open, plan.balance > 0))
+    .filter((plan) => matchesFlag(cancelled, plan.status === 'cancelled'))
+    .filter((plan) => matchesFlag(hasAdvance, plan.advance > 0))
     .map((plan) => ({
       ...plan,
       customerName: plan.customer.name,
       closureKind: null,
       closedOn: null,
+      refund: 0,
     }));
   return sortBy(plans, 'saleDate').reverse();
 }

@@ -75,6 +75,24 @@ test('the report agrees with the plans that each kind of write-off opens', async
   }
 });
 
+test('the report agrees with the plans that New plans opens', async () => {
+  const plans = await fetchItems('/plans', { ...ALL_TIME, cancelled: false });
+  assert.deepEqual({ count: plans.length, amount: sumBy(plans, 'totalPayable') }, report.newPlans);
+});
+
+test("a staff member's report agrees with the plans that Advances opens", async () => {
+  const { advances } = await fetchPath('/reports', ALL_TIME, users.staff);
+  const memberId = users.staff.member.id;
+  const plans = await fetchItems('/plans', { ...ALL_TIME, hasAdvance: true, memberId });
+  assert.ok(advances > 0 && advances < report.advances);
+  assert.equal(sumBy(plans, 'advance'), advances);
+});
+
+test('the report agrees with the plans that Refunds opens', async () => {
+  const plans = await fetchItems('/plans', { closureKind: 'cancelled' });
+  assert.equal(sumBy(plans, 'refund'), report.refunds);
+});
+
 test("the report agrees with the total above each member's payments", async () => {
   const { from, to, collections } = quarterReport;
   for (const { memberId, count, amount } of collections.byUser) {

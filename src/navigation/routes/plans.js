@@ -1,9 +1,11 @@
+const parseFlag = (text) => text === 'true';
+
 export const routes = [
   {
     name: 'Plans',
     path: 'plans',
     title: 'Plans',
-    parse: { open: (text) => text === 'true' },
+    parse: { open: parseFlag, cancelled: parseFlag, hasAdvance: parseFlag },
     loadScreen: () => import('../../screens/plans/PlansScreen.js'),
   },
   {

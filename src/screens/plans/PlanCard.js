@@ -16,7 +16,7 @@ function describeBalance({ balance, forgivenAmount, status }) {
   return isForgiven ? `${formatRupees(forgivenAmount)} given up` : 'Nothing owed';
 }
 
-export function PlanCard({ plan, isSelected, onPress }) {
+export function PlanCard({ plan, amountText = describeBalance(plan), isSelected, onPress }) {
   return (
     <Card
       onPress={onPress}
@@ -39,7 +39,7 @@ export function PlanCard({ plan, isSelected, onPress }) {
       <View className="flex-row items-center gap-3">
         <View className="flex-1">
           <Text variant="strong" className="font-bold">
-            {describeBalance(plan)}
+            {amountText}
           </Text>
           <Text variant="small">
             {formatInstallmentTerms(plan)} · {formatDay(plan.saleDate)}

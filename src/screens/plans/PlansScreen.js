@@ -1,5 +1,6 @@
 import { formatDay } from '@qistwar/core/days.js';
 import { CATEGORY_LABELS, CLOSURE_KIND_LABELS, PLAN_STATUS_LABELS } from '@qistwar/core/labels.js';
+import { formatRupees } from '@qistwar/core/money.js';
 import pick from 'lodash/pick.js';
 import { AddButton } from '../../components/AddButton.js';
 import { joinDetails } from '../../components/bidiText.js';
@@ -22,6 +23,9 @@ const FILTER_NAMES = [
   'customerId',
   'category',
   'open',
+  'cancelled',
+  'hasAdvance',
+  'memberId',
   'from',
   'to',
   'closureKind',
@@ -37,12 +41,23 @@ function describeLinkFilters(filters) {
     CATEGORY_LABELS[category],
     open === true && 'With a balance',
     open === false && 'Nothing owed',
+    filters.cancelled === false && 'Not cancelled',
+    filters.hasAdvance && 'With an advance',
+    filters.memberId && 'Your sales',
     from && `Sold from ${formatDay(from)}`,
     to && `Sold up to ${formatDay(to)}`,
     CLOSURE_KIND_LABELS[closureKind],
     closedFrom && `From ${formatDay(closedFrom)}`,
     closedTo && `Up to ${formatDay(closedTo)}`,
   ]);
+}
+
+/** Returns what `plan` adds to the report figure that `filters` come from, unless its card shows it. */
+function describeContribution(plan, { cancelled, hasAdvance, closureKind }) {
+  if (hasAdvance) return `${formatRupees(plan.advance)} advance`;
+  if (cancelled === false) return `${formatRupees(plan.totalPayable)} total`;
+  if (closureKind === 'cancelled') return `${formatRupees(plan.refund)} refunded`;
+  return undefined;
 }
 
 export function PlansScreen({ navigation, route }) {
@@ -118,6 +133,7 @@ export function PlansScreen({ navigation, route }) {
             renderItem={(plan) => (
               <PlanCard
                 plan={plan}
+                amountText={describeContribution(plan, filters)}
                 isSelected={plan.id === selectedId}
                 onPress={() => openPlan(plan.id)}
               />

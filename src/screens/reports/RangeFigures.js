@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { FigureCard } from '../../components/FigureCard.js';
 import { FigureGrid } from '../../components/FigureGrid.js';
 import { Notice } from '../../components/Notice.js';
+import { useSessionStore } from '../../stores/sessionStore.js';
 
 function formatMarkup({ markup, collections }) {
   const isUnknown = collections.total > 0 && markup.unknownCollections === collections.total;
@@ -19,9 +20,17 @@ function describeAdvances({ scope, refunds }) {
 export function RangeFigures({ report }) {
   const { from, to, collections, markup, newPlans } = report;
   const navigation = useNavigation();
+  const memberId = useSessionStore((session) => session.member?.id);
   const isWholeBusiness = report.scope === 'business';
   const openPayments = () => navigation.navigate('Payments', { from, to });
-  const openNewPlans = () => navigation.navigate('Plans', { from, to });
+  const openNewPlans = () => navigation.navigate('Plans', { from, to, cancelled: false });
+  const openAdvances = () =>
+    navigation.navigate('Plans', {
+      from,
+      to,
+      hasAdvance: true,
+      ...(!isWholeBusiness && { memberId }),
+    });
 
   return (
     <>
@@ -57,7 +66,7 @@ export function RangeFigures({ report }) {
             value={formatRupees(report.advances)}
             caption={describeAdvances(report)}
             tone="primary"
-            onPress={openNewPlans}
+            onPress={openAdvances}
           />
         )}
       </FigureGrid>
