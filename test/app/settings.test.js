@@ -59,6 +59,18 @@ describe('a form', () => {
     await expectBodies([expectedBody]);
   });
 
+  test('sends a field that was changed back after a lost reply', async () => {
+    const expectBodies = acceptRequests('patch', '/business');
+    api.loseNextReply('patch', '/business');
+    await openAsOwner('BusinessProfile');
+    await fillFields({ City: 'Kasur' });
+    await pressButton('Save');
+    await expectText(/^No connection/);
+    await fillFields({ City: shop.business.city });
+    await pressButton('Save');
+    await expectBodies([{ city: 'Kasur' }, { city: shop.business.city }]);
+  });
+
   test('DefaultMarkup prices an example sale as the markup is typed', async () => {
     await openAsOwner('DefaultMarkup');
     await fillFields({ Markup: '32' });

@@ -9,7 +9,7 @@ import { saveChange } from '../../stores/saveChange.js';
  * `initialValues`, if given, or from the `values` of a `saveValues(values, change)` call that got no
  * reply, because the server may have applied it.
  */
-export function useChangedFields(initialValues) {
+export function useChangedFields(initialValues, sendChange = saveChange) {
   const [versions] = useState(() => new Set(initialValues ? [initialValues] : []));
 
   const pickChanges = (values) =>
@@ -19,7 +19,7 @@ export function useChangedFields(initialValues) {
 
   async function saveValues(values, change) {
     try {
-      return await saveChange(change);
+      return await sendChange(change);
     } catch (error) {
       if (!isRefusal(error)) versions.add(values);
       throw error;

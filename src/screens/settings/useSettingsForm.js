@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import pick from 'lodash/pick.js';
+import { useChangedFields } from '../../components/form/useChangedFields.js';
 import { useDiscardGuard } from '../../components/form/useDiscardGuard.js';
 import { useSchemaForm } from '../../components/form/useSchemaForm.js';
 import { showToast } from '../../components/showToast.js';
@@ -9,13 +10,21 @@ import { saveProfileChange } from '../../stores/saveProfileChange.js';
 export function useSettingsForm({ path, savedMessage, ...formOptions }) {
   const navigation = useNavigation();
   const form = useSchemaForm({ ...formOptions, onSubmit: saveEditedFields });
-  const { dirtyFields } = form.formState;
+  const { pickChanges, saveValues } = useChangedFields(
+    formOptions.defaultValues,
+    saveProfileChange,
+  );
   useDiscardGuard(form);
 
   async function saveEditedFields(values) {
-    const editedFieldNames = Object.keys(dirtyFields).filter((name) => dirtyFields[name]);
+    const unparsedValues = form.getValues();
+    const editedFieldNames = Object.keys(pickChanges(unparsedValues));
     if (editedFieldNames.length > 0) {
-      await saveProfileChange({ method: 'patch', path, body: pick(values, editedFieldNames) });
+      await saveValues(unparsedValues, {
+        method: 'patch',
+        path,
+        body: pick(values, editedFieldNames),
+      });
       showToast(savedMessage);
     }
     navigation.goBack();
