@@ -6,7 +6,7 @@ import { Button } from '../Button.js';
 import { ChoiceField } from '../form/ChoiceField.js';
 import { FormError } from '../form/FormError.js';
 import { TextField } from '../form/TextField.js';
-import { confirmDiscard } from '../form/useDiscardGuard.js';
+import { requestSheetClose } from '../form/requestSheetClose.js';
 import { useSchemaForm } from '../form/useSchemaForm.js';
 import { PillFilter } from '../PillFilter.js';
 import { Sheet } from '../Sheet.js';
@@ -37,15 +37,13 @@ export function AssignCustomerSheet({ customer, areas, members, onClose }) {
   const typedArea = useWatch({ control: form.control, name: 'area' });
   const suggestions = listAreaSuggestions(areas, typedArea);
 
-  async function closeUnlessEdited() {
-    if (!form.isDirty || (await confirmDiscard())) onClose();
-  }
+  const requestClose = () => requestSheetClose(form, onClose);
 
   return (
     <Sheet
       isOpen
       title="Area and collector"
-      onClose={closeUnlessEdited}
+      onClose={requestClose}
       footer={
         <>
           <FormError form={form} />

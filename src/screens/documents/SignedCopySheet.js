@@ -2,7 +2,7 @@ import { signAgreementSchema } from '@qistwar/core/schemas/agreement.js';
 import { Button } from '../../components/Button.js';
 import { FormError } from '../../components/form/FormError.js';
 import { PhotoField } from '../../components/form/PhotoField.js';
-import { confirmDiscard } from '../../components/form/useDiscardGuard.js';
+import { requestSheetClose } from '../../components/form/requestSheetClose.js';
 import { useSchemaForm } from '../../components/form/useSchemaForm.js';
 import { Notice } from '../../components/Notice.js';
 import { Sheet } from '../../components/Sheet.js';
@@ -20,9 +20,7 @@ export function SignedCopySheet({ agreement, onClose }) {
     },
   });
 
-  async function requestClose() {
-    if (!form.isDirty || (await confirmDiscard())) onClose();
-  }
+  const requestClose = () => requestSheetClose(form, onClose);
 
   return (
     <Sheet

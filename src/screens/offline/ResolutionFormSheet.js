@@ -10,7 +10,7 @@ import { AmountField } from '../../components/form/AmountField.js';
 import { ChoiceGroup } from '../../components/form/ChoiceGroup.js';
 import { FormError } from '../../components/form/FormError.js';
 import { TextField } from '../../components/form/TextField.js';
-import { confirmDiscard } from '../../components/form/useDiscardGuard.js';
+import { requestSheetClose } from '../../components/form/requestSheetClose.js';
 import { useSchemaForm } from '../../components/form/useSchemaForm.js';
 import { ListRow } from '../../components/ListRow.js';
 import { Sheet } from '../../components/Sheet.js';
@@ -57,9 +57,7 @@ export function ResolutionFormSheet({
     form.setValue('appliedAmount', proposeResolution(heldPayment, plan).appliedAmount);
   }
 
-  async function requestClose() {
-    if (!form.isDirty || (await confirmDiscard())) onClose();
-  }
+  const requestClose = () => requestSheetClose(form, onClose);
 
   return (
     <Sheet
