@@ -1,7 +1,7 @@
 import { allocatePayment } from './allocation.js';
 import { describeInstallments, getInstallmentTotal, summarizeInstallments } from './schedule.js';
 
-export const OVERDUE_COUNT_FOR_DEFAULT = 3;
+const OVERDUE_COUNT_FOR_DEFAULT = 3;
 
 const STATUS_BY_CLOSURE_KIND = {
   settled: 'completed',

@@ -8,7 +8,7 @@ export const getLastInstallmentAmount = (terms) =>
   getInstallmentTotal(terms) - terms.installmentAmount * (terms.months - 1);
 
 /** An installment's id is derived, so that the offline book can name one without storing it. */
-export const buildInstallmentId = (planId, seq) => `${planId}_${seq}`;
+const buildInstallmentId = (planId, seq) => `${planId}_${seq}`;
 
 /** Returns `{ planId, seq }`, or null if `id` is not an installment id. */
 export function parseInstallmentId(id) {
@@ -35,7 +35,7 @@ export function buildSchedule(terms) {
   );
 }
 
-export function getInstallmentStatus({ amount, paid, dueDate }, today) {
+function getInstallmentStatus({ amount, paid, dueDate }, today) {
   if (paid >= amount) return 'paid';
   if (dueDate < today) return 'overdue';
   return paid > 0 ? 'partial' : 'pending';

@@ -10,11 +10,11 @@ import { createPortalRouter } from './portal/createPortalRouter.js';
 import { routeTable } from './routeTable.js';
 import { createChangeFeed } from './sync/changeFeed.js';
 
-// A smaller answer fits a few packets, and compressing it costs more time than it saves.
+// A smaller response fits a few packets, and compressing it costs more time than it saves.
 const MIN_COMPRESSED_BYTES = 4096;
 
 /**
- * Builds the Express application from what it is handed. `close` releases what the server opened
+ * Builds the Express application from injected dependencies. `close` releases what the server opened
  * itself; the caller still owns `pool` and the listening socket.
  */
 export function createServer({ pool, mailer, clock, config, logger }) {
@@ -42,7 +42,7 @@ export function createServer({ pool, mailer, clock, config, logger }) {
   app.use(createPortalRouter(config));
   app.use(createErrorHandler(logger));
 
-  /** Answers the waiting long polls, so that a shutdown does not have to wait them out. */
+  /** Ends the waiting long polls, so that a shutdown does not wait for their timeout. */
   const endLongPolls = changeFeed.close;
 
   async function close() {

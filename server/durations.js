@@ -1,5 +1,5 @@
 export const MINUTE_MS = 60 * 1000;
-export const HOUR_MS = 60 * MINUTE_MS;
+const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
 export const addMilliseconds = (date, durationMs) => new Date(date.getTime() + durationMs);

@@ -25,7 +25,7 @@ export const BOOK_CUSTOMER_FIELDS = [
   'blacklistReason',
 ];
 
-export const BOOK_GUARANTOR_FIELDS = ['name', 'relation', 'mobile', 'id'];
+const BOOK_GUARANTOR_FIELDS = ['name', 'relation', 'mobile', 'id'];
 
 // The fields that are often null come last, where packing drops them.
 export const BOOK_PLAN_FIELDS = [

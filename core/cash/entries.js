@@ -15,7 +15,7 @@ export const CASH_ENTRY_LABELS = {
 /** The kinds that bring money in. The others, apart from hand-overs, are corrections. */
 export const RECEIPT_KINDS = ['payment', 'advance', 'held'];
 
-/** Returns the phrases that describe a cash entry, with the reasons it needs a second look. */
+/** Returns the phrases that describe a cash entry, with the reasons it needs review. */
 export function describeCashEntry({ kind, method, date, enteredOn, isAfterHandover }) {
   return [
     CASH_ENTRY_LABELS[kind],

@@ -5,7 +5,7 @@ const LATIN_FONTS = [
   { fileName: 'Inter-SemiBold.ttf', family: 'Inter', weight: '600' },
   { fileName: 'Inter-Bold.ttf', family: 'Inter', weight: '700' },
 ];
-// One face stands for every weight, because synthetic bold fills in Nastaliq's counters.
+// One face serves every weight, because synthetic bold fills in Nastaliq's counters.
 const URDU_FONT = {
   fileName: 'NotoNastaliqUrdu-Regular.ttf',
   family: 'Noto Nastaliq Urdu',

@@ -57,7 +57,7 @@ export function getTextDirection(text) {
   return countMatches(text, URDU_CHARACTERS) > countMatches(text, LATIN_LETTERS) ? 'rtl' : 'ltr';
 }
 
-/** Renders text that a user typed, isolated so that Urdu cannot reorder what stands beside it. */
+/** Renders text that a user typed, isolated so that Urdu cannot reorder the adjacent text. */
 export function renderUserText(text) {
   if (!text) return null;
   const cleanText = text.replace(BIDI_CONTROLS, '');

@@ -46,7 +46,7 @@ function renderLetterhead({ business, title, details }) {
 
 /**
  * Returns an A4 document, as text, under the letterhead of `business`. `details` (a number, a
- * date) stand under `title`. Each printed page ends with `footerText` and its page number.
+ * date) appear under `title`. Each printed page ends with `footerText` and its page number.
  */
 export function renderPage(page) {
   const { business, title, details, footerText = title, styles, body } = page;

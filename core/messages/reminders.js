@@ -34,7 +34,7 @@ export function buildGuarantorNotice({ id, customer }, guarantor, today) {
   };
 }
 
-export function isRemindedOn({ lastRemindedAt }, day) {
+function isRemindedOn({ lastRemindedAt }, day) {
   return Boolean(lastRemindedAt) && getBusinessDay(lastRemindedAt) >= day;
 }
 

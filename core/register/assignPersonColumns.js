@@ -42,7 +42,7 @@ export function assignPersonColumns(matches) {
       (match) => match.person === 'guarantor',
     );
     const followsName = isBesideName && CONTACT_MEANINGS.includes(meaning);
-    // Where "Zamin CNIC" exists, a lone "CNIC" is the customer's wherever it stands.
+    // Where "Zamin CNIC" exists, a lone "CNIC" is the customer's in any column.
     const isCustomers =
       otherMatches.length === 1
         ? !followsName || guarantorMatches.length > 0

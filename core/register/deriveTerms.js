@@ -20,15 +20,15 @@ function findTotalPayable(figures) {
   if (isKnown(totalPayable) || !isKnown(cashPrice)) return { totalPayable, cashPrice };
   const markedUp = { totalPayable: addMarkup(figures), cashPrice };
   // A lone price is the total price, and the markup stays unknown.
-  const lonePrice = { totalPayable: cashPrice };
+  const totalPriceOnly = { totalPayable: cashPrice };
   if (!isKnown(months) || !isKnown(installmentAmount)) {
-    return isKnown(markedUp.totalPayable) ? markedUp : lonePrice;
+    return isKnown(markedUp.totalPayable) ? markedUp : totalPriceOnly;
   }
   // A stated price wins over the sum of the installments if they only round it.
   const fitsMarkup = !isKnown(advance) || isRoundedShare({ ...figures, ...markedUp });
   if (isKnown(markedUp.totalPayable) && fitsMarkup) return markedUp;
   const isRoundingOnly = Math.abs(advance + months * installmentAmount - cashPrice) < months;
-  return isRoundingOnly ? lonePrice : { cashPrice };
+  return isRoundingOnly ? totalPriceOnly : { cashPrice };
 }
 
 /** Fills in the one unknown term. A difference under one rupee a month is rounding. */

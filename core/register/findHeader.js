@@ -5,7 +5,7 @@ import { matchHeading } from './matchHeading.js';
 import { hasLetter } from './words.js';
 
 /** The header must be among this many non-blank rows at the top of a sheet. */
-export const HEADER_SEARCH_ROWS = 50;
+const HEADER_SEARCH_ROWS = 50;
 const MIN_HEADINGS = 4;
 const MIN_HEADINGS_PER_STACKED_ROW = 2;
 

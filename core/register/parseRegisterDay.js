@@ -75,11 +75,11 @@ export function parseRegisterDay(cell, dateOrder = 'day_first') {
  * text. So every stored date has a day up to 12, and every text one a day over 12.
  */
 export function findSuspectedDateOrder(cells) {
-  const existsOnlyAs = (dateOrder, otherOrder) => (cell) =>
+  const createExclusiveOrderTest = (dateOrder, otherOrder) => (cell) =>
     !parseRegisterDay(cell, otherOrder) && parseRegisterDay(cell, dateOrder);
-  const isOnlyDayFirst = existsOnlyAs('day_first', 'month_first');
+  const isOnlyDayFirst = createExclusiveOrderTest('day_first', 'month_first');
   if (!cells.some(isOnlyDayFirst)) {
-    return cells.some(existsOnlyAs('month_first', 'day_first')) ? 'month_first' : null;
+    return cells.some(createExclusiveOrderTest('month_first', 'day_first')) ? 'month_first' : null;
   }
   const [storedDays, textDays] = partition(
     cells.filter((cell) => parseRegisterDay(cell)),

@@ -24,7 +24,7 @@ const MONTHS_PER_YEAR = 12;
 const LEAP_YEAR = 2000;
 const ROUNDED_CAUSE = 'was rounded by the spreadsheet. Type it again in a Text cell.';
 
-// Damage that a spreadsheet does, and shorthand that only a person can resolve.
+// Corruption by a spreadsheet, and shorthand that only a person can resolve.
 const CAUSE_BY_PATTERN = [
   [/^\d([.,]\d+)?e\+?\d+$/i, ROUNDED_CAUSE],
   [SPREADSHEET_ERROR, 'is a spreadsheet error. Type the value itself.'],
@@ -164,7 +164,9 @@ const READER_BY_FIELD = {
 
 /** Reads a non-blank cell. Returns `{ value }`, or `{ problem }` with a sentence for the owner. */
 export function readCell(field, cell, dateOrders) {
-  const damage = CAUSE_BY_PATTERN.find(([pattern]) => pattern.test(cell));
-  const { value, cause } = damage ? { cause: damage[1] } : READER_BY_FIELD[field](cell, dateOrders);
+  const knownDefect = CAUSE_BY_PATTERN.find(([pattern]) => pattern.test(cell));
+  const { value, cause } = knownDefect
+    ? { cause: knownDefect[1] }
+    : READER_BY_FIELD[field](cell, dateOrders);
   return cause ? { problem: `${FIELD_LABELS[field]} “${shortenCell(cell)}” ${cause}` } : { value };
 }

@@ -8,7 +8,8 @@ const MAX_DAY_OF_MONTH = 31;
 const MIN_LIKELY_INSTALLMENT = 200;
 
 // A majority decides, because the samples can include a subtotal or a mistyped cell.
-const holdsForMost = (values, predicate) => values.filter(predicate).length > values.length / 2;
+const isTrueForMajority = (values, predicate) =>
+  values.filter(predicate).length > values.length / 2;
 
 const isWording = (text) => hasLetter(text) && !/\d{5}/.test(removeSeparators(text));
 const isMonthOrDay = (text) => /^\p{L}/u.test(text) || parseRegisterDay(text) !== null;
@@ -17,7 +18,7 @@ const isMonthOrDay = (text) => /^\p{L}/u.test(text) || parseRegisterDay(text) !=
 export function refineMeaning(meaning, samples) {
   const amounts = samples.map(parseAmount).filter(Boolean);
   const isEverySample = (predicate) => samples.length > 0 && samples.every(predicate);
-  const isCount = holdsForMost(amounts, (amount) => amount <= MAX_MONTHS);
+  const isCount = isTrueForMajority(amounts, (amount) => amount <= MAX_MONTHS);
 
   switch (meaning) {
     // In a phone shop's register, "Mobile" may head the product.
@@ -25,9 +26,9 @@ export function refineMeaning(meaning, samples) {
       return isEverySample(isWording) ? 'brand' : meaning;
     // "Installments" may hold their amount, and "Month" the month of the sale.
     case 'months':
-      if (holdsForMost(amounts, (amount) => amount >= MIN_LIKELY_INSTALLMENT))
+      if (isTrueForMajority(amounts, (amount) => amount >= MIN_LIKELY_INSTALLMENT))
         return 'installmentAmount';
-      return holdsForMost(samples, isMonthOrDay) ? null : meaning;
+      return isTrueForMajority(samples, isMonthOrDay) ? null : meaning;
     case 'installmentAmount':
       return isCount ? 'months' : meaning;
     // "Paid" may count installments instead of rupees.
@@ -40,15 +41,17 @@ export function refineMeaning(meaning, samples) {
     case 'remainingCount':
       return amounts.length === 0 || isCount ? meaning : null;
     case 'markupPct':
-      return holdsForMost(amounts, (amount) => amount > MAX_MARKUP_PCT) ? 'markupAmount' : meaning;
+      return isTrueForMajority(amounts, (amount) => amount > MAX_MARKUP_PCT)
+        ? 'markupAmount'
+        : meaning;
     // "First installment" may be an amount.
     case 'firstDueDate':
-      return holdsForMost(samples, (text) => parseAmount(text) && !parseRegisterDay(text))
+      return isTrueForMajority(samples, (text) => parseAmount(text) && !parseRegisterDay(text))
         ? null
         : meaning;
     // A full "Due date" is as often the next one as the first, so the owner must assign it.
     case 'dueDate':
-      return holdsForMost(amounts, (amount) => amount <= MAX_DAY_OF_MONTH) ? 'dueDay' : null;
+      return isTrueForMajority(amounts, (amount) => amount <= MAX_DAY_OF_MONTH) ? 'dueDay' : null;
     default:
       return meaning;
   }

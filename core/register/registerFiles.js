@@ -56,7 +56,7 @@ function protectCell(cell, field, dateOrders) {
 /** Returns the heading row and the rows of `table` that have a problem, each with its message. */
 export function buildProblemRows(table, problems, dateOrders) {
   const messageByRow = new Map(problems.map(({ row, message }) => [row, message]));
-  // A file that was mended once already has the note columns.
+  // A file that was corrected once already has the note columns.
   const isKept = (_, index) => !NOTE_HEADINGS.includes(table.columns[index]?.heading);
   const rows = table.rows
     .filter(({ number }) => messageByRow.has(number))

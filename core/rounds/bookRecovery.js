@@ -16,7 +16,7 @@ import {
 } from './installmentRows.js';
 import { buildRound } from './round.js';
 
-// Each function answers one recovery route from the offline book, or returns undefined if it cannot.
+// Each function serves one recovery route from the offline book, or returns undefined if it cannot.
 
 function describeBookAccount(account, today) {
   return describeRecoveryAccount({ ...account, guarantors: listAccountGuarantors(account) }, today);

@@ -61,7 +61,7 @@ function buildOldestUnpaidRow(account, today) {
   return buildInstallmentRow({ account, plan, installment }, today);
 }
 
-/** Returns the answer of GET /customers/:id/follow-up for a described account. */
+/** Returns the response of GET /customers/:id/follow-up for a described account. */
 export function buildFollowUpSummary(account, today) {
   const { customer, lastRemindedAt, lastVisit, promise } = account;
   const oldestUnpaid = buildOldestUnpaidRow(account, today);

@@ -99,7 +99,7 @@ function renderGroup({ title, items }) {
   );
 }
 
-/** Returns the printable form of a GET /round answer. `scope` names its member and area. */
+/** Returns the printable form of a GET /round response. `scope` names its member and area. */
 export function renderRunSheet({ business, round, scope }) {
   return renderPage({
     business,

@@ -3,7 +3,7 @@ import { createTextField, makeOptional, phoneField, photoField } from './fields.
 import { templateEntries } from './message.js';
 import { markupPctField } from './plan.js';
 
-export const MAX_AGREEMENT_TERMS_LENGTH = 8000;
+const MAX_AGREEMENT_TERMS_LENGTH = 8000;
 
 export const createBusinessSchema = v.object({
   name: createTextField('the business name', 100),

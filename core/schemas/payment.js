@@ -13,7 +13,7 @@ import {
 import { pageEntries } from './list.js';
 import { planIdField, referenceField } from './plan.js';
 
-export const paymentFormSchema = v.object({
+const paymentFormSchema = v.object({
   amount: createAmountField('the amount'),
   date: createDayField('the payment date'),
   method: paymentMethodField,

@@ -5,7 +5,7 @@ import { seedSampleShop } from '../sampleShop/seedSampleShop.js';
 import { createMissingDatabase } from './createMissingDatabase.js';
 import { startMailListener } from './startMailListener.js';
 
-/** The system clock, except that it stands at the Date last given to `set`, if any. */
+/** The system clock, except that it is fixed at the Date last passed to `set`, if any. */
 function createSettableClock() {
   let fixedTime = null;
   return {

@@ -85,7 +85,7 @@ const STORED_PLAN_FIELDS = [
   'closureKind',
   'closedOn',
 ];
-export const STORED_ACCOUNT_FIELDS = ['balance', 'arrears', 'riskScore', 'nextDueDate', 'reviewOn'];
+const STORED_ACCOUNT_FIELDS = ['balance', 'arrears', 'riskScore', 'nextDueDate', 'reviewOn'];
 
 /** A customer's columns, for a query on `customers c` that left-joins `blacklist_entries b`. */
 export const CUSTOMER_COLUMNS = `${selectFields('c', CUSTOMER_FIELDS)},

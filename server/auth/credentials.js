@@ -9,7 +9,7 @@ import {
   isKnownAddress,
   limitFailures,
   limitRequests,
-  rememberAddress,
+  recordKnownAddress,
 } from './rateLimits.js';
 import { startSession } from './sessions.js';
 
@@ -30,7 +30,7 @@ export async function signUp(context) {
     }
     return startSession(db, context, user.id);
   });
-  await rememberAddress(context);
+  await recordKnownAddress(context);
   return session;
 }
 
@@ -54,7 +54,7 @@ export async function signIn(context) {
     { skipsSharedLimits: await isKnownAddress(context) },
   );
   if (!user) throw createWrongCredentialsError();
-  await Promise.all([clearFailures(context, 'signIn'), rememberAddress(context)]);
+  await Promise.all([clearFailures(context, 'signIn'), recordKnownAddress(context)]);
 
   return runTransaction(pool, async (db) => {
     // A password change signs other devices out; this keeps a concurrent sign-in from escaping it.

@@ -5,7 +5,7 @@ import { addMilliseconds, MINUTE_MS } from '../durations.js';
 import { composeResetCodeMail } from '../mail/messages.js';
 import { hashPassword } from './passwords.js';
 import { replacePassword } from './profile.js';
-import { clearFailures, limitFailures, limitRequests, rememberAddress } from './rateLimits.js';
+import { clearFailures, limitFailures, limitRequests, recordKnownAddress } from './rateLimits.js';
 import { computeDigest, generateCode } from './secrets.js';
 import { startSession } from './sessions.js';
 
@@ -27,7 +27,7 @@ async function sendResetCode({ pool, mailer, config, body: { email }, now }) {
   );
 }
 
-/** Answers before it looks the user up, so that neither the answer nor its timing reveals one. */
+/** Responds before the user lookup, so that neither the body nor the timing reveals a user. */
 export async function requestPasswordReset(context) {
   await limitRequests(context, 'sendResetCode');
   context.backgroundTasks.runTask(() => sendResetCode(context));
@@ -58,7 +58,7 @@ export async function resetPassword(context) {
   requireResetCode(
     await limitFailures(context, 'resetPassword', () => lockResetCode(pool, context)),
   );
-  await Promise.all([clearFailures(context, 'signIn'), rememberAddress(context)]);
+  await Promise.all([clearFailures(context, 'signIn'), recordKnownAddress(context)]);
   const passwordHash = await hashPassword(body.password);
 
   return runTransaction(pool, async (db) => {

@@ -28,7 +28,7 @@ const LIMITS_BY_ACTION = {
     ADDRESS_LIMIT,
   ],
   confirmPassword: [{ getKey: getUserId, maxCount: 10, windowMinutes: 15 }],
-  // A code is one of about 8.5e11, so the e-mail's limit can be too high for a stranger to reach.
+  // A code is one of about 8.5e11, so the e-mail's limit can be too high for a third party to reach.
   resetPassword: [
     EMAIL_AND_ADDRESS_LIMIT,
     { getKey: getEmail, maxCount: 1000, windowMinutes: 60 },
@@ -85,8 +85,8 @@ export function limitRequests(context, action) {
   return incrementCounters(context, listCounters(context, action));
 }
 
-/** Records that the user with `body.email` has proved themselves from the request's address. */
-export async function rememberAddress(context) {
+/** Records that the user with `body.email` has authenticated from the request's address. */
+export async function recordKnownAddress(context) {
   const [{ limiter, key }] = listCounters(context, 'knownAddress');
   await limiter.set(key, 1, limiter.duration);
 }
@@ -105,13 +105,13 @@ export async function limitFailures(context, action, checkGuess, { skipsSharedLi
   const counters = skipsSharedLimits ? allCounters.slice(0, 1) : allCounters;
   await checkCounters(context, counters);
   const result = await checkGuess();
-  // Guesses sent in parallel all pass the first check, so a right one is checked again.
+  // Guesses sent in parallel all pass the first check, so a correct one is checked again.
   if (result) await checkCounters(context, counters);
   else await incrementCounters(context, counters);
   return result;
 }
 
-/** Forgets the failures that the narrowest limit of `action` has counted. */
+/** Resets the failures that the narrowest limit of `action` has counted. */
 export async function clearFailures(context, action) {
   const [{ limiter, key }] = listCounters(context, action);
   await limiter.delete(key);

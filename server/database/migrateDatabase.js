@@ -3,7 +3,7 @@ import { runner } from 'node-pg-migrate';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../migrations', import.meta.url));
 
-/** Applies the pending migrations. Processes that start together take turns. */
+/** Applies the pending migrations. A lock serializes processes that start together. */
 export async function migrateDatabase(pool) {
   const client = await pool.connect();
   try {

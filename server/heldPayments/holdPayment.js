@@ -37,7 +37,7 @@ async function insertHeldPayment(db, context) {
   return id;
 }
 
-/** Answering another amount or plan as a repeat would make the device drop that payment. */
+/** Treating another amount or plan as a repeat would make the device drop that payment. */
 async function validateRepeat(db, { businessId, clientId, amount, planId }) {
   const entry = await findPaymentEntry(db, businessId, clientId);
   const isSamePlan = entry.planId === null || entry.planId === planId;

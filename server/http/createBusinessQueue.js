@@ -11,7 +11,7 @@ export function createBusinessQueue({
   maxCountPerBusiness,
   createBusyError,
 }) {
-  const runInTurn = pLimit(concurrency);
+  const runWithinConcurrency = pLimit(concurrency);
   const queueByBusinessId = new Map();
   let totalCount = 0;
 
@@ -22,7 +22,7 @@ export function createBusinessQueue({
     queue.count += 1;
     totalCount += 1;
     try {
-      return await queue.runInOrder(runInTurn, task);
+      return await queue.runInOrder(runWithinConcurrency, task);
     } finally {
       queue.count -= 1;
       totalCount -= 1;

@@ -1,5 +1,5 @@
 /**
- * Logs each answered request. It logs the route's pattern and never the URL, the headers or the
+ * Logs each completed request. It logs the route's pattern and never the URL, the headers or the
  * body, which can hold a CNIC, a phone number or a token.
  */
 export function createRequestLogger(logger) {

@@ -15,7 +15,7 @@ const ERROR_FACTORY_BY_CONSTRAINT = {
   activity_client_id_key: createClientIdConflictError,
 };
 
-/** Returns the refusal that `error` stands for, or null if it is a fault of the server. */
+/** Returns the refusal that `error` maps to, or null if it is a fault of the server. */
 export function convertToHttpError(error) {
   if (error instanceof HttpError) return error;
   if (error instanceof RuleError)

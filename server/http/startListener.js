@@ -8,7 +8,7 @@ const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 const SHUTDOWN_TIMEOUT_MS = 20_000;
 const IDLE_CHECK_INTERVAL_MS = 100;
 
-/** Stops accepting connections, and resolves once the open requests have been answered. */
+/** Stops accepting connections, and resolves once the open requests have completed. */
 async function stopListener(listener) {
   listener.prependListener('request', (_, response) => response.setHeader('Connection', 'close'));
   // close() ends only the connections that are idle at that moment.

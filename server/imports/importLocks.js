@@ -4,7 +4,7 @@ const LOCK_ACCOUNTS = `
   SELECT FROM accounts WHERE business_id = $1 AND customer_id = ANY($2)
   ORDER BY customer_id FOR UPDATE`;
 
-/** Makes a business's imports and undos take turns, so that each sees what the last one saved. */
+/** Serializes a business's imports and undos, so that each sees what the last one saved. */
 export function lockImports(db, businessId) {
   return db.query(LOCK_IMPORTS, [businessId]);
 }

@@ -7,7 +7,7 @@ import {
 } from '@qistwar/core/register/limits.js';
 import { Parse as createZipParser } from 'unzipper-esm';
 
-export const MAX_UNPACKED_MB = 64;
+const MAX_UNPACKED_MB = 64;
 // read-excel-file allocates every cell from A1 to the last filled row and column.
 const MAX_GRID_CELLS = 5_000_000;
 const MAX_EXCEL_ROW_NUMBER = 1_048_576;

@@ -12,7 +12,7 @@ const listFirstRows = (notes) => sortBy(notes, 'row').slice(0, MAX_LISTED_ROWS);
 
 export const listProblems = (register, match) => [...register.problems, ...match.problems];
 
-export function summarizeSales(sales) {
+function summarizeSales(sales) {
   return {
     accounts: sales.length,
     customers: new Set(sales.map((sale) => sale.customer)).size,

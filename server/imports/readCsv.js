@@ -43,7 +43,7 @@ export function readCsv(bytes) {
     step({ data, errors }) {
       rowNumber += 1;
       if (errors.length > 0) {
-        // An unclosed quotation mark swallows the rows after it, so none of them can be trusted.
+        // An unclosed quotation mark merges the rows after it, so none of them can be trusted.
         const message = `Row ${rowNumber} has a quotation mark (") that is not closed properly. Remove it, or save the file as .xlsx.`;
         throw new RuleError('unclosed_quote', message);
       }

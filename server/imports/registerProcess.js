@@ -26,7 +26,7 @@ async function runTask({ taskName, databaseUrl, context }) {
 }
 
 process.on('message', runTask);
-// If the server dies, exiting closes the connections and so rolls back an unfinished import.
+// If the server crashes, exiting closes the connections and so rolls back an unfinished import.
 process.on('disconnect', () => process.exit(1));
 // A signal to the whole process group must not end an import that the server is still finishing.
 process.on('SIGTERM', () => {}).on('SIGINT', () => {});

@@ -26,7 +26,7 @@ function acquireProcess() {
   return fork(PROCESS_URL, { execArgv: HEAP_FLAGS, serialization: 'advanced', stdio: 'ignore' });
 }
 
-function keepIdle(child) {
+function cacheIdleProcess(child) {
   // An idle process must not keep the server's event loop alive.
   child.unref();
   child.channel.unref();
@@ -53,7 +53,7 @@ function requestReply(child, task, readTimeoutMs) {
     });
     child.on('exit', (exitCode, signal) => reject(createExitError(exitCode, signal)));
     child.on('error', reject);
-    // A failed send means that the child has died, which its exit reports.
+    // A failed send means that the child has terminated, which its exit event reports.
     child.send(task, () => {});
   }).finally(() => {
     clearTimeout(readTimer);
@@ -69,7 +69,7 @@ function requestReply(child, task, readTimeoutMs) {
 export async function runInProcess(task, { readTimeoutMs, reusesProcess }) {
   const child = acquireProcess();
   const reply = await requestReply(child, task, readTimeoutMs);
-  if (reusesProcess && child.connected && !child.killed && !idleProcess) keepIdle(child);
+  if (reusesProcess && child.connected && !child.killed && !idleProcess) cacheIdleProcess(child);
   else killProcess(child);
   return reply;
 }

@@ -26,7 +26,7 @@ export async function startJobs(dependencies) {
   const boss = new PgBoss({ db: { executeSql } });
   boss.on('error', (error) => logError(logger, error, 'Job queue failed'));
 
-  // pg-boss deadlocks when two processes create queues at once, so they take turns.
+  // pg-boss deadlocks when two processes create queues at once, so a lock serializes them.
   await runTransaction(pool, async (db) => {
     await db.query("SELECT pg_advisory_xact_lock(hashtextextended('create-job-queues', 0))");
     await boss.start();

@@ -14,7 +14,7 @@ function addBuildRoutes(router, portalDirectory) {
   }
   router.use(express.static(portalDirectory, { index: false, redirect: false }));
 
-  // Any other path is a screen, except a missing file, which must not be answered with HTML.
+  // Any other path is a screen, except a missing file, which must not get an HTML response.
   router.get('/{*screen}', (request, response, next) => {
     if (path.extname(request.path)) return next();
     const options = { root: portalDirectory, headers: { 'Cache-Control': 'no-cache' } };

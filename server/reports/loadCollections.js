@@ -22,7 +22,7 @@ function listMethodTotals(rows) {
   });
 }
 
-/** Returns `{ collections, markup }` for a range. A null `collectorId` stands for everyone. */
+/** Returns `{ collections, markup }` for a range. A null `collectorId` selects all members. */
 export async function loadCollections(db, { businessId, from, to, collectorId }) {
   const rows = await queryRows(db, SELECT_COLLECTIONS, [businessId, from, to, collectorId]);
   const total = rows.find((row) => !row.date && !row.memberId && !row.method);

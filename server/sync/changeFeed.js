@@ -17,14 +17,14 @@ export function createChangeFeed({ pool, logger }) {
   const unnotifiedBusinessIds = new Set();
   let isClosed = false;
 
-  function wakeAllListeners() {
+  function notifyAllListeners() {
     for (const businessId of emitter.eventNames()) emitter.emit(businessId);
   }
 
   const notificationListener = createNotificationListener({
     pool,
     channel: CHANNEL,
-    onConnect: wakeAllListeners,
+    onConnect: notifyAllListeners,
     onPayload(payload) {
       const [senderId, businessId] = payload.split(' ');
       if (senderId !== feedId) emitter.emit(businessId);
@@ -60,10 +60,10 @@ export function createChangeFeed({ pool, logger }) {
     return () => emitter.off(businessId, listener);
   }
 
-  /** Wakes every listener, so that waiting polls end, and releases the connection. */
+  /** Notifies every listener, so that waiting polls end, and releases the connection. */
   async function close() {
     isClosed = true;
-    wakeAllListeners();
+    notifyAllListeners();
     await Promise.all([scheduleNotify.flush(), notificationListener.stop()]);
   }
 

@@ -9,11 +9,11 @@ import { readChanges } from './readChanges.js';
 function watchBusiness({ changeFeed, businessId, query, response }) {
   let hasActivity = false;
   let isEnded = false;
-  let wake = () => {};
+  let resolveWait = () => {};
 
   const unsubscribe = changeFeed.subscribe(businessId, () => {
     hasActivity = true;
-    wake();
+    resolveWait();
   });
   const timer = setTimeout(end, query.wait * 1000);
   response.once('close', end);
@@ -22,7 +22,7 @@ function watchBusiness({ changeFeed, businessId, query, response }) {
     isEnded = true;
     clearTimeout(timer);
     unsubscribe();
-    wake();
+    resolveWait();
   }
 
   const isWatching = () => !isEnded && !changeFeed.isClosed();
@@ -30,7 +30,7 @@ function watchBusiness({ changeFeed, businessId, query, response }) {
   async function waitForChange() {
     if (isWatching() && !hasActivity) {
       await new Promise((resolve) => {
-        wake = resolve;
+        resolveWait = resolve;
       });
     }
     hasActivity = false;

@@ -3,7 +3,7 @@ import { createNotSignedInError } from '../auth/authenticateRequest.js';
 import { queryRow } from '../database/query.js';
 import { MEMBER_COLUMNS } from './memberQueries.js';
 
-/** Locks the user's row, so that joining a business and deleting the login take turns. */
+/** Locks the user's row, to serialize joining a business and deleting the login. */
 export async function lockUserWithoutBusiness(db, userId) {
   const user = await queryRow(db, 'SELECT name FROM users WHERE id = $1 FOR NO KEY UPDATE', [
     userId,

@@ -1,7 +1,7 @@
 import { prepareStatement, queryRow } from '../database/query.js';
 
 /** A write that changes more accounts than this tells devices to rebuild their offline book. */
-export const MAX_CUSTOMERS_PER_ENTRY = 500;
+const MAX_CUSTOMERS_PER_ENTRY = 500;
 
 const FIND_BY_CLIENT_ID = prepareStatement(`
   SELECT action, record_id FROM activity WHERE business_id = $1 AND client_id = $2`);

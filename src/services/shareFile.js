@@ -12,7 +12,7 @@ const MIME_TYPES_BY_EXTENSION = {
 
 /**
  * Calls `writeFile(file)` to fill a cache file named `fileName`, then opens the share sheet. The
- * file of the previous share is deleted first, so that customers' papers do not pile up.
+ * file of the previous share is deleted first, so that customers' documents do not accumulate.
  */
 export async function shareFile({ fileName, writeFile }) {
   const directory = new Directory(Paths.cache, 'shared');

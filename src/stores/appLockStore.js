@@ -32,7 +32,7 @@ export async function restoreLock() {
   setState({ lock, isLocked: Boolean(lock) });
 }
 
-/** Resolves with whether `pin` is right. The last allowed failure signs the user out. */
+/** Resolves with whether `pin` is correct. The last allowed failure signs the user out. */
 export async function verifyPin(pin) {
   const { lock } = getState();
   const isCorrect = pin === lock.pin;
@@ -49,7 +49,7 @@ export async function unlockWithFingerprint() {
   unlockApp();
 }
 
-// The lock belongs to the session: whoever signs in next has proved themselves by password.
+// The lock belongs to the session: whoever signs in next has authenticated by password.
 useSessionStore.subscribe((session, previousSession) => {
   const hasSignedOut = previousSession.status === 'signedIn' && session.status === 'signedOut';
   if (hasSignedOut) removeLock().catch(console.error);

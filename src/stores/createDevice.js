@@ -7,7 +7,7 @@ const getScopeKey = ({ status, user, member }) =>
   [status, user?.id, member?.id, member?.role].join('/');
 
 /**
- * The whole data layer of one phone or browser tab, built from what it is handed: `api`,
+ * The whole data layer of one phone or browser tab, with injected dependencies: `api`,
  * `tokenStorage`, `cacheStorage`, `outboxStorage`, `createPhotoPart`, `clock` and `limits`.
  * `workspaceStore` holds a new workspace whenever the user, membership or role changes.
  */

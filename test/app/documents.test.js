@@ -33,7 +33,7 @@ beforeEach(async () => {
 const openScreen = (route, params) =>
   renderApp({ api, user: shop.owner, route, params: { planId: plan.id, ...params } });
 
-/** Answers `path` with the document that `renderHtml` makes from the plan as it then stands. */
+/** Serves at `path` the document that `renderHtml` makes from the plan's current state. */
 function addDocumentHandler(path, renderHtml) {
   api.addHandler('get', path, async ({ today }) => {
     const currentPlan = await shop.owner.get(`/plans/${plan.id}`);

@@ -205,18 +205,18 @@ describe('native layout', () => {
 
 describe('feedback', () => {
   async function openConfirmation() {
-    const onAnswer = jest.fn();
+    const onResolve = jest.fn();
     await renderAsync(<KitRoot />);
     await act(async () => {
-      confirmAction({ title: 'Delete?', confirmLabel: 'Delete' }).then(onAnswer);
+      confirmAction({ title: 'Delete?', confirmLabel: 'Delete' }).then(onResolve);
     });
-    return { onAnswer, modal: screen.UNSAFE_getByType(Modal) };
+    return { onResolve, modal: screen.UNSAFE_getByType(Modal) };
   }
 
   test("Android's Back button cancels a confirmation", async () => {
-    const { onAnswer, modal } = await openConfirmation();
+    const { onResolve, modal } = await openConfirmation();
     await fireEventAsync(modal, 'requestClose');
-    expect(onAnswer).toHaveBeenCalledWith(false);
+    expect(onResolve).toHaveBeenCalledWith(false);
   });
 
   test('a toast shows once, above an open dialog', async () => {

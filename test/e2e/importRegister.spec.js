@@ -33,7 +33,7 @@ test(
   },
 );
 
-test('Problem rows are downloaded, mended and imported', async ({ page, shop }) => {
+test('Problem rows are downloaded, corrected and imported', async ({ page, shop }) => {
   await signIn(page, shop.owner, '/import');
   await chooseFile(page, 'Choose a file', 'problems.csv', readSampleRegister('problems.csv'));
   await getButton(page, 'Next').click();
@@ -45,12 +45,12 @@ test('Problem rows are downloaded, mended and imported', async ({ page, shop }) 
   await getButton(page, 'Get these rows as a file').click();
   const problemFile = await readFile(await (await download).path(), 'utf8');
   expect(problemFile).toMatch(/^\ufeffProblem to mend,/);
-  const mendedFile = problemFile
+  const correctedFile = problemFile
     .replace(',3.52021E+12,', ',35202-0000202-1,')
     .replace(',31/02/2026,', ',28/02/2026,')
     .replace(',65000', ',56000')
     .replace(',205,,', ',205,Saima Riaz,');
-  await chooseFile(page, 'Import another file', 'rows-to-mend.csv', mendedFile);
+  await chooseFile(page, 'Import another file', 'rows-to-mend.csv', correctedFile);
   await getButton(page, 'Next').click();
   await getButton(page, 'Import 4 accounts').click();
   await expect(page.getByRole('heading', { name: '4 accounts imported' })).toBeVisible();

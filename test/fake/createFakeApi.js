@@ -71,7 +71,7 @@ export function createFakeApi({ clock = { now: () => new Date() } } = {}) {
       isOffline = nextIsOffline;
     },
 
-    /** The app's next such request is applied, but fails as if the network had died. */
+    /** The app's next such request is applied, but fails as if the connection had dropped. */
     loseNextReply: (method, path) => lostReplyKeys.add(`${method} ${path}`),
 
     getWriteCount: () => writeCount,

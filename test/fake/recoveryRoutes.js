@@ -33,7 +33,7 @@ function buildBookAccount(context, customerId) {
   };
 }
 
-/** The shop as an offline book, from which core answers the recovery routes. */
+/** The shop as an offline book, from which core computes the recovery routes. */
 export function buildBook(context) {
   const { customers, members } = context.shop;
   const accounts = new Map(customers.map(({ id }) => [id, buildBookAccount(context, id)]));

@@ -38,10 +38,10 @@ function createListCache() {
 }
 
 test('a server that does not respond in time counts as offline', async (testContext) => {
-  const hangingServer = createServer().listen(0, '127.0.0.1');
-  await once(hangingServer, 'listening');
-  testContext.after(() => hangingServer.close());
-  const baseURL = `http://127.0.0.1:${hangingServer.address().port}`;
+  const unresponsiveServer = createServer().listen(0, '127.0.0.1');
+  await once(unresponsiveServer, 'listening');
+  testContext.after(() => unresponsiveServer.close());
+  const baseURL = `http://127.0.0.1:${unresponsiveServer.address().port}`;
   const api = createApiClient({ http: createAxios({ baseURL, proxy: false }) });
 
   await assert.rejects(api.request({ path: '/health', timeout: 20 }), { isOffline: true });

@@ -40,21 +40,21 @@ async function assertAllowed(routeName, shop, callerName) {
   );
 }
 
-/** The neighbour's owner sends their own valid request with `shop`'s ids: each alone, then all. */
-async function assertIsolated(routeName, shop, neighbour) {
+/** The owner of `otherShop` sends their own valid request with `shop`'s ids: each alone, then all. */
+async function assertIsolated(routeName, shop, otherShop) {
   const shopRequest = await prepareRequest(routeName, shop, shop.owner);
-  const ownRequest = await prepareRequest(routeName, neighbour, neighbour.owner);
-  const [shopRows, neighbourRows] = await Promise.all([dumpShop(shop), dumpShop(neighbour)]);
+  const ownRequest = await prepareRequest(routeName, otherShop, otherShop.owner);
+  const [shopRows, otherShopRows] = await Promise.all([dumpShop(shop), dumpShop(otherShop)]);
   const shopIds = extractIds(shopRows);
   const idPairs = zip(
-    intersection(extractIds(ownRequest), extractIds(neighbourRows)),
+    intersection(extractIds(ownRequest), extractIds(otherShopRows)),
     intersection(extractIds(shopRequest), shopIds),
   );
   const foreignRequests = idPairs.map((idPair) => replaceIds(ownRequest, [idPair]));
   if (idPairs.length > 1) foreignRequests.push(replaceIds(ownRequest, idPairs));
 
   for (const request of [...foreignRequests, ownRequest]) {
-    const { status, body } = await neighbour.owner.request(...request);
+    const { status, body } = await otherShop.owner.request(...request);
     const mustRefuse = request !== ownRequest && !ACCESS_RULES[routeName].ignoresForeignIds;
     assert.ok(
       mustRefuse ? [404, 422].includes(status) : status < 500,
@@ -63,7 +63,7 @@ async function assertIsolated(routeName, shop, neighbour) {
     assert.deepEqual(intersection(difference(extractIds(body), extractIds(request)), shopIds), []);
   }
   assert.deepEqual(await dumpShop(shop), shopRows);
-  assert.deepEqual(intersection(extractIds(await dumpShop(neighbour)), shopIds), []);
+  assert.deepEqual(intersection(extractIds(await dumpShop(otherShop)), shopIds), []);
 }
 
 test('every route has a rule in accessRules/, and every rule a route', () => {

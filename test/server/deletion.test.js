@@ -43,10 +43,10 @@ describe("an owner's request", () => {
 
   test('is mailed to every owner', async () => {
     const { owner, addMember } = await createShop(server);
-    const partner = await addMember('owner');
+    const secondOwner = await addMember('owner');
     await requestDeletion(owner);
-    const [mail] = await listSentMail(server, partner.email);
-    assert.deepEqual(mail.to.toSorted(), [owner.email, partner.email].sort());
+    const [mail] = await listSentMail(server, secondOwner.email);
+    assert.deepEqual(mail.to.toSorted(), [owner.email, secondOwner.email].sort());
   });
 
   test('keeps its date when it is repeated', async () => {
@@ -101,7 +101,7 @@ describe("a staff member's request", () => {
 });
 
 describe('after the 30 days', () => {
-  let shop, neighbour, shopRows, neighbourRows;
+  let shop, otherShop, shopRows, otherShopRows;
 
   /** Sends every write that a member can, so that a new table gets rows without a change here. */
   async function createFilledShop() {
@@ -115,9 +115,9 @@ describe('after the 30 days', () => {
   }
 
   before(async () => {
-    [shop, neighbour] = await Promise.all([createFilledShop(), createFilledShop()]);
+    [shop, otherShop] = await Promise.all([createFilledShop(), createFilledShop()]);
     shopRows = await dumpBusiness(server.pool, shop.business.id);
-    neighbourRows = await dumpBusiness(server.pool, neighbour.business.id);
+    otherShopRows = await dumpBusiness(server.pool, otherShop.business.id);
     await requestDeletion(shop.owner);
     await purgeAfter(30 * DAY_MS);
   });
@@ -141,7 +141,7 @@ describe('after the 30 days', () => {
     assert.equal((await shop.callers.staff.get('/me')).business, null);
   });
 
-  test('its neighbour is untouched', async () => {
-    assert.deepEqual(await dumpBusiness(server.pool, neighbour.business.id), neighbourRows);
+  test('another business is untouched', async () => {
+    assert.deepEqual(await dumpBusiness(server.pool, otherShop.business.id), otherShopRows);
   });
 });

@@ -49,8 +49,8 @@ describe('statement', () => {
     const plan = await shop.addPlan();
     const { customerId } = plan;
     await shop.addPayment(plan, 15_000);
-    const mistakenPayment = await shop.addPayment(plan, 9_000);
-    await shop.owner.delete(`/payments/${mistakenPayment.id}`, { reason: 'Entered twice' });
+    const incorrectPayment = await shop.addPayment(plan, 9_000);
+    await shop.owner.delete(`/payments/${incorrectPayment.id}`, { reason: 'Entered twice' });
     const writtenOffPlan = await shop.addPlan({ customerId });
     await shop.owner.post(`/plans/${writtenOffPlan.id}/close`, {
       kind: 'written_off',

@@ -37,8 +37,8 @@ test('of two users who send a code at once, one joins', async () => {
 });
 
 test("a user who sends two businesses' codes at once joins one", async () => {
-  const neighbour = await createShop(server);
-  const invites = [await createInvite(), await neighbour.owner.post('/invites', { role: 'staff' })];
+  const otherShop = await createShop(server);
+  const invites = [await createInvite(), await otherShop.owner.post('/invites', { role: 'staff' })];
   const user = await signUpUser(server);
   const responses = await Promise.all(invites.map(({ code }) => sendCode(user, code)));
   assert.deepEqual(responses.map((response) => response.status).sort(), [200, 422]);

@@ -75,10 +75,14 @@ describe('a removed member', () => {
   });
 
   test('cannot return with an invite that they made as an owner', async () => {
-    const partner = await shop.addMember('owner');
-    const { code } = await partner.post('/invites', { role: 'owner' });
-    await owner.delete(getMemberPath(partner));
-    assertRefusal(await partner.request('post', '/invites/accept', { code }), 422, 'invalid_code');
+    const secondOwner = await shop.addMember('owner');
+    const { code } = await secondOwner.post('/invites', { role: 'owner' });
+    await owner.delete(getMemberPath(secondOwner));
+    assertRefusal(
+      await secondOwner.request('post', '/invites/accept', { code }),
+      422,
+      'invalid_code',
+    );
   });
 });
 

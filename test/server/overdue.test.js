@@ -83,12 +83,12 @@ test('concurrent and repeated runs review an account once', async () => {
 
 test('a plan lived day by day changes status only on the expected days', async () => {
   const { owner, plan, addPayment } = await createShopWithPlan('2027-01-10');
-  let mistakenPayment;
+  let incorrectPayment;
   const actionsByDay = {
     '2027-04-15': () => owner.post(`/plans/${plan.id}/reactivate`),
-    '2027-05-01': async () => (mistakenPayment = await addPayment(plan, 20_000)),
+    '2027-05-01': async () => (incorrectPayment = await addPayment(plan, 20_000)),
     '2027-05-14': () =>
-      owner.delete(`/payments/${mistakenPayment.id}`, { reason: 'Wrong customer' }),
+      owner.delete(`/payments/${incorrectPayment.id}`, { reason: 'Wrong customer' }),
     '2027-05-16': () => addPayment(plan, 40_000),
     '2027-05-20': () => addPayment(plan, 20_000),
   };

@@ -66,9 +66,9 @@ describe('on SIGTERM', () => {
     await shop.owner.request('get', `/customers/${customer.mobile}`);
     const plan = await shop.addPlan();
     // Another business's poll, so that the payment is not what ends it.
-    const neighbour = (await createShop(server)).owner;
-    const { cursor } = await neighbour.get('/sync/changes');
-    poll = neighbour.request('get', `/sync/changes?since=${cursor}&wait=25`);
+    const otherShop = (await createShop(server)).owner;
+    const { cursor } = await otherShop.get('/sync/changes');
+    poll = otherShop.request('get', `/sync/changes?since=${cursor}&wait=25`);
 
     await runTransaction(database.pool, async (db) => {
       await db.query('SELECT FROM accounts WHERE customer_id = $1 FOR UPDATE', [plan.customerId]);

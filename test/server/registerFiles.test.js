@@ -145,13 +145,13 @@ for (const [description, code, buildContent] of REFUSED_FILES) {
   });
 }
 
-test('a mended problem file is read with the values of the original rows', async () => {
+test('a corrected problem file is read with the values of the original rows', async () => {
   const problemFile = await buildProblemFile(
     buildRegisterCsv({ Mobile: '+92 300 0000101', CNIC: '3.52021E+12' }),
   );
-  const mended = problemFile.replace(',3.52021E+12,', ',3520200001011,');
+  const corrected = problemFile.replace(',3.52021E+12,', ',3520200001011,');
   assert.deepEqual(
-    await readAccounts(mended),
+    await readAccounts(corrected),
     await readAccounts(buildRegisterCsv({ CNIC: '3520200001011' })),
   );
 });

@@ -1,5 +1,5 @@
 /** Returns the names of the tables that have a business_id column. */
-export async function listBusinessTables(pool) {
+async function listBusinessTables(pool) {
   const { rows } = await pool.query(
     `SELECT c.relname FROM pg_attribute a JOIN pg_class c ON c.oid = a.attrelid
      WHERE a.attname = 'business_id' AND c.relkind = 'r'`,

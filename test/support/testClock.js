@@ -1,6 +1,6 @@
 import { getBusinessDay } from '@qistwar/core/days.js';
 
-/** A clock that stands still until a test moves it. `setDay` moves it to noon in Pakistan. */
+/** A clock that is frozen until a test moves it. `setDay` moves it to noon in Pakistan. */
 export function createTestClock(day = '2027-01-15') {
   let instant;
   const clock = {

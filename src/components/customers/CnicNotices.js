@@ -6,7 +6,7 @@ import { Button } from '../Button.js';
 import { Notice } from '../Notice.js';
 import { BlacklistedCnicNotice } from './BlacklistedCnicNotice.js';
 import { PERSON_KINDS } from './personKinds.js';
-import { toFormValues } from './personValues.js';
+import { convertPersonToValues } from './personValues.js';
 
 function MatchNotice({ kind, match, tone, actionLabel, onAction }) {
   const { data: person, isLoading } = useQuery(`${PERSON_KINDS[kind].path}/${match.id}`);
@@ -42,7 +42,7 @@ export function CnicNotices({ form, kind, savedCnic, existingAction }) {
   const { otherKind } = PERSON_KINDS[kind];
 
   function fillBlankFields(person) {
-    for (const [name, text] of Object.entries(toFormValues(personEntries, person))) {
+    for (const [name, text] of Object.entries(convertPersonToValues(personEntries, person))) {
       if (text && !form.getValues(name))
         form.setValue(name, text, { shouldDirty: true, shouldValidate: true });
     }

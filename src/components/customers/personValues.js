@@ -12,7 +12,7 @@ const FORMATTERS = {
 };
 
 /** Returns the text that a form shows for each of the schema `entries` of a stored `person`. */
-export function toFormValues(entries, person) {
+export function convertPersonToValues(entries, person) {
   return mapValues(entries, (_field, name) => {
     const value = person[name] ?? null;
     return value === null ? '' : (FORMATTERS[name] ?? String)(value);

@@ -7,7 +7,7 @@ import { useChangedFields } from '../form/useChangedFields.js';
 import { useSchemaForm } from '../form/useSchemaForm.js';
 import { showToast } from '../showToast.js';
 import { PERSON_KINDS } from './personKinds.js';
-import { toFormValues } from './personValues.js';
+import { convertPersonToValues } from './personValues.js';
 
 /**
  * The form of a customer or guarantor. It edits `person` when given, and otherwise creates one,
@@ -48,7 +48,7 @@ export function usePersonForm({ kind, person, draft = {}, validate, onSaved }) {
 
   return useSchemaForm({
     schema: original ? createProfileEditSchema(schema, original) : schema,
-    defaultValues: toFormValues(schema.entries, original ?? draft),
+    defaultValues: convertPersonToValues(schema.entries, original ?? draft),
     async onSubmit(values) {
       validate?.(values);
       onSaved(await (original ? updatePerson(values) : createPerson(values)));

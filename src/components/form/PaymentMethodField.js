@@ -1,6 +1,6 @@
 import { PAYMENT_METHOD_LABELS } from '@qistwar/core/labels.js';
 import { ChoiceField } from './ChoiceField.js';
-import { toOptions } from './toOptions.js';
+import { buildOptions } from './buildOptions.js';
 
 export const PAYMENT_METHOD_ICONS = {
   cash: 'cash-outline',
@@ -8,7 +8,7 @@ export const PAYMENT_METHOD_ICONS = {
   mobile_wallet: 'phone-portrait-outline',
 };
 
-const METHOD_OPTIONS = toOptions(PAYMENT_METHOD_LABELS).map((option) => ({
+const METHOD_OPTIONS = buildOptions(PAYMENT_METHOD_LABELS).map((option) => ({
   ...option,
   icon: PAYMENT_METHOD_ICONS[option.value],
 }));

@@ -13,7 +13,7 @@ import { GuarantorContacts } from './GuarantorContacts.js';
 import { LogVisitButton } from './LogVisitButton.js';
 
 /**
- * A row of GET /installments with its actions. With `showsArrears`, the card stands for all the
+ * A row of GET /installments with its actions. With `showsArrears`, the card covers all the
  * overdue installments of its plan, and lists the guarantors. `isInPanel` keeps the phone layout
  * in a wide window.
  */

@@ -8,7 +8,7 @@ function describeFailures(failedAttemptCount) {
   return `Wrong PIN. ${tries} left before you are signed out.`;
 }
 
-/** Asks for the current PIN, and calls `onVerified` when it is right. */
+/** Asks for the current PIN, and calls `onVerified` when it is correct. */
 export function PinCheck({ title, onVerified, onFingerprintPress }) {
   const failedAttemptCount = useAppLockStore((state) => state.lock?.failedAttemptCount);
 

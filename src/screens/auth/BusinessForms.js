@@ -1,7 +1,6 @@
 import { createBusinessSchema } from '@qistwar/core/schemas/business.js';
 import { acceptInviteSchema } from '@qistwar/core/schemas/team.js';
-import { PhoneField } from '../../components/form/PhoneField.js';
-import { TextField } from '../../components/form/TextField.js';
+import { BusinessFields } from '../../components/settings/BusinessFields.js';
 import { useSchemaForm } from '../../components/form/useSchemaForm.js';
 import { requestApi } from '../../services/api.js';
 import { reloadProfile } from '../../stores/sessionActions.js';
@@ -25,23 +24,7 @@ export function CreateBusinessForm() {
   });
   return (
     <>
-      <TextField
-        form={form}
-        name="name"
-        label="Business name"
-        icon="storefront-outline"
-        autoCapitalize="words"
-        nextField="city"
-      />
-      <TextField
-        form={form}
-        name="city"
-        label="City"
-        icon="location-outline"
-        autoCapitalize="words"
-        nextField="phone"
-      />
-      <PhoneField form={form} name="phone" label="Business phone" icon="call-outline" />
+      <BusinessFields form={form} />
       <SubmitButton form={form} title="Create business" />
     </>
   );

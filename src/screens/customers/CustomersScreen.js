@@ -4,7 +4,7 @@ import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import { AddButton } from '../../components/AddButton.js';
 import { usePersonSearch } from '../../components/customers/usePersonSearch.js';
-import { toOptions } from '../../components/form/toOptions.js';
+import { buildOptions } from '../../components/form/buildOptions.js';
 import { PagedList } from '../../components/PagedList.js';
 import { PillFilter } from '../../components/PillFilter.js';
 import { Screen } from '../../components/Screen.js';
@@ -20,7 +20,11 @@ import { CustomersEmptyState } from './CustomersEmptyState.js';
 import { RelatedListLinks } from './RelatedListLinks.js';
 import { useListKeyboard } from './useListKeyboard.js';
 
-const FILTER_OPTIONS = toOptions({ all: 'All', ...RISK_BAND_LABELS, blacklisted: 'Blacklisted' });
+const FILTER_OPTIONS = buildOptions({
+  all: 'All',
+  ...RISK_BAND_LABELS,
+  blacklisted: 'Blacklisted',
+});
 
 function getFilterParams(filter) {
   if (filter === 'all') return {};

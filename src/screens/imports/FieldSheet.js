@@ -2,7 +2,7 @@ import { FIELD_LABELS_BY_GROUP } from '@qistwar/core/register/fields.js';
 import { joinDetails } from '../../components/bidiText.js';
 import { Button } from '../../components/Button.js';
 import { ChoiceGroup } from '../../components/form/ChoiceGroup.js';
-import { toOptions } from '../../components/form/toOptions.js';
+import { buildOptions } from '../../components/form/buildOptions.js';
 import { Sheet } from '../../components/Sheet.js';
 import { Text } from '../../components/Text.js';
 
@@ -28,7 +28,7 @@ export function FieldSheet({ column, onPick, onClose }) {
         <ChoiceGroup
           key={group}
           label={group}
-          options={toOptions(labels)}
+          options={buildOptions(labels)}
           value={column.field}
           onChange={onPick}
         />

@@ -1,7 +1,7 @@
 import { Card } from '../../components/Card.js';
 import { Checkbox } from '../../components/Checkbox.js';
 import { ChoiceGroup } from '../../components/form/ChoiceGroup.js';
-import { toOptions } from '../../components/form/toOptions.js';
+import { buildOptions } from '../../components/form/buildOptions.js';
 
 const CONFIRMATION_LABELS = {
   hasNoAdvance: 'Where the register gives no advance, there was none',
@@ -11,11 +11,14 @@ const CONFIRMATION_LABELS = {
 const DATE_QUESTION_BY_SUSPECTED_ORDER = {
   month_first: {
     hint: '05/03/2026 is 5 March with the day first, and 3 May with the month first.',
-    options: toOptions({ day_first: 'Day first', month_first: 'Month first' }),
+    options: buildOptions({ day_first: 'Day first', month_first: 'Month first' }),
   },
   swapped: {
     hint: 'Excel with American settings takes a typed 05/03/2026 as 3 May. Choose one, then compare the sale dates below with your register.',
-    options: toOptions({ swapped: 'Swap day and month back', day_first: 'Keep as Excel has them' }),
+    options: buildOptions({
+      swapped: 'Swap day and month back',
+      day_first: 'Keep as Excel has them',
+    }),
   },
 };
 

@@ -30,7 +30,7 @@ function listDetails(heldPayment) {
   return details.filter(({ value }) => value);
 }
 
-function StatusBadge({ isResolved }) {
+function ResolutionBadge({ isResolved }) {
   return isResolved ? (
     <Badge label="Resolved" tone="success" />
   ) : (
@@ -49,7 +49,7 @@ export function HeldPaymentCard({ heldPayment, onResolve }) {
           {onResolve ? (
             <Button size="small" title="Resolve" onPress={onResolve} />
           ) : (
-            <StatusBadge isResolved={isResolved} />
+            <ResolutionBadge isResolved={isResolved} />
           )}
         </>
       }

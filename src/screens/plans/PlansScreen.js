@@ -6,7 +6,7 @@ import { AddButton } from '../../components/AddButton.js';
 import { joinDetails } from '../../components/bidiText.js';
 import { Button } from '../../components/Button.js';
 import { EmptyState } from '../../components/EmptyState.js';
-import { toOptions } from '../../components/form/toOptions.js';
+import { buildOptions } from '../../components/form/buildOptions.js';
 import { PagedList } from '../../components/PagedList.js';
 import { PillFilter } from '../../components/PillFilter.js';
 import { Screen } from '../../components/Screen.js';
@@ -17,7 +17,7 @@ import { usePermission } from '../../hooks/usePermission.js';
 import { PlanDetail } from './detail/PlanDetail.js';
 import { PlanCard } from './PlanCard.js';
 
-const STATUS_OPTIONS = [{ value: undefined, label: 'All' }, ...toOptions(PLAN_STATUS_LABELS)];
+const STATUS_OPTIONS = [{ value: undefined, label: 'All' }, ...buildOptions(PLAN_STATUS_LABELS)];
 const FILTER_NAMES = [
   'status',
   'customerId',

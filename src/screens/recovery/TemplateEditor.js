@@ -10,7 +10,7 @@ import { Card } from '../../components/Card.js';
 import { confirmAction } from '../../components/confirmAction.js';
 import { ChoiceGroup } from '../../components/form/ChoiceGroup.js';
 import { TextField } from '../../components/form/TextField.js';
-import { toOptions } from '../../components/form/toOptions.js';
+import { buildOptions } from '../../components/form/buildOptions.js';
 import { MessagePreview } from '../../components/recovery/MessagePreview.js';
 import { Text } from '../../components/Text.js';
 import { useIsWide } from '../../hooks/useIsWide.js';
@@ -85,7 +85,7 @@ export function TemplateEditor({ form, kind, business }) {
           <ChoiceGroup
             label="Ready message"
             variant="tiles"
-            options={toOptions(TEMPLATE_LANGUAGE_LABELS)}
+            options={buildOptions(TEMPLATE_LANGUAGE_LABELS)}
             value={language}
             onChange={applyReadyTemplate}
           />

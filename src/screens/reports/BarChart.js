@@ -59,7 +59,7 @@ function Bar({ bar, fraction, color }) {
 }
 
 /**
- * `bars` are `{ title, label, caption, amount, onPress }`: `label` and `caption` stand under a bar,
+ * `bars` are `{ title, label, caption, amount, onPress }`: `label` and `caption` go under a bar,
  * and `title` names it in full. Bars that do not fit scroll sideways, from the last with `startsAtEnd`.
  */
 export function BarChart({ bars, color = colors.primary.DEFAULT, startsAtEnd = false }) {

@@ -3,7 +3,7 @@ import { REPORT_SECTION_LABELS } from '@qistwar/core/reports/sections.js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Button } from '../../components/Button.js';
-import { toOptions } from '../../components/form/toOptions.js';
+import { buildOptions } from '../../components/form/buildOptions.js';
 import { HeaderButton } from '../../components/HeaderButton.js';
 import { ListRow } from '../../components/ListRow.js';
 import { RowList } from '../../components/RowList.js';
@@ -11,7 +11,7 @@ import { Sheet } from '../../components/Sheet.js';
 import { Text } from '../../components/Text.js';
 import { DownloadButton } from './DownloadButton.js';
 
-const SECTION_OPTIONS = [{ label: 'Whole report' }, ...toOptions(REPORT_SECTION_LABELS)];
+const SECTION_OPTIONS = [{ label: 'Whole report' }, ...buildOptions(REPORT_SECTION_LABELS)];
 
 function buildReportFile({ from, to }, section) {
   const fileName = `${section ?? 'report'}-${from}-to-${to}.csv`;

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { isolateText } from '../../components/bidiText.js';
 import { Button } from '../../components/Button.js';
 import { EmptyState } from '../../components/EmptyState.js';
-import { toOptions } from '../../components/form/toOptions.js';
+import { buildOptions } from '../../components/form/buildOptions.js';
 import { Money } from '../../components/Money.js';
 import { PagedList } from '../../components/PagedList.js';
 import { PillFilter } from '../../components/PillFilter.js';
@@ -18,7 +18,7 @@ import { DownloadButton } from './DownloadButton.js';
 import { PaymentCard } from './PaymentCard.js';
 import { RangeButton } from './RangeButton.js';
 
-const METHOD_OPTIONS = [{ value: undefined, label: 'All' }, ...toOptions(PAYMENT_METHOD_LABELS)];
+const METHOD_OPTIONS = [{ value: undefined, label: 'All' }, ...buildOptions(PAYMENT_METHOD_LABELS)];
 
 function PaymentTotal({ filters }) {
   const canExport = usePermission('manageBusiness');

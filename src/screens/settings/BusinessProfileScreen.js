@@ -1,9 +1,8 @@
 import { formatPhone } from '@qistwar/core/phone.js';
 import { businessProfileSchema } from '@qistwar/core/schemas/business.js';
 import { Card } from '../../components/Card.js';
-import { PhoneField } from '../../components/form/PhoneField.js';
 import { PhotoField } from '../../components/form/PhotoField.js';
-import { TextField } from '../../components/form/TextField.js';
+import { BusinessFields } from '../../components/settings/BusinessFields.js';
 import { useSessionStore } from '../../stores/sessionStore.js';
 import { SettingsForm } from './SettingsForm.js';
 import { useSettingsForm } from './useSettingsForm.js';
@@ -20,23 +19,7 @@ export function BusinessProfileScreen() {
   return (
     <SettingsForm form={form} title="Business profile">
       <Card>
-        <TextField
-          form={form}
-          name="name"
-          label="Business name"
-          icon="storefront-outline"
-          autoCapitalize="words"
-          nextField="city"
-        />
-        <TextField
-          form={form}
-          name="city"
-          label="City"
-          icon="location-outline"
-          autoCapitalize="words"
-          nextField="phone"
-        />
-        <PhoneField form={form} name="phone" label="Phone" icon="call-outline" />
+        <BusinessFields form={form} />
       </Card>
       <Card>
         <PhotoField

@@ -11,7 +11,7 @@ import { Text } from '../../components/Text.js';
 import { useServices } from '../../hooks/useServices.js';
 import { SUBSCRIPTION_PLANS } from '../../services/subscriptions.js';
 
-function PlanCard({ planId, entitlement, onPurchase }) {
+function SubscriptionCard({ planId, entitlement, onPurchase }) {
   const { name, description } = SUBSCRIPTION_PLANS[planId];
   const isCurrent = entitlement?.planId === planId;
   return (
@@ -56,7 +56,7 @@ function PlanChoices({ provider }) {
       {({ entitlement }) => (
         <>
           {Object.keys(SUBSCRIPTION_PLANS).map((planId) => (
-            <PlanCard
+            <SubscriptionCard
               key={planId}
               planId={planId}
               entitlement={entitlement}

@@ -38,7 +38,7 @@ export function createOfflineBook({ storage, member, clock, limits }) {
   }
 
   /** Stores `book`, halving it until it fits, and returns it. If nothing fits, it stays whole. */
-  async function saveWhatFits(book, changedIds) {
+  async function saveWithinCapacity(book, changedIds) {
     if (await trySaveBook(book, changedIds)) return book;
     for (let limit = Math.floor(book.accounts.size / 2); limit > 0; limit = Math.floor(limit / 2)) {
       const smallerBook = mergePages(book, [], limit).book;
@@ -63,7 +63,7 @@ export function createOfflineBook({ storage, member, clock, limits }) {
     if (isClosed) return;
     const { book, changedIds } = mergePages(getBook(), pages, maxAccounts);
     Object.assign(book, { recordedClientIds, syncedAt: clock.now().toISOString() });
-    store.setState({ book: await saveWhatFits(book, changedIds) });
+    store.setState({ book: await saveWithinCapacity(book, changedIds) });
   }
 
   /** Runs `write` with the book out of storage, then stores as much of it as still fits. */
@@ -73,7 +73,7 @@ export function createOfflineBook({ storage, member, clock, limits }) {
     try {
       await write();
     } finally {
-      if (getBook() && !isClosed) store.setState({ book: await saveWhatFits(getBook()) });
+      if (getBook() && !isClosed) store.setState({ book: await saveWithinCapacity(getBook()) });
     }
   }
 

@@ -23,7 +23,7 @@ export function canDiscard(item, businessId) {
   return !OPERATIONS[item.op].holdPath || item.businessId !== businessId;
 }
 
-/** Returns the record that stands in for the server's until the offline book includes the item. */
+/** Returns the provisional record that is shown until the offline book includes the item. */
 export function buildLocalRecord(item, member) {
   return {
     ...item.payload,

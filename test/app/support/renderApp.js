@@ -27,7 +27,7 @@ afterEach(async () => {
   jest.requireMock('expo-secure-store').valuesByKey.clear();
 });
 
-/** Returns a fake `api` that also answers Home's requests, and an empty `shop` in it. */
+/** Returns a fake `api` that also handles Home's requests, and an empty `shop` in it. */
 export async function createFakeShop() {
   const api = createFakeApi();
   api.addHandler('get', '/dashboard', () => EMPTY_DASHBOARD);

@@ -31,7 +31,7 @@ export async function openTab(page, name) {
   await page.getByRole('tab', { name, exact: true }).click();
 }
 
-/** Fails on any serious or critical axe violation in the page as it stands. */
+/** Fails on any serious or critical axe violation in the page's current state. */
 export async function expectAccessible(page) {
   if (!(await page.evaluate(() => 'axe' in globalThis))) await page.evaluate(AXE_SOURCE);
   const violations = await page.evaluate(

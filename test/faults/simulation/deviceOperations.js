@@ -3,7 +3,7 @@ import { setTimeout as delay } from 'node:timers/promises';
 import { getPlanBalance } from '@qistwar/core/book/figures.js';
 import { buildCustomerInput, buildPaymentInput } from '../../support/inputs.js';
 
-// Each operation takes `(actor, world)`; see runSimulation.js.
+// Each operation takes `(actor, simulation)`; see runSimulation.js.
 
 const MAX_KILL_DELAY_MS = 15;
 
@@ -24,13 +24,13 @@ function choosePayment({ device, random, privatePlan }, { sharedPlans }) {
 }
 
 /** Returns the ledger entry, whose `outcome` is what the member was told, and the running save. */
-function startPayment(actor, world) {
+function startPayment(actor, simulation) {
   const body = buildPaymentInput({
-    ...choosePayment(actor, world),
-    date: world.server.clock.getToday(),
+    ...choosePayment(actor, simulation),
+    date: simulation.server.clock.getToday(),
   });
   const entry = { ...body, memberId: actor.user.member.id, outcome: 'unknown' };
-  world.payments.push(entry);
+  simulation.payments.push(entry);
   const saving = actor.device.saveChange({ path: '/payments', body }).then(
     () => acceptPayment(actor, entry),
     (error) => {
@@ -46,9 +46,9 @@ function acceptPayment(actor, entry) {
   if (entry.planId === actor.privatePlan.id) actor.expectedPrivateBalance -= entry.amount;
 }
 
-async function killDuringPayment(actor, world) {
+async function killDuringPayment(actor, simulation) {
   const { device, random } = actor;
-  const { entry } = startPayment(actor, world);
+  const { entry } = startPayment(actor, simulation);
   await delay(random.drawInteger(MAX_KILL_DELAY_MS));
   await device.restart();
   if (entry.outcome !== 'unknown') return;
@@ -95,7 +95,11 @@ function connect({ device }) {
 }
 
 export const DEVICE_OPERATIONS = [
-  { name: 'payment', weight: 350, run: (actor, world) => startPayment(actor, world).saving },
+  {
+    name: 'payment',
+    weight: 350,
+    run: (actor, simulation) => startPayment(actor, simulation).saving,
+  },
   { name: 'new customer', weight: 20, run: (actor) => addCustomer(actor) },
   { name: 'customer with a known CNIC', weight: 10, run: addKnownCustomer },
   { name: 'reminder', weight: 40, run: logReminder },

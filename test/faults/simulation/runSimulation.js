@@ -30,8 +30,8 @@ function incrementCount(counts, name) {
   counts[name] = (counts[name] ?? 0) + 1;
 }
 
-/** A world is one shop. An actor is one of its devices, with a plan that no other device pays. */
-async function createWorld(server, seed) {
+/** Creates a shop and its actors. An actor is a device with a plan that no other device pays. */
+async function createSimulation(server, seed) {
   // Late in the day, so that a short run also passes midnight.
   server.clock.setTime(`${server.clock.getToday()}T23:00:00+05:00`);
   const shop = await createShop(server);
@@ -64,16 +64,16 @@ function injectFaults({ network }, random, requestCounts) {
   };
 }
 
-async function runDeviceOperation(actor, world, operationCounts) {
+async function runDeviceOperation(actor, simulation, operationCounts) {
   const { status, member } = actor.device.getSession();
   let operation = actor.random.pickWeighted(DEVICE_OPERATIONS);
   if (status === 'signedOut') operation = { name: 'sign in', run: signIn };
   // Without a membership the app shows no form. It reloads the profile when it starts.
   else if (!member) operation = { name: 'restart without a business', run: restartConnected };
   incrementCount(operationCounts, operation.name);
-  await operation.run(actor, world);
+  await operation.run(actor, simulation);
   // A removed member's payments are held, so they leave the balance.
-  if (actor.user !== world.removableUser) assertPrivateBalance(actor);
+  if (actor.user !== simulation.removableUser) assertPrivateBalance(actor);
 }
 
 function restartConnected({ device }) {
@@ -82,9 +82,9 @@ function restartConnected({ device }) {
 }
 
 /** Ends the faults, and lets each device send its Outbox and then catch up with the others. */
-async function settleWorld(world) {
-  await rejoinShop(world);
-  for (const actor of world.actors) {
+async function drainOutboxes(simulation) {
+  await rejoinShop(simulation);
+  for (const actor of simulation.actors) {
     const { device } = actor;
     device.network.chooseFault = () => undefined;
     await restartConnected(actor);
@@ -92,7 +92,7 @@ async function settleWorld(world) {
     await device.reloadProfile();
     await device.sync();
   }
-  for (const { device } of world.actors) await device.sync();
+  for (const { device } of simulation.actors) await device.sync();
 }
 
 /**
@@ -101,26 +101,26 @@ async function settleWorld(world) {
  * Throws if an invariant fails; otherwise returns what happened.
  */
 export async function runSimulation(server, { seed, operationCount }) {
-  const world = await createWorld(server, seed);
+  const simulation = await createSimulation(server, seed);
   const shopRandom = createRandom(`${seed}/shop`);
   const operationCounts = {};
   const requestCounts = {};
-  for (const [index, { device }] of world.actors.entries()) {
+  for (const [index, { device }] of simulation.actors.entries()) {
     injectFaults(device, createRandom(`${seed}/network ${index}`), requestCounts);
   }
 
-  const roundCount = Math.ceil(operationCount / (world.actors.length + 1));
+  const roundCount = Math.ceil(operationCount / (simulation.actors.length + 1));
   for (let round = 0; round < roundCount; round += 1) {
     const shopOperation = shopRandom.pickWeighted(SHOP_OPERATIONS);
     incrementCount(operationCounts, shopOperation.name);
     await Promise.all([
-      shopOperation.run(shopRandom, world),
-      ...world.actors.map((actor) => runDeviceOperation(actor, world, operationCounts)),
+      shopOperation.run(shopRandom, simulation),
+      ...simulation.actors.map((actor) => runDeviceOperation(actor, simulation, operationCounts)),
     ]);
   }
 
-  await settleWorld(world);
-  const payments = await assertPaymentsAccountedFor(world);
-  const accountCount = await assertBooksEqualServer(world);
+  await drainOutboxes(simulation);
+  const payments = await assertPaymentsAccountedFor(simulation);
+  const accountCount = await assertBooksEqualServer(simulation);
   return { operationCounts, requestCounts, payments, accountCount };
 }

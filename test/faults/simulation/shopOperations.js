@@ -1,6 +1,6 @@
 import { ACCESS_TOKEN_EXPIRY_MS } from '../../offline/support.js';
 
-// What the owner does at the counter, on a reliable connection. Each takes `(random, world)`.
+// What the owner does at the counter, on a reliable connection. Each takes `(random, simulation)`.
 
 const getPlan = ({ shop }, { id }) => shop.owner.get(`/plans/${id}`);
 
@@ -10,35 +10,35 @@ async function sendOrSkip({ shop }, method, path, body) {
   if (status >= 300 && status !== 422) throw new Error(`${method} ${path} returned ${status}`);
 }
 
-async function replaceFinishedPlan(random, world) {
-  const { shop, sharedPlans } = world;
+async function replaceFinishedPlan(random, simulation) {
+  const { shop, sharedPlans } = simulation;
   const { items: openPlans } = await shop.owner.get('/plans?open=true&limit=200');
   const index = sharedPlans.findIndex((plan) => !openPlans.some(({ id }) => id === plan.id));
   if (index >= 0) sharedPlans[index] = await shop.addPlan();
 }
 
-function closePlan(random, world) {
-  const path = `/plans/${random.pickItem(world.sharedPlans).id}/close`;
-  return sendOrSkip(world, 'post', path, { kind: 'written_off', reason: 'Left town' });
+function closePlan(random, simulation) {
+  const path = `/plans/${random.pickItem(simulation.sharedPlans).id}/close`;
+  return sendOrSkip(simulation, 'post', path, { kind: 'written_off', reason: 'Left town' });
 }
 
-async function deletePayment(random, world) {
-  const { payments } = await getPlan(world, random.pickItem(world.sharedPlans));
+async function deletePayment(random, simulation) {
+  const { payments } = await getPlan(simulation, random.pickItem(simulation.sharedPlans));
   if (payments.length === 0) return;
-  await sendOrSkip(world, 'delete', `/payments/${random.pickItem(payments).id}`, {
+  await sendOrSkip(simulation, 'delete', `/payments/${random.pickItem(payments).id}`, {
     reason: 'Mistake',
   });
 }
 
-async function resolveHeldPayment(random, world) {
-  const [held] = (await world.shop.owner.get('/held-payments?status=held&limit=1')).items;
+async function resolveHeldPayment(random, simulation) {
+  const [held] = (await simulation.shop.owner.get('/held-payments?status=held&limit=1')).items;
   if (!held) return;
-  const plan = await getPlan(world, random.pickItem(world.sharedPlans));
+  const plan = await getPlan(simulation, random.pickItem(simulation.sharedPlans));
   const appliedAmount = Math.min(
     plan.balance,
     random.pickItem([0, Math.floor(held.amount / 2), held.amount]),
   );
-  await sendOrSkip(world, 'post', `/held-payments/${held.id}/resolve`, {
+  await sendOrSkip(simulation, 'post', `/held-payments/${held.id}/resolve`, {
     planId: plan.id,
     appliedAmount,
   });
@@ -77,5 +77,5 @@ export const SHOP_OPERATIONS = [
     weight: 10,
     run: (_, { shop, removableUser }) => shop.owner.delete(`/members/${removableUser.member.id}`),
   },
-  { name: 'rejoin', weight: 40, run: (_, world) => rejoinShop(world) },
+  { name: 'rejoin', weight: 40, run: (_, simulation) => rejoinShop(simulation) },
 ];

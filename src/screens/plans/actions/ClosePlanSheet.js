@@ -5,7 +5,7 @@ import { DetailRow } from '../../../components/DetailRow.js';
 import { AmountField } from '../../../components/form/AmountField.js';
 import { ChoiceField } from '../../../components/form/ChoiceField.js';
 import { TextField } from '../../../components/form/TextField.js';
-import { toOptions } from '../../../components/form/toOptions.js';
+import { buildOptions } from '../../../components/form/buildOptions.js';
 import { PaymentMethodFields } from '../../../components/plans/PaymentMethodFields.js';
 import { FormSheet } from '../../../components/form/FormSheet.js';
 import { PlanEffect, usePlanAfterEvent } from './PlanEffect.js';
@@ -34,7 +34,7 @@ const CLOSE_KINDS = {
     confirmVariant: 'danger',
   },
 };
-const KIND_OPTIONS = toOptions(CLOSE_KIND_LABELS).map((option) => ({
+const KIND_OPTIONS = buildOptions(CLOSE_KIND_LABELS).map((option) => ({
   ...option,
   icon: CLOSE_KINDS[option.value].icon,
 }));

@@ -2,13 +2,13 @@ import { CATEGORY_LABELS } from '@qistwar/core/labels.js';
 import { Card } from '../../../components/Card.js';
 import { ChoiceField } from '../../../components/form/ChoiceField.js';
 import { TextField } from '../../../components/form/TextField.js';
-import { toOptions } from '../../../components/form/toOptions.js';
+import { buildOptions } from '../../../components/form/buildOptions.js';
 import { CATEGORY_ICONS } from '../categoryIcons.js';
 import { PLAN_FIELDS } from '../planFields.js';
 import { FieldRow } from './FieldRow.js';
 import { SerialNotices } from './SerialNotices.js';
 
-const CATEGORY_OPTIONS = toOptions(CATEGORY_LABELS).map((option) => ({
+const CATEGORY_OPTIONS = buildOptions(CATEGORY_LABELS).map((option) => ({
   ...option,
   icon: CATEGORY_ICONS[option.value],
 }));
