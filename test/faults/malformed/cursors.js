@@ -1,14 +1,12 @@
 import { encodeCursor } from '../../../server/database/paging.js';
 import { UNKNOWN_ID } from './values.js';
 
-// The lowest key, the highest key and an invalid key of each type.
 const KEYS_BY_TYPE = {
-  integer: [Number.MIN_SAFE_INTEGER, Number.MAX_SAFE_INTEGER, 1e300],
-  day: ['1900-01-01', '2199-12-31', '2027-02-30'],
-  text: ['', '\ud800\uffff', '\0'],
-  uuid: ['00000000-0000-0000-0000-000000000000', UNKNOWN_ID.toUpperCase(), 'x'],
+  integer: { lowest: Number.MIN_SAFE_INTEGER, highest: Number.MAX_SAFE_INTEGER, invalid: 1e300 },
+  day: { lowest: '1900-01-01', highest: '2199-12-31', invalid: '2027-02-30' },
+  text: { lowest: '', highest: '\ud800\uffff', invalid: '\0' },
+  uuid: { lowest: '00000000-0000-0000-0000-000000000000', highest: UNKNOWN_ID, invalid: 'x' },
 };
-const KEY_INDEXES = [0, 1, 2];
 
 const LIST_CURSOR_TYPES = [
   ['integer'],
@@ -21,9 +19,14 @@ const LIST_CURSOR_TYPES = [
 ];
 const SYNC_PROGRESS_TYPES = ['integer', 'integer', 'day', 'uuid'];
 
+/** Only one key at a time is invalid, so that the check of another key cannot hide it. */
 function forgeCursors(keyTypes, leadingKeys = []) {
-  return KEY_INDEXES.map((index) =>
-    encodeCursor([...leadingKeys, ...keyTypes.map((type) => KEYS_BY_TYPE[type][index])]),
+  const listKeys = (variant) => keyTypes.map((type) => KEYS_BY_TYPE[type][variant]);
+  const invalidKeyLists = listKeys('invalid').map((key, index) =>
+    listKeys('lowest').with(index, key),
+  );
+  return [listKeys('lowest'), listKeys('highest'), ...invalidKeyLists].map((keys) =>
+    encodeCursor([...leadingKeys, ...keys]),
   );
 }
 
