@@ -10,16 +10,18 @@ import { createParameters, queryRows } from '../database/query.js';
 import { readSnapshot } from '../database/runTransaction.js';
 import { requireRecord } from '../http/errors.js';
 import { loadRecoveryAccounts } from './loadRecoveryAccounts.js';
-import { selectUnpaidInstallments } from './recoveryFilter.js';
+import { buildUnpaidSelect } from './recoveryFilter.js';
 
 const CURSOR_KEY_TYPES = ['day', 'uuid'];
 
 // A plan has at most one installment on a day, so these two keys are unique.
 const getSortKeys = ({ dueDate, planId }) => [dueDate, planId];
 
-function selectUnpaidKeys(db, { businessId, today, query }) {
+async function selectUnpaidKeys(db, context) {
+  const { businessId, today, query } = context;
   const { values, bind } = createParameters(businessId);
   const lastDueDate = query.dueDate ?? (query.status === 'overdue' ? today : query.dueTo);
+  const unpaidSelect = await buildUnpaidSelect(db, context, { lastDueDate, bind });
   const conditions = ['plan.business_id = $1'];
   if (query.dueDate) conditions.push(`i.due_date = ${bind(query.dueDate)}`);
   if (query.dueFrom) conditions.push(`i.due_date >= ${bind(query.dueFrom)}`);
@@ -35,7 +37,7 @@ function selectUnpaidKeys(db, { businessId, today, query }) {
   return queryRows(
     db,
     `SELECT i.due_date, i.plan_id, i.seq, plan.customer_id
-     FROM (${selectUnpaidInstallments(query, lastDueDate, bind)}) i
+     FROM (${unpaidSelect}) i
      JOIN plans plan ON plan.id = i.plan_id
      WHERE ${conditions.join(' AND ')}
      ORDER BY i.due_date, i.plan_id LIMIT ${bind(query.limit + 1)}`,

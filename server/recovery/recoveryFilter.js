@@ -1,4 +1,8 @@
 import { UNASSIGNED } from '@qistwar/core/rounds/areas.js';
+import { createParameters, queryRow } from '../database/query.js';
+
+// For more customers than this, reading the shop's installments by due date is quicker.
+export const MAX_CUSTOMERS_FOR_LOOKUPS = 4000;
 
 /** Returns the SQL condition on `customers c` for a query's `area` and `memberId`. */
 export function buildCustomerCondition({ area, memberId }, bind) {
@@ -13,19 +17,33 @@ const SELECT_UNPAID = `
   SELECT due_date, plan_id, seq, outstanding FROM installments
   WHERE business_id = $1 AND outstanding > 0`;
 
+async function selectsManyCustomers(db, { businessId, query }) {
+  const { values, bind } = createParameters(businessId);
+  const statement = `SELECT FROM customers c WHERE ${buildCustomerCondition(query, bind)}
+                     OFFSET ${MAX_CUSTOMERS_FOR_LOOKUPS} LIMIT 1`;
+  return Boolean(await queryRow(db, statement, values));
+}
+
 /**
- * Returns SQL for the unpaid installments of the customers that a query selects. It may leave out
- * those due after the optional `lastDueDate`.
+ * Returns SQL for the unpaid installments of the customers that `context.query` selects. It may
+ * leave out those due after the optional `lastDueDate`.
  */
-export function selectUnpaidInstallments(query, lastDueDate, bind) {
+export async function buildUnpaidSelect(db, context, { lastDueDate, bind }) {
+  const { query } = context;
   if (!query.area && !query.memberId) return SELECT_UNPAID;
-  // OFFSET 0 makes the planner start from these customers, and not from the shop's installments.
+  const customerCondition = buildCustomerCondition(query, bind);
+  if (await selectsManyCustomers(db, context)) {
+    return `${SELECT_UNPAID} AND plan_id IN (
+      SELECT p.id FROM customers c JOIN plans p ON p.business_id = $1 AND p.customer_id = c.id
+      WHERE ${customerCondition})`;
+  }
+  // OFFSET 0 makes the planner start from the customers and look up each one's rows.
   return `
     SELECT unpaid.* FROM customers c,
       LATERAL (SELECT id FROM plans
                WHERE business_id = $1 AND customer_id = c.id AND balance > 0 OFFSET 0) p,
       LATERAL (${SELECT_UNPAID} AND plan_id = p.id OFFSET 0) unpaid
-    WHERE ${buildCustomerCondition(query, bind)}
+    WHERE ${customerCondition}
       AND (SELECT next_due_date FROM accounts WHERE business_id = $1 AND customer_id = c.id)
           <= ${bind(lastDueDate ?? 'infinity')}`;
 }
