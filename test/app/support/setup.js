@@ -9,6 +9,11 @@ configure({ asyncUtilTimeout: 30_000 });
 Error.stackTraceLimit = 10;
 performance.now = () => Date.now();
 
+// The app runs on real timers, so it also updates between a test's steps, outside any `act` scope.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 // The preset reports version 1000, for which React Navigation takes a deprecated code path.
 Platform.constants.reactNativeVersion = ReactNativeVersion;
 
