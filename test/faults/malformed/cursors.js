@@ -7,6 +7,8 @@ const KEYS_BY_TYPE = {
   text: { lowest: '', highest: '\ud800\uffff', invalid: '\0' },
   uuid: { lowest: '00000000-0000-0000-0000-000000000000', highest: UNKNOWN_ID, invalid: 'x' },
 };
+// A search reads its other keys only if the integer is one of its ranks, as 2 is.
+const TYPICAL_KEYS = { integer: 2, day: '2027-01-15', text: 'imran', uuid: UNKNOWN_ID };
 
 const LIST_CURSOR_TYPES = [
   ['integer'],
@@ -23,7 +25,7 @@ const SYNC_PROGRESS_TYPES = ['integer', 'integer', 'day', 'uuid'];
 function forgeCursors(keyTypes, leadingKeys = []) {
   const listKeys = (variant) => keyTypes.map((type) => KEYS_BY_TYPE[type][variant]);
   const invalidKeyLists = listKeys('invalid').map((key, index) =>
-    listKeys('lowest').with(index, key),
+    keyTypes.map((type) => TYPICAL_KEYS[type]).with(index, key),
   );
   return [listKeys('lowest'), listKeys('highest'), ...invalidKeyLists].map((keys) =>
     encodeCursor([...leadingKeys, ...keys]),
