@@ -1,13 +1,13 @@
-import { useCallback, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useCallback, useContext, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import { buildQueryKey, parseQueryKey } from '../stores/queryKey.js';
-import { useIsScreenFocused } from './useIsScreenFocused.js';
+import { runWhileFocused } from './runWhileFocused.js';
 import { useToday } from './useToday.js';
 import { useWorkspace } from './useWorkspace.js';
 
 const DISABLED_RESULT = { data: undefined, error: null, isStale: false };
 
 const getDisabledResult = () => DISABLED_RESULT;
-const subscribeToNothing = () => () => {};
 
 /**
  * Reads `GET /api<path>`. It returns the last response at once, and fetches again after any change
@@ -20,23 +20,29 @@ export function useQuery(path, params, { enabled = true, pageCount = 1 } = {}) {
   const today = useToday();
   const key = enabled ? buildQueryKey(path, params) : null;
   const query = useMemo(() => key && { ...parseQueryKey(key), pageCount }, [key, pageCount]);
-  const isActive = useIsScreenFocused() && query !== null;
+  const navigation = useContext(NavigationContext);
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   const getResult = useMemo(
     () => (query ? queryResults.createSelector(query, today) : getDisabledResult),
     [queryResults, query, today],
   );
-  const result = useSyncExternalStore(
-    isActive ? queryResults.subscribe : subscribeToNothing,
-    getResult,
+  const subscribe = useCallback(
+    (onChange) =>
+      runWhileFocused(navigation, () => {
+        // The result may have changed while the screen was hidden.
+        onChange();
+        return queryResults.subscribe(onChange);
+      }),
+    [navigation, queryResults],
   );
+  const result = useSyncExternalStore(subscribe, getResult);
 
   useEffect(() => queryCache.retainEntry(key), [queryCache, key]);
 
   useEffect(
-    () => (isActive ? queryCache.watchQuery(query) : undefined),
-    [queryCache, query, isActive],
+    () => (query ? runWhileFocused(navigation, () => queryCache.watchQuery(query)) : undefined),
+    [navigation, queryCache, query],
   );
 
   const refresh = useCallback(async () => {

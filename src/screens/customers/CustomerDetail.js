@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { AfterFirstPaint } from '../../components/AfterFirstPaint.js';
 import { ProfileCard } from '../../components/customers/ProfileCard.js';
 import { QueryView } from '../../components/QueryView.js';
 import { CustomerRecoveryCard } from '../../components/recovery/CustomerRecoveryCard.js';
@@ -26,15 +27,19 @@ function CustomerSections({ customer, onDeleted }) {
         <View className="gap-3 xl:flex-row">
           <View className="gap-3 xl:flex-1">
             <CustomerPlansCard customer={customer} />
-            <CustomerPaymentsCard customer={customer} />
-            <CustomerGuarantorsCard customer={customer} />
-            <ProfileCard person={customer} />
+            <AfterFirstPaint>
+              <CustomerPaymentsCard customer={customer} />
+              <CustomerGuarantorsCard customer={customer} />
+              <ProfileCard person={customer} />
+            </AfterFirstPaint>
           </View>
           <View className="gap-3 xl:flex-1">
-            <RiskCard customer={customer} />
-            <CustomerRecoveryCard customer={customer} />
-            <CustomerTimeline customerId={customer.id} />
-            <CustomerOwnerActions customer={customer} onDeleted={onDeleted} />
+            <AfterFirstPaint>
+              <RiskCard customer={customer} />
+              <CustomerRecoveryCard customer={customer} />
+              <CustomerTimeline customerId={customer.id} />
+              <CustomerOwnerActions customer={customer} onDeleted={onDeleted} />
+            </AfterFirstPaint>
           </View>
         </View>
       )}

@@ -1,5 +1,6 @@
 import { formatDay } from '@qistwar/core/days.js';
 import { formatRupees } from '@qistwar/core/money.js';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../components/Card.js';
 import { PersonBadges } from '../../components/customers/PersonBadges.js';
@@ -12,14 +13,10 @@ function describeDue({ arrears, nextDueDate }) {
   return nextDueDate ? `Next due ${formatDay(nextDueDate)}` : 'Nothing owed';
 }
 
-export function CustomerRow({ customer, isSelected, onPress }) {
+// Memoized, because the list renders again on each keystroke in the search field.
+const CustomerSummary = memo(function CustomerSummary({ customer }) {
   return (
-    <Card
-      onPress={onPress}
-      isSelected={isSelected}
-      aria-current={isSelected}
-      bodyClassName="gap-2.5 py-3"
-    >
+    <>
       <PersonHeading person={customer} />
       <View className="flex-row items-center gap-3 border-t border-fill pt-2.5">
         <View>
@@ -30,6 +27,19 @@ export function CustomerRow({ customer, isSelected, onPress }) {
         </View>
         <PersonBadges person={customer} className="flex-1 justify-end" />
       </View>
+    </>
+  );
+});
+
+export function CustomerRow({ customer, isSelected, onPress }) {
+  return (
+    <Card
+      onPress={onPress}
+      isSelected={isSelected}
+      aria-current={isSelected}
+      bodyClassName="gap-2.5 py-3"
+    >
+      <CustomerSummary customer={customer} />
     </Card>
   );
 }
