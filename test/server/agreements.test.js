@@ -119,9 +119,11 @@ describe('stored PDF', () => {
     assert.ok((await downloadPdfText(plan)).includes('Redmi 13'));
   });
 
-  test('is refused with its cause when Chromium is missing', async () => {
+  test('is refused with its cause when Chromium is missing', async (t) => {
+    const logError = t.mock.method(server.dependencies.logger, 'error', () => {});
     const { agreement } = await shop.addPlan();
     assertRefusal(await shop.owner.request('get', agreement.pdfUrl), 503, 'chromium_missing');
+    assert.equal(logError.mock.callCount(), 1);
   });
 });
 
