@@ -14,6 +14,7 @@ import { ScrollBody } from '../../components/ScrollBody.js';
 import { DeletionNotice } from '../../components/settings/DeletionNotice.js';
 import { SplitView } from '../../components/SplitView.js';
 import { Text } from '../../components/Text.js';
+import { useIsCompact } from '../../hooks/useIsCompact.js';
 import { useIsWide } from '../../hooks/useIsWide.js';
 import { useQuery } from '../../hooks/useQuery.js';
 import { useToday } from '../../hooks/useToday.js';
@@ -39,6 +40,7 @@ export function AgentHome({ member }) {
   const navigation = useNavigation();
   const today = useToday();
   const isWide = useIsWide();
+  const isCompact = useIsCompact();
   const { filter } = useRecoveryFilter();
 
   const renderHeader = (round) => (
@@ -79,13 +81,13 @@ export function AgentHome({ member }) {
       subtitle={joinDetails([formatDay(today), member.name])}
       right={
         <>
-          <RunSheetButton filter={filter} variant="secondary" isCompact={!isWide} />
+          <RunSheetButton filter={filter} variant="secondary" isCompact={isCompact} />
           <ActionButton
             title="Record payment"
             icon="cash-outline"
             variant="primary"
             size="small"
-            isCompact={!isWide}
+            isCompact={isCompact}
             onPress={() => navigation.navigate('RecordPayment')}
           />
         </>
