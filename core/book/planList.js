@@ -37,6 +37,7 @@ export function listBookPlans(book, query) {
     ...omit(plan, 'guarantors', 'agreementNumber', 'localPayments'),
     balance: getPlanBalance(plan),
     forgivenAmount: 0,
+    refund: 0,
     closureKind: null,
     customerName: book.accounts.get(plan.customerId).customer.name,
   }));

@@ -80,7 +80,7 @@ const isViolation = ({ status, changedTables }) =>
 
 for (const route of routeTable) {
   const routeName = `${route.method.toUpperCase()} ${route.path}`;
-  test(`${routeName} never answers 5xx, and a refusal changes nothing`, async (t) => {
+  test(`${routeName} never returns 5xx, and a refusal changes nothing`, async (t) => {
     const outcomes = await sendMalformedRequests(route, routeName);
     t.diagnostic(
       `${outcomes.length} requests, ${outcomes.filter(({ status }) => status >= 400).length} refused`,

@@ -45,7 +45,7 @@ test('a plan opened earlier keeps its history offline, with the newer figures of
   assert.deepEqual([balance, payments.map(({ amount }) => amount)], [57_000, [1000]]);
 });
 
-test('what the book cannot answer is an offline error', async () => {
+test('a query that the book cannot serve is an offline error', async () => {
   const { device } = await createScenario(server);
   device.disconnect();
 

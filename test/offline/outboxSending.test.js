@@ -49,7 +49,7 @@ const RETRIED_FAULTS = {
 };
 
 for (const [description, fault] of Object.entries(RETRIED_FAULTS)) {
-  test(`a payment answered by a ${description} stays pending and is retried`, async () => {
+  test(`a payment that gets a ${description} stays pending and is retried`, async () => {
     const { device, savePayment, listServerAmounts } = await createScenario(server);
     device.network.planFault('POST /payments', fault);
 
@@ -73,7 +73,7 @@ test('each failure is counted and lengthens the wait', async () => {
   assert.ok(device.listTimerDelays()[0] > firstDelayMs);
 });
 
-test('a form does not wait for a hanging server', async () => {
+test('a form does not wait for an unresponsive server', async () => {
   const { device, savePayment, readBalance } = await createScenario(server);
   device.network.planFault('POST /payments', () => new Promise(() => {}));
   const saving = savePayment(1000);

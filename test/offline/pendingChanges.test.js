@@ -178,7 +178,7 @@ async function readDuringSlowRequest(device, path) {
   return device.getResult(path).data;
 }
 
-test('the book answers while the first response is slow', async () => {
+test('the book serves a query while the first response is slow', async () => {
   const { plan, device } = await createScenario(server);
 
   assert.equal((await readDuringSlowRequest(device, `/plans/${plan.id}`)).balance, 60_000);

@@ -44,7 +44,7 @@ async function startPollOnSecondServer(testContext, client) {
   return { response, close };
 }
 
-test('a write on one server wakes a poll on another', TEST_OPTIONS, async (testContext) => {
+test('a write on one server ends a poll on another', TEST_OPTIONS, async (testContext) => {
   const shop = await createShop(server);
   const poll = await startPollOnSecondServer(testContext, shop.owner);
 
@@ -77,7 +77,7 @@ test('a member removed during the poll gets a 403', TEST_OPTIONS, async (testCon
   assertRefusal(await poll.response, 403, 'no_business');
 });
 
-test('closing the server answers a waiting poll', TEST_OPTIONS, async (testContext) => {
+test('closing the server ends a waiting poll', TEST_OPTIONS, async (testContext) => {
   const shop = await createShop(server);
   const poll = await startPollOnSecondServer(testContext, shop.owner);
 

@@ -66,13 +66,13 @@ test("a code does not reset another user's password", async () => {
   assertRefusal(await sendReset(otherUser, await requestCode(user)), 422, 'invalid_code', 'code');
 });
 
-test('an unknown address gets the same answer and no mail', async () => {
+test('an unknown address gets the same response and no mail', async () => {
   const email = 'nobody@example.test';
   assert.equal((await sendCodeRequest({ email })).status, 204);
   assert.deepEqual(await listSentMail(server, email), []);
 });
 
-test('the answer does not wait for the user to be looked up', async () => {
+test('the response does not wait for the user to be looked up', async () => {
   const user = await signUpUser(server);
   const { status } = await runTransaction(server.pool, async (db) => {
     await db.query('LOCK users');

@@ -82,11 +82,11 @@ describe('on SIGTERM', () => {
 
   after(() => server.stop('SIGKILL'));
 
-  test('a payment in progress is answered', async () => {
+  test('a payment in progress completes', async () => {
     assert.equal((await payment).balanceAfter, 59_500);
   });
 
-  test('a long poll is answered', async () => {
+  test('a long poll completes', async () => {
     assert.equal((await poll).status, 200);
   });
 

@@ -44,7 +44,7 @@ async function countStatuses(requestCount, sendRequest) {
 
 const reachSignInLimit = (address) => countStatuses(10, () => sendSignIn('wrong', address));
 
-test('only ten of the wrong passwords sent at once are answered', async () => {
+test('only ten of the wrong passwords sent at once get a result', async () => {
   assert.deepEqual(await countStatuses(15, () => sendSignIn('wrong')), { 401: 10, 429: 5 });
 });
 
@@ -88,7 +88,7 @@ test('successful sign-ins are not counted', async () => {
   assert.deepEqual(await countStatuses(12, () => sendSignIn(user.password)), { 200: 12 });
 });
 
-test("strangers' failures do not lock a user out where they have signed in before", async () => {
+test("other clients' failures do not lock a user out where they have signed in before", async () => {
   await sendSignIn(user.password);
   await sendSignIn('wrong', '192.0.2.1', 'stranger@example.test');
   await sendSignIn('wrong', '192.0.2.2');
@@ -109,7 +109,7 @@ test("an address gets ten guesses at a user's reset code", async () => {
   });
 });
 
-test("a stranger's wrong reset codes do not block the user's own", async () => {
+test("another client's wrong reset codes do not block the user's own", async () => {
   await countStatuses(12, () => sendWrongResetCode(user.email));
   assert.equal((await sendWrongResetCode(user.email, '192.0.2.2')).status, 422);
 });

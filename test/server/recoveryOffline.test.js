@@ -58,7 +58,7 @@ const queuePayment = (device, plan, amount) =>
     buildPaymentInput({ planId: plan.id, amount, date: clock.getToday() }),
   );
 
-test('the book answers as the server does, also on the days after its last sync', async () => {
+test('the book returns what the server does, also on the days after its last sync', async () => {
   const customerId = await fillShop();
   const device = await createOfflineDevice();
   const requests = [

@@ -65,7 +65,7 @@ describe('sign-in', () => {
     assert.equal((await sendSignIn({ email: ` ${email.toUpperCase()} `, password })).status, 200);
   });
 
-  test('answers a wrong password and an unknown address alike', async () => {
+  test('gives one response to a wrong password and an unknown address', async () => {
     const { email } = await signUpUser(server);
     const wrongPassword = await sendSignIn({ email, password: 'not the password' });
     const unknownAddress = await sendSignIn({ email: 'nobody@example.test', password: 'anything' });
