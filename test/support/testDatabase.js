@@ -23,6 +23,15 @@ export async function runAdminStatement(statement) {
   }
 }
 
+// WITH (FORCE) fails for a role that is not a superuser while autovacuum works in the database.
+async function dropDatabase(databaseName) {
+  await runAdminStatement(
+    `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+     WHERE datname = '${databaseName}' AND usename = current_user`,
+  );
+  await runAdminStatement(`DROP DATABASE ${databaseName}`);
+}
+
 /** Creates a migrated database of its own on the server that DATABASE_URL names. */
 export async function createTestDatabase() {
   const databaseName = `qistwar_test_${randomBytes(6).toString('hex')}`;
@@ -34,7 +43,7 @@ export async function createTestDatabase() {
 
   async function drop() {
     await pool.end();
-    await runAdminStatement(`DROP DATABASE ${databaseName} WITH (FORCE)`);
+    await dropDatabase(databaseName);
   }
 
   try {
