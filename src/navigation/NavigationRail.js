@@ -52,7 +52,12 @@ export function NavigationRail({ routes, stackState, navigation }) {
   const selectedName = getFocusedRouteNameFromRoute(stackState.routes[0]) ?? 'Home';
   const requestedTab = stackState.routes[0].params?.requestedTab;
   const openTab = (name) => navigation.popTo('Tabs', { requestedTab: name });
-  useSearchShortcut(() => openTab('Customers'));
+  const isCustomersTabShown = selectedName === 'Customers' && stackState.routes.length === 1;
+
+  // On its own tab, the search field takes the shortcut itself.
+  useSearchShortcut(() => {
+    if (!isCustomersTabShown) openTab('Customers');
+  });
 
   // Closing the pushed screens and changing the tab are separate updates. As one, they would replace
   // the browser's first history entry, and Back would leave the portal and sign the user out.

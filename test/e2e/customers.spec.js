@@ -106,6 +106,13 @@ test(
       }
       await expect(page.getByRole('dialog')).toContainText('Assalam o Alaikum Zeeshan Haider');
     });
+
+    await test.step("Ctrl+K also leaves the customer's pane", async () => {
+      await getButton(page, 'Done').press('Enter');
+      await expect(getButton(page, 'WhatsApp')).toBeFocused();
+      await page.keyboard.press('Control+k');
+      await expect(getField(page, 'Search customers')).toBeFocused();
+    });
   },
 );
 
