@@ -187,7 +187,9 @@ describe('native layout', () => {
     [1, 'text-xl'],
     [1.3, 'text-sm'],
   ])('at font scale %d, a six-digit figure uses %s', async (fontScale, expectedClass) => {
-    await act(async () => Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } }));
+    await act(async () =>
+      Dimensions.set({ window: { ...Dimensions.get('window'), width: 360, fontScale } }),
+    );
     await renderAsync(
       <FigureGrid>
         <FigureCard label="Overdue" value="Rs 125,000" />
