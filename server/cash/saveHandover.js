@@ -21,10 +21,6 @@ const LOCK_HANDOVER = 'SELECT FROM handovers WHERE business_id = $1 AND id = $2 
 async function saveDecision(db, context, handover, status) {
   const { businessId, member, now, body } = context;
   const { id, memberId, amount, isReturn } = handover;
-  // Someone who became an owner while holding cash must not be able to clear it alone.
-  if (status === 'confirmed' && memberId === member.id) {
-    throw createForbiddenError('Another owner must confirm your own hand-over.');
-  }
   db.defer(
     updateRow(
       db,

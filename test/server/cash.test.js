@@ -117,11 +117,12 @@ describe('a hand-over', () => {
     );
   });
 
-  test('cannot be confirmed by its own member after a promotion', async () => {
-    const { owner, agent } = await createCashShop();
+  test('clears the cash of a member who has since become an owner', async () => {
+    const { owner, agent, getInHand } = await createCashShop();
     const { id } = await agent.post('/handovers', buildHandover(5000));
     await owner.patch(`/members/${agent.member.id}`, { role: 'owner' });
-    assertRefusal(await agent.request('post', `/handovers/${id}/confirm`), 403, 'forbidden');
+    await agent.post(`/handovers/${id}/confirm`);
+    assert.equal(await getInHand(), undefined);
   });
 });
 
