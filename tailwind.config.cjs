@@ -6,8 +6,22 @@ module.exports = {
   content: { relative: true, files: ['./App.js', './src/**/*.js'] },
   presets: [nativewindPreset],
   darkMode: 'class',
-  // Android loads each weight of a bundled font as its own family, so `font-bold` sets the family.
-  corePlugins: { fontWeight: false },
+  corePlugins: {
+    // Android loads each weight of a bundled font as its own family, so `font-bold` sets the family.
+    fontWeight: false,
+    // Even when unused, these declare 51 CSS variables on every element, which slows style updates.
+    backdropFilter: false,
+    borderSpacing: false,
+    boxShadow: false,
+    contain: false,
+    filter: false,
+    fontVariantNumeric: false,
+    gradientColorStops: false,
+    ringWidth: false,
+    scrollSnapType: false,
+    touchAction: false,
+    transform: false,
+  },
   theme: {
     colors,
     fontFamily: mapValues(fontFamilies, (family) => [
