@@ -4,7 +4,7 @@ import { Icon } from '../components/Icon.js';
 import { useIsWide } from '../hooks/useIsWide.js';
 import { colors, fontFamilies } from '../styles/theme.js';
 import { LazyScreen } from './LazyScreen.js';
-import { TabScene } from './TabScene.js';
+import { renderScene } from './Scene.js';
 
 const Tab = createBottomTabNavigator();
 
@@ -17,7 +17,7 @@ export function TabNavigator({ routes }) {
   return (
     <Tab.Navigator
       backBehavior="history"
-      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+      screenLayout={renderScene}
       tabBar={isWide ? () => null : undefined}
       screenOptions={{
         headerShown: false,

@@ -130,6 +130,23 @@ test('a long list mounts only the rows near the viewport', async ({ page, shop }
   expect(await rows.count()).toBeLessThan(MAX_MOUNTED_ROW_COUNT);
 });
 
+test('the list is hidden beneath a customer and keeps its scroll offset', async ({
+  page,
+  shop,
+}) => {
+  await shop.owner.post('/imports', buildRegisterForm(buildLargeRegisterCsv(20)));
+  await signIn(page, shop.owner, '/customers');
+  const row = page.getByRole('button', { name: /risk/ }).nth(3);
+  await row.scrollIntoViewIfNeeded();
+  const rowBounds = await row.boundingBox();
+
+  await row.click();
+  await expect(page.getByText('20 total')).toBeHidden();
+  await getButton(page, 'Back').click();
+
+  await expect.poll(() => row.boundingBox()).toEqual(rowBounds);
+});
+
 test('an imported profile can be completed one field at a time', async ({ page, shop }) => {
   await shop.owner.post('/imports', buildRegisterForm(buildRegisterCsv({})));
   await signIn(page, shop.owner, '/customers');
