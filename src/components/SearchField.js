@@ -1,9 +1,12 @@
+import { useStore } from 'zustand';
 import { TextBox } from './form/TextBox.js';
 import { IconButton } from './IconButton.js';
 
 const MAX_QUERY_LENGTH = 100;
 
-export function SearchField({ value, onChangeText, label = 'Search', ...inputProps }) {
+/** Shows the text in `textStore`, which usePersonSearch provides in its `fieldProps`. */
+export function SearchField({ textStore, onChangeText, label = 'Search', ...inputProps }) {
+  const value = useStore(textStore);
   return (
     <TextBox
       aria-label={label}

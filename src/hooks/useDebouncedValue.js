@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 
-const DEFAULT_DELAY_MS = 200;
+export const DEBOUNCE_DELAY_MS = 200;
 
 /** Returns `value` once it has been unchanged for `delayMs`. */
-export function useDebouncedValue(value, delayMs = DEFAULT_DELAY_MS) {
+export function useDebouncedValue(value, delayMs = DEBOUNCE_DELAY_MS) {
   const [debouncedValue, setDebouncedValue] = useState(value);
 
   useEffect(() => {

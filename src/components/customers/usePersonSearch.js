@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue.js';
+import { createStore } from 'zustand/vanilla';
+import { DEBOUNCE_DELAY_MS } from '../../hooks/useDebouncedValue.js';
 import { usePagedQuery } from '../../hooks/usePagedQuery.js';
 
 /**
@@ -7,25 +8,31 @@ import { usePagedQuery } from '../../hooks/usePagedQuery.js';
  * `onSubmit(items)` once the results match the typed text, never with those of an earlier search.
  */
 export function usePersonSearch({ path, params, onSubmit }) {
-  const [text, setText] = useState('');
-  const searchTerm = useDebouncedValue(text.trim());
+  // The text is in a store, so that a keystroke renders the field and not the screen and its list.
+  const [textStore] = useState(() => createStore(() => ''));
+  const [searchTerm, setSearchTerm] = useState('');
   const query = usePagedQuery(path, { ...params, q: searchTerm });
+  const debounceTimerRef = useRef(null);
   const isSubmitPendingRef = useRef(false);
-  const hasCurrentResults = searchTerm === text.trim() && !query.isLoading;
+  const hasCurrentResults = () => searchTerm === textStore.getState().trim() && !query.isLoading;
+
+  useEffect(() => () => clearTimeout(debounceTimerRef.current), []);
 
   useEffect(() => {
-    if (!isSubmitPendingRef.current || !hasCurrentResults) return;
+    if (!isSubmitPendingRef.current || !hasCurrentResults()) return;
     isSubmitPendingRef.current = false;
     onSubmit(query.items);
   });
 
-  function handleChangeText(typedText) {
+  function handleChangeText(text) {
     isSubmitPendingRef.current = false;
-    setText(typedText);
+    textStore.setState(text);
+    clearTimeout(debounceTimerRef.current);
+    debounceTimerRef.current = setTimeout(() => setSearchTerm(text.trim()), DEBOUNCE_DELAY_MS);
   }
 
   function handleSubmit() {
-    if (hasCurrentResults) onSubmit(query.items);
+    if (hasCurrentResults()) onSubmit(query.items);
     else isSubmitPendingRef.current = true;
   }
 
@@ -33,6 +40,6 @@ export function usePersonSearch({ path, params, onSubmit }) {
     query,
     searchTerm,
     clearSearch: () => handleChangeText(''),
-    fieldProps: { value: text, onChangeText: handleChangeText, onSubmitEditing: handleSubmit },
+    fieldProps: { textStore, onChangeText: handleChangeText, onSubmitEditing: handleSubmit },
   };
 }

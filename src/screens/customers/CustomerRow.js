@@ -13,7 +13,7 @@ function describeDue({ arrears, nextDueDate }) {
   return nextDueDate ? `Next due ${formatDay(nextDueDate)}` : 'Nothing owed';
 }
 
-// Memoized, because the list renders again on each keystroke in the search field.
+// Memoized, because the list renders again whenever its query or selection changes.
 const CustomerSummary = memo(function CustomerSummary({ customer }) {
   return (
     <>
