@@ -11,11 +11,16 @@ const getDisabledResult = () => DISABLED_RESULT;
 
 /**
  * Reads `GET /api<path>`. It returns the last response at once, and fetches again after any change
- * while its screen is in focus; until that response arrives, `isStale` is true. Offline, or while
- * the Outbox holds changes, `data` comes from the offline book with those changes applied.
- * `isRefreshing` is true only during `refresh()`.
+ * while its screen is in focus. Offline, or while the Outbox holds changes, `data` comes from the
+ * offline book with those changes applied. `isRefreshing` is true only during `refresh()`.
+ * `tracksStaleness` adds `isStale`, which is true until the new response arrives. It is optional
+ * because it renders the caller twice for each fetch.
  */
-export function useQuery(path, params, { enabled = true, pageCount = 1 } = {}) {
+export function useQuery(
+  path,
+  params,
+  { enabled = true, pageCount = 1, tracksStaleness = false } = {},
+) {
   const { queryCache, queryResults } = useWorkspace();
   const today = useToday();
   const key = enabled ? buildQueryKey(path, params) : null;
@@ -24,8 +29,9 @@ export function useQuery(path, params, { enabled = true, pageCount = 1 } = {}) {
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   const getResult = useMemo(
-    () => (query ? queryResults.createSelector(query, today) : getDisabledResult),
-    [queryResults, query, today],
+    () =>
+      query ? queryResults.createSelector(query, today, { tracksStaleness }) : getDisabledResult,
+    [queryResults, query, today, tracksStaleness],
   );
   const subscribe = useCallback(
     (onChange) =>

@@ -1,3 +1,4 @@
+import isEqual from 'lodash/isEqual.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { createStore } from 'zustand/vanilla';
 import { isRefusal } from '../services/apiError.js';
@@ -52,7 +53,8 @@ export function createQueryCache({ request, getOutboxRevision, clock }) {
       if (entry?.revision !== revision || entry.error) {
         const data = await request({ path, params });
         entry = {
-          data,
+          // An unchanged response keeps its identity, so that its screen does not render again.
+          data: isEqual(data, entry?.data) ? entry?.data : data,
           error: null,
           pageCount: 1,
           revision,

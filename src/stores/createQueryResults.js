@@ -39,8 +39,11 @@ export function createQueryResults({ api, queryCache, offlineBook, outbox, membe
     return api.store.getState().isOnline || !isStale;
   }
 
-  /** Returns `getResult()`, whose `{ data, error, isStale }` keeps its identity until it changes. */
-  function createSelector(query, today) {
+  /**
+   * Returns `getResult()`, whose `{ data, error }` keeps its identity until it changes. With
+   * `tracksStaleness` the result also has `isStale`.
+   */
+  function createSelector(query, today, { tracksStaleness = false } = {}) {
     const memoizeOfflineData = createMemo();
     const memoizeResult = createMemo();
 
@@ -62,7 +65,8 @@ export function createQueryResults({ api, queryCache, offlineBook, outbox, membe
       // At a cold start with no network, the request fails before the stored book is loaded.
       const showsError = !offlineData && offlineBook.store.getState().isLoaded;
       const error = (showsError && entry?.error) || null;
-      return memoizeResult([data, error, isStale], () => ({ data, error, isStale }));
+      const result = tracksStaleness ? { data, error, isStale } : { data, error };
+      return memoizeResult(result, () => result);
     };
   }
 

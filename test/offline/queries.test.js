@@ -108,3 +108,16 @@ test('a network error keeps the last response, and a 404 drops it', async () => 
   await visitScreen();
   assert.equal(listIds(), undefined);
 });
+
+test('a refetch with an equal response keeps the identity of the data', async () => {
+  const { cache, source, visitScreen } = createListCache();
+  const getData = () => cache.store.getState().entries.get(QUERY.key).data;
+  await visitScreen();
+  const firstData = getData();
+
+  cache.invalidateAll();
+  await visitScreen();
+
+  assert.equal(source.requestCount, 2);
+  assert.equal(getData(), firstData);
+});

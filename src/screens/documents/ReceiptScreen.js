@@ -70,7 +70,7 @@ export function ReceiptScreen({ route }) {
   const { planId, clientId } = route.params;
   const business = useSessionStore((state) => state.business);
   const cardRef = useRef(null);
-  const query = useQuery(`/plans/${planId}`);
+  const query = useQuery(`/plans/${planId}`, {}, { tracksStaleness: true });
   const plan = query.data;
   const payment = plan?.payments.find((candidate) => candidate.clientId === clientId);
   const receipt = payment && !payment.deletedAt ? buildReceipt(plan, payment) : null;

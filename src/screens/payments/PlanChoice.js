@@ -11,7 +11,7 @@ import { OpenPlanCard } from './OpenPlanCard.js';
 /** Sets the route's `planId` to one of the customer's open plans, without asking if there is only one. */
 export function PlanChoice({ customerId }) {
   const navigation = useNavigation();
-  const query = useQuery(`/customers/${customerId}`);
+  const query = useQuery(`/customers/${customerId}`, {}, { tracksStaleness: true });
   const openPlans = sortBy(query.data?.plans, 'nextDueDate').filter((plan) => plan.balance > 0);
   // A stale response may lack a newer plan, and the payment would go to the wrong one.
   const isCurrent = !query.isStale || query.data?.isFromBook;

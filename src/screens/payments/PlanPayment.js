@@ -25,7 +25,7 @@ function EndedPlanState({ plan, wasFormOpen }) {
 }
 
 export function PlanPayment({ planId, requestedAmount }) {
-  const query = useQuery(`/plans/${planId}`);
+  const query = useQuery(`/plans/${planId}`, {}, { tracksStaleness: true });
   // The query includes a payment as soon as it is in the Outbox. The form keeps the plan as it was
   // submitted, so that the amount is not allocated twice on screen while it is being sent.
   const [submittedPlan, setSubmittedPlan] = useState(null);
