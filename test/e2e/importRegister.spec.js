@@ -13,25 +13,21 @@ async function chooseFile(page, buttonName, name, content) {
 
 const getVisibleText = (page, text) => page.getByText(text).filter({ visible: true });
 
-test(
-  'An owner brings in an Excel register from the empty Dashboard',
-  { tag: '@responsive' },
-  async ({ page, shop }) => {
-    const workbook = await convertToWorkbook({ Qist: readSampleRegister('as-kept.csv') });
-    await signIn(page, shop.owner);
-    await getButton(page, 'Import your register').click();
-    await chooseFile(page, 'Choose a file', 'qist.xlsx', workbook);
-    await expect(page.getByRole('button', { name: /^Baqaya.*Balance/ })).toBeVisible();
-    await getButton(page, 'Next').click();
-    await expect(getVisibleText(page, 'Rs 243,500')).toBeVisible();
-    await expectAccessible(page);
+test('An owner brings in an Excel register from the empty Dashboard', async ({ page, shop }) => {
+  const workbook = await convertToWorkbook({ Qist: readSampleRegister('as-kept.csv') });
+  await signIn(page, shop.owner);
+  await getButton(page, 'Import your register').click();
+  await chooseFile(page, 'Choose a file', 'qist.xlsx', workbook);
+  await expect(page.getByRole('button', { name: /^Baqaya.*Balance/ })).toBeVisible();
+  await getButton(page, 'Next').click();
+  await expect(getVisibleText(page, 'Rs 243,500')).toBeVisible();
+  await expectAccessible(page);
 
-    await getButton(page, 'Import 4 accounts').click();
-    await expect(page.getByRole('heading', { name: '4 accounts imported' })).toBeVisible();
-    await getButton(page, 'See customers').click();
-    await expect(page.getByRole('button', { name: /Bilal Anwar.*Rs 123,500/ })).toBeVisible();
-  },
-);
+  await getButton(page, 'Import 4 accounts').click();
+  await expect(page.getByRole('heading', { name: '4 accounts imported' })).toBeVisible();
+  await getButton(page, 'See customers').click();
+  await expect(page.getByRole('button', { name: /Bilal Anwar.*Rs 123,500/ })).toBeVisible();
+});
 
 test('Problem rows are downloaded, corrected and imported', async ({ page, shop }) => {
   await signIn(page, shop.owner, '/import');
