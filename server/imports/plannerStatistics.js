@@ -10,8 +10,10 @@ const SELECT_SMALLEST_ESTIMATE = `
 
 // ANALYZE holds its table locks until the commit. Both lists start alike, to rule out a deadlock.
 const ANALYZE_REFERENCED_TABLES = 'ANALYZE customers, guarantors, plans';
-const ANALYZE_ALL_TABLES =
-  'ANALYZE customers, accounts, guarantors, plans, plan_guarantors, installments';
+// Only the business's share of each table is urgent. Autovacuum analyzes the other columns.
+const ANALYZE_ALL_TABLES = `
+  ANALYZE customers (business_id), accounts (business_id), guarantors (business_id),
+          plans (business_id), plan_guarantors (business_id), installments (business_id)`;
 
 /**
  * PostgreSQL plans a foreign key check once for each connection. While its statistics say that the
