@@ -1,9 +1,12 @@
+import { readdirSync } from 'node:fs';
 import expoConfig from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 
 const APP_CODE = ['./index.js', './App.js', './src'];
 const UI_CODE = ['./src/navigation', './src/screens', './src/components', './src/hooks'];
+
+const SCREEN_AREAS = readdirSync(new URL('src/screens', import.meta.url));
 
 // Code in `target` may not import from `from`.
 const FORBIDDEN_IMPORTS = [
@@ -18,6 +21,11 @@ const FORBIDDEN_IMPORTS = [
   { target: './src/stores', from: UI_CODE },
   { target: ['./src/components', './src/hooks'], from: ['./src/screens', './src/navigation'] },
   { target: './src/screens', from: './src/navigation' },
+  ...SCREEN_AREAS.map((area) => ({
+    target: `./src/screens/${area}`,
+    from: './src/screens',
+    except: [`./${area}`],
+  })),
 ];
 
 export default defineConfig([

@@ -3,6 +3,9 @@ import { formatAmount } from '@qistwar/core/money.js';
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import { AddButton } from '../../components/AddButton.js';
+import { CustomerRow } from '../../components/customers/CustomerRow.js';
+import { CustomersEmptyState } from '../../components/customers/CustomersEmptyState.js';
+import { useListKeyboard } from '../../components/customers/useListKeyboard.js';
 import { usePersonSearch } from '../../components/customers/usePersonSearch.js';
 import { buildOptions } from '../../components/form/buildOptions.js';
 import { PagedList } from '../../components/PagedList.js';
@@ -15,10 +18,7 @@ import { useIsWide } from '../../hooks/useIsWide.js';
 import { usePermission } from '../../hooks/usePermission.js';
 import { useQuery } from '../../hooks/useQuery.js';
 import { CustomerPane } from './CustomerPane.js';
-import { CustomerRow } from './CustomerRow.js';
-import { CustomersEmptyState } from './CustomersEmptyState.js';
 import { RelatedListLinks } from './RelatedListLinks.js';
-import { useListKeyboard } from './useListKeyboard.js';
 
 const FILTER_OPTIONS = buildOptions({
   all: 'All',

@@ -1,6 +1,8 @@
 import { formatDay } from '@qistwar/core/days.js';
 import { joinDetails } from '../../components/bidiText.js';
+import { Card } from '../../components/Card.js';
 import { CashInHandCard } from '../../components/cash/CashInHandCard.js';
+import { CustomersEmptyState } from '../../components/customers/CustomersEmptyState.js';
 import { HeldPaymentsNotice } from '../../components/offline/HeldPaymentsNotice.js';
 import { QueryView } from '../../components/QueryView.js';
 import { Screen } from '../../components/Screen.js';
@@ -11,7 +13,6 @@ import { useSessionStore } from '../../stores/sessionStore.js';
 import { AgentHome } from './AgentHome.js';
 import { DashboardFigures } from './DashboardFigures.js';
 import { FindCustomerButton } from './FindCustomerButton.js';
-import { FirstCustomerCard } from './FirstCustomerCard.js';
 import { QuickActions } from './QuickActions.js';
 import { TodaysWork } from './TodaysWork.js';
 
@@ -34,7 +35,11 @@ function ShopHome({ business, member }) {
       <QueryView query={query} hasFigures>
         {(dashboard) => (
           <>
-            {!dashboard.hasCustomers && <FirstCustomerCard />}
+            {!dashboard.hasCustomers && (
+              <Card>
+                <CustomersEmptyState className="px-0 py-2" />
+              </Card>
+            )}
             <DashboardFigures dashboard={dashboard} />
             {dashboard.hasCustomers && <QuickActions />}
             {dashboard.hasCustomers && <CashInHandCard />}

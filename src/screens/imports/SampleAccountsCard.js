@@ -3,8 +3,8 @@ import { formatRupees } from '@qistwar/core/money.js';
 import { View } from 'react-native';
 import { Card } from '../../components/Card.js';
 import { Money } from '../../components/Money.js';
+import { formatInstallmentTerms } from '../../components/plans/formatInstallmentTerms.js';
 import { Text } from '../../components/Text.js';
-import { formatInstallmentTerms } from '../plans/planFields.js';
 
 export function SampleAccountsCard({ accounts }) {
   if (accounts.length === 0) return null;

@@ -1,12 +1,12 @@
 import { useRef, useState } from 'react';
+import { CustomerRow } from '../../components/customers/CustomerRow.js';
+import { CustomersEmptyState } from '../../components/customers/CustomersEmptyState.js';
+import { useListKeyboard } from '../../components/customers/useListKeyboard.js';
 import { usePersonSearch } from '../../components/customers/usePersonSearch.js';
 import { PagedList } from '../../components/PagedList.js';
 import { Screen } from '../../components/Screen.js';
 import { SearchField } from '../../components/SearchField.js';
 import { useIsWide } from '../../hooks/useIsWide.js';
-import { CustomerRow } from '../customers/CustomerRow.js';
-import { CustomersEmptyState } from '../customers/CustomersEmptyState.js';
-import { useListKeyboard } from '../customers/useListKeyboard.js';
 
 /** At a desk, the arrow keys move the highlight and Enter picks the highlighted customer. */
 export function PayerSearch({ onPick }) {

@@ -12,6 +12,7 @@ import { useChangedFields } from '../../components/form/useChangedFields.js';
 import { useDiscardGuard } from '../../components/form/useDiscardGuard.js';
 import { useSchemaForm } from '../../components/form/useSchemaForm.js';
 import { Notice } from '../../components/Notice.js';
+import { formatInstallmentTerms } from '../../components/plans/formatInstallmentTerms.js';
 import { QueryView } from '../../components/QueryView.js';
 import { Screen } from '../../components/Screen.js';
 import { showToast } from '../../components/showToast.js';
@@ -27,7 +28,6 @@ import { previewPlan } from './form/previewTerms.js';
 import { ProductFields } from './form/ProductFields.js';
 import { SchedulePane } from './form/SchedulePane.js';
 import { TermFields } from './form/TermFields.js';
-import { formatInstallmentTerms } from './planFields.js';
 
 /** Returns why this member cannot change the plan's terms and guarantors, or null. */
 function useTermsRefusal(plan) {

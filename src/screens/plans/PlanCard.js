@@ -3,12 +3,12 @@ import { formatRupees } from '@qistwar/core/money.js';
 import { View } from 'react-native';
 import { Avatar } from '../../components/Avatar.js';
 import { Card } from '../../components/Card.js';
+import { formatInstallmentTerms } from '../../components/plans/formatInstallmentTerms.js';
 import { PendingAmountBadge } from '../../components/plans/PendingAmountBadge.js';
 import { PlanProgress } from '../../components/plans/PlanProgress.js';
 import { PlanStatusBadge } from '../../components/plans/PlanStatusBadge.js';
 import { Text } from '../../components/Text.js';
 import { CATEGORY_ICONS } from './categoryIcons.js';
-import { formatInstallmentTerms } from './planFields.js';
 
 function describeBalance({ balance, forgivenAmount, status }) {
   if (balance > 0) return `${formatRupees(balance)} left`;

@@ -1,7 +1,8 @@
 import { formatRupees } from '@qistwar/core/money.js';
 import { productEntries } from '@qistwar/core/schemas/plan.js';
 import { DetailRow } from '../../components/DetailRow.js';
-import { formatInstallmentTerms, formatPlanField, PLAN_FIELDS } from './planFields.js';
+import { formatInstallmentTerms } from '../../components/plans/formatInstallmentTerms.js';
+import { formatPlanField, PLAN_FIELDS } from './planFields.js';
 
 function PlanFieldRow({ plan, name, ...rowProps }) {
   const value = formatPlanField(name, plan[name]);

@@ -1,7 +1,6 @@
 import { formatDay } from '@qistwar/core/days.js';
 import { CATEGORY_LABELS, PAYMENT_METHOD_LABELS } from '@qistwar/core/labels.js';
-import { formatAmount, formatRupees } from '@qistwar/core/money.js';
-import { getInstallmentTotal, getLastInstallmentAmount } from '@qistwar/core/schedule.js';
+import { formatRupees } from '@qistwar/core/money.js';
 
 /** How each field of a plan is named and formatted in summaries and in the plan's history. */
 export const PLAN_FIELDS = {
@@ -29,14 +28,4 @@ export const PLAN_FIELDS = {
 /** Returns null for a field that has no value. */
 export function formatPlanField(fieldName, value) {
   return (value ?? '') === '' ? null : PLAN_FIELDS[fieldName].format(value);
-}
-
-/** Returns text that sums exactly, `Rs 10,000 × 6` or `Rs 8,334 × 5 + 8,330`, or `Paid in full`. */
-export function formatInstallmentTerms(terms) {
-  if (getInstallmentTotal(terms) === 0) return 'Paid in full';
-  const { installmentAmount, months } = terms;
-  const lastAmount = getLastInstallmentAmount(terms);
-  return lastAmount === installmentAmount || months === 1
-    ? `${formatRupees(lastAmount)} × ${months}`
-    : `${formatRupees(installmentAmount)} × ${months - 1} +\u00a0${formatAmount(lastAmount)}`;
 }

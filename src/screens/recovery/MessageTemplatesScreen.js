@@ -4,9 +4,9 @@ import pick from 'lodash/pick.js';
 import { Button } from '../../components/Button.js';
 import { FormError } from '../../components/form/FormError.js';
 import { Screen } from '../../components/Screen.js';
+import { useSettingsForm } from '../../components/settings/useSettingsForm.js';
 import { useIsWide } from '../../hooks/useIsWide.js';
 import { useSessionStore } from '../../stores/sessionStore.js';
-import { useSettingsForm } from '../settings/useSettingsForm.js';
 import { TemplateEditor } from './TemplateEditor.js';
 
 export function MessageTemplatesScreen() {

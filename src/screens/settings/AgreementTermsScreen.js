@@ -6,10 +6,10 @@ import { Card } from '../../components/Card.js';
 import { confirmAction } from '../../components/confirmAction.js';
 import { TextField } from '../../components/form/TextField.js';
 import { Notice } from '../../components/Notice.js';
+import { useSettingsForm } from '../../components/settings/useSettingsForm.js';
 import { useIsWide } from '../../hooks/useIsWide.js';
 import { useSessionStore } from '../../stores/sessionStore.js';
 import { SettingsForm } from './SettingsForm.js';
-import { useSettingsForm } from './useSettingsForm.js';
 
 export function AgreementTermsScreen() {
   const { agreementTerms } = useSessionStore((session) => session.business);

@@ -3,9 +3,9 @@ import { businessProfileSchema } from '@qistwar/core/schemas/business.js';
 import { Card } from '../../components/Card.js';
 import { PhotoField } from '../../components/form/PhotoField.js';
 import { BusinessFields } from '../../components/settings/BusinessFields.js';
+import { useSettingsForm } from '../../components/settings/useSettingsForm.js';
 import { useSessionStore } from '../../stores/sessionStore.js';
 import { SettingsForm } from './SettingsForm.js';
-import { useSettingsForm } from './useSettingsForm.js';
 
 export function BusinessProfileScreen() {
   const { name, city, phone, logoUrl } = useSessionStore((session) => session.business);

@@ -6,9 +6,9 @@ import { safeParse } from 'valibot';
 import { Card } from '../../components/Card.js';
 import { DetailRow } from '../../components/DetailRow.js';
 import { TextField } from '../../components/form/TextField.js';
+import { useSettingsForm } from '../../components/settings/useSettingsForm.js';
 import { useSessionStore } from '../../stores/sessionStore.js';
 import { SettingsForm } from './SettingsForm.js';
-import { useSettingsForm } from './useSettingsForm.js';
 
 const EXAMPLE_SALE = { cashPrice: 60_000, advance: 10_000, months: 6 };
 

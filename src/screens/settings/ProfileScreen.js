@@ -3,9 +3,9 @@ import { updateProfileSchema } from '@qistwar/core/schemas/auth.js';
 import { Card } from '../../components/Card.js';
 import { DetailRow } from '../../components/DetailRow.js';
 import { TextField } from '../../components/form/TextField.js';
+import { useSettingsForm } from '../../components/settings/useSettingsForm.js';
 import { useSessionStore } from '../../stores/sessionStore.js';
 import { SettingsForm } from './SettingsForm.js';
-import { useSettingsForm } from './useSettingsForm.js';
 
 export function ProfileScreen() {
   const { user, member, business } = useSessionStore();

@@ -5,9 +5,9 @@ import { ActionBar } from '../../../components/ActionBar.js';
 import { DoubleTapGuard } from '../../../components/DoubleTapGuard.js';
 import { FormError } from '../../../components/form/FormError.js';
 import { Notice } from '../../../components/Notice.js';
+import { formatInstallmentTerms } from '../../../components/plans/formatInstallmentTerms.js';
 import { useIsOnline } from '../../../hooks/useIsOnline.js';
 import { previewPricing } from '../form/previewTerms.js';
-import { formatInstallmentTerms } from '../planFields.js';
 import { canStartPlan } from './CustomerStep.js';
 
 function describeSale(values, customer) {

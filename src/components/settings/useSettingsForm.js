@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import pick from 'lodash/pick.js';
-import { useChangedFields } from '../../components/form/useChangedFields.js';
-import { useDiscardGuard } from '../../components/form/useDiscardGuard.js';
-import { useSchemaForm } from '../../components/form/useSchemaForm.js';
-import { showToast } from '../../components/showToast.js';
+import { useChangedFields } from '../form/useChangedFields.js';
+import { useDiscardGuard } from '../form/useDiscardGuard.js';
+import { useSchemaForm } from '../form/useSchemaForm.js';
+import { showToast } from '../showToast.js';
 import { saveProfileChange } from '../../stores/saveProfileChange.js';
 
 /** A form that PATCHes `path` and goes back. It sends only edited fields, so owners do not undo each other. */

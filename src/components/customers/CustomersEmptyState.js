@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { Button } from '../../components/Button.js';
-import { EmptyState } from '../../components/EmptyState.js';
+import { Button } from '../Button.js';
+import { EmptyState } from '../EmptyState.js';
 import { usePermission } from '../../hooks/usePermission.js';
 
-export function CustomersEmptyState({ isFiltered }) {
+export function CustomersEmptyState({ isFiltered = false, className }) {
   const navigation = useNavigation();
   const canEdit = usePermission('editAccounts');
   const canImport = usePermission('manageBusiness');
@@ -17,6 +17,7 @@ export function CustomersEmptyState({ isFiltered }) {
         message="Try another filter, or part of a name, CNIC, phone, khata, agreement, IMEI or registration number."
         actionLabel="Add a new customer"
         onAction={openForm}
+        className={className}
       />
     );
   }
@@ -24,9 +25,12 @@ export function CustomersEmptyState({ isFiltered }) {
     <EmptyState
       icon="people-outline"
       title="No customers yet"
-      message="Everyone who buys on installments is listed here, with what they owe."
+      message={
+        canEdit ? 'Add one, then make your first sale.' : 'They appear here after the first sale.'
+      }
       actionLabel="Add your first customer"
       onAction={openForm}
+      className={className}
     >
       {canImport && (
         <Button

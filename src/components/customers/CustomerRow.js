@@ -2,11 +2,11 @@ import { formatDay } from '@qistwar/core/days.js';
 import { formatRupees } from '@qistwar/core/money.js';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { Card } from '../../components/Card.js';
-import { PersonBadges } from '../../components/customers/PersonBadges.js';
-import { PersonHeading } from '../../components/customers/PersonHeading.js';
-import { Money } from '../../components/Money.js';
-import { Text } from '../../components/Text.js';
+import { Card } from '../Card.js';
+import { PersonBadges } from './PersonBadges.js';
+import { PersonHeading } from './PersonHeading.js';
+import { Money } from '../Money.js';
+import { Text } from '../Text.js';
 
 function describeDue({ arrears, nextDueDate }) {
   if (arrears > 0) return `${formatRupees(arrears)} overdue`;
