@@ -81,7 +81,7 @@ async function captureOffline({ openPage, takeScreenshot }) {
   const page = await openPage('recovery', '/outbox');
   await page.getByText(/^\d+ accounts$/).waitFor();
   await pressFirstButton(page, 'Back');
-  await pressFirstButton(page, /^Collect from/);
+  await pressFirstButton(page.getByRole('group'), 'Record payment');
   await getButton(page, 'Save payment').waitFor();
   await page.context().setOffline(true);
   await pressFirstButton(page, 'Save payment');

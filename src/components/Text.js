@@ -3,6 +3,7 @@ import { Text as NativeText } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { TONES } from '../styles/tones.js';
 import { isolateText } from './bidiText.js';
+import { bindAmounts, isLoneAmount } from './bindAmounts.js';
 
 export const MAX_FONT_SCALE = 1.6;
 const BASE_CLASSES = 'text-left font-normal text-base text-ink';
@@ -19,10 +20,13 @@ const VARIANT_CLASSES = {
 
 const IsNestedContext = createContext(false);
 
-function isolateChildren(children) {
+function formatChildren(children) {
+  // A lone amount that overflows must break after "Rs", not between its digits.
+  if (typeof children === 'string')
+    return isLoneAmount(children) ? children : bindAmounts(children);
   if (!Array.isArray(children)) return children;
   return Children.map(children, (child) =>
-    typeof child === 'string' ? isolateText(child) : child,
+    typeof child === 'string' ? isolateText(bindAmounts(child)) : child,
   );
 }
 
@@ -41,7 +45,7 @@ export function Text({ variant, tone, className, children, ...textProps }) {
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         {...textProps}
       >
-        {isolateChildren(children)}
+        {formatChildren(children)}
       </NativeText>
     </IsNestedContext>
   );

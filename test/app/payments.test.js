@@ -186,12 +186,12 @@ describe('saving', () => {
     expect(screen.getByText(/^Saved on this device/)).toBeOnTheScreen();
   });
 
-  test("offline marks the plan's balance as pending", async () => {
+  test("offline marks the plan's balance as counting an unsent payment", async () => {
     await openPayment();
     await findAmountField();
     api.setOffline(true);
     await savePayment();
     await openRoute('PlanDetail', { planId: plan.id });
-    expect(await screen.findByText('After Rs 10,000 pending')).toBeOnTheScreen();
+    expect(await screen.findByText('Rs 10,000 paid, not sent yet')).toBeOnTheScreen();
   });
 });

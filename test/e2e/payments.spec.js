@@ -14,7 +14,7 @@ test('Acceptance check 3: Partial payment', { tag: '@responsive' }, async ({ pag
 
   await expectPlanBalance(page, 'Rs 45,000');
   await expect(getInstallmentRows(page).nth(0)).toHaveText(/Paid$/);
-  await expect(getInstallmentRows(page).nth(1)).toHaveText(/Rs 5,000 paidPartial$/);
+  await expect(getInstallmentRows(page).nth(1)).toHaveText(/Rs\s5,000 paidPartial$/);
   await expectAccessible(page);
 });
 

@@ -108,14 +108,14 @@ test('a round is worked offline and its cash balances', async ({
   const bookDownloaded = page.waitForRequest(/sync\/changes.*since=/, { timeout: 0 });
   await signIn(page, agent);
   await expect(page.getByText('0 of 3 done')).toBeVisible();
-  await expect(page.getByRole('button', { name: /^Collect from/ }).first()).toBeInViewport({
+  await expect(getButton(page.getByRole('group').first(), 'Record payment')).toBeInViewport({
     ratio: 1,
   });
   await bookDownloaded;
   await page.context().setOffline(true);
 
   for (const name of ['Asif', 'Bilal']) {
-    await getButton(page, `Collect from ${name}`).click();
+    await getButton(page.getByRole('group', { name }), 'Record payment').click();
     await getButton(page, 'Save payment').click();
     await getButton(page, 'Done').click();
   }
@@ -125,7 +125,7 @@ test('a round is worked offline and its cash balances', async ({
   await getButton(page, 'Save promise').click();
   await expect(page.getByText('3 of 3 done')).toBeVisible();
   await expect(page.getByText('Offline – 3 changes pending')).toBeVisible();
-  await expect(getButton(page, 'Cash in hand Rs 20,000 pending Rs 20,000')).toBeVisible();
+  await expect(getButton(page, 'Cash in hand Rs 20,000 not sent yet Rs 20,000')).toBeVisible();
 
   await page.context().setOffline(false);
   await getButton(ownerPage, 'Back').click();

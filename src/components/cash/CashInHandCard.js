@@ -7,7 +7,7 @@ import { Money } from '../Money.js';
 import { useCashBalances } from './useCashBalances.js';
 
 function describeStatus({ unsentAmount, pendingAmount, isOwn }) {
-  if (isOwn && unsentAmount > 0) return `${formatRupees(unsentAmount)} pending`;
+  if (isOwn && unsentAmount > 0) return `${formatRupees(unsentAmount)} not sent yet`;
   if (pendingAmount > 0)
     return `${formatRupees(pendingAmount)} ${isOwn ? 'unconfirmed' : 'to confirm'}`;
   return null;

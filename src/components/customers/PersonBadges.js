@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { Badge } from '../Badge.js';
+import { UnsentBadge } from '../offline/UnsentBadge.js';
 import { RiskBadge } from '../RiskBadge.js';
 
 /** The risk band of a customer, and the marks that a customer or guarantor carries. */
@@ -13,7 +14,7 @@ export function PersonBadges({ person, className }) {
       {riskBand && <RiskBadge band={riskBand} />}
       {blacklisted && <Badge label="Blacklisted" tone="danger" icon="ban" />}
       {isIncomplete && <Badge label="Incomplete profile" />}
-      {isPending && <Badge label="Pending" tone="warning" icon="cloud-upload-outline" />}
+      {isPending && <UnsentBadge />}
     </View>
   );
 }

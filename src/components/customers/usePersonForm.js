@@ -35,7 +35,9 @@ export function usePersonForm({ kind, person, draft = {}, validate, onSaved }) {
     const unsavedChanges = pickBy(pickChanges(values), (value, name) => value !== created[name]);
     const saved = await applyChanges(created, values, unsavedChanges);
     showToast(
-      saved.isPending ? 'Saved on this device. It syncs when you are online.' : `New ${kind} added`,
+      saved.isPending
+        ? 'Saved on this device. It is sent when you are online.'
+        : `New ${kind} added`,
     );
     return saved;
   }

@@ -4,12 +4,12 @@ import { formatRupees } from '@qistwar/core/money.js';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { Avatar } from '../Avatar.js';
-import { Badge } from '../Badge.js';
 import { joinDetails } from '../bidiText.js';
 import { PAYMENT_METHOD_ICONS } from '../form/PaymentMethodField.js';
 import { Icon } from '../Icon.js';
 import { IconButton } from '../IconButton.js';
 import { Money } from '../Money.js';
+import { UnsentBadge } from '../offline/UnsentBadge.js';
 import { Text } from '../Text.js';
 import { Touchable } from '../Touchable.js';
 
@@ -40,9 +40,7 @@ function PaymentDetails({ payment, productName }) {
             variant="strong"
             className={deletedAt ? 'text-muted line-through' : ''}
           />
-          {payment.isPending && (
-            <Badge label="Pending" tone="warning" icon="cloud-upload-outline" />
-          )}
+          {payment.isPending && <UnsentBadge />}
         </View>
         <Text variant="caption">
           {joinDetails([formatDay(payment.date), PAYMENT_METHOD_LABELS[method]])}

@@ -1,10 +1,10 @@
 import { formatCount } from '@qistwar/core/labels.js';
-import { formatRupees } from '@qistwar/core/money.js';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { Badge } from '../Badge.js';
 import { Card } from '../Card.js';
 import { Money } from '../Money.js';
+import { UnsentAmountBadge } from '../offline/UnsentBadge.js';
 import { RiskBadge } from '../RiskBadge.js';
 import { Text } from '../Text.js';
 import { formatRelativeDay } from './relativeDay.js';
@@ -35,12 +35,7 @@ export function AccountCard({ customer, amount, amountTone, status, caption, foo
           <Badge {...status} />
           <RiskBadge band={customer.riskBand} />
           {customer.blacklisted && <Badge label="Blacklisted" tone="danger" icon="ban" />}
-          {customer.pendingAmount > 0 && (
-            <Badge
-              label={`${formatRupees(customer.pendingAmount)} pending`}
-              icon="cloud-upload-outline"
-            />
-          )}
+          <UnsentAmountBadge amount={customer.pendingAmount} />
         </View>
         <View className="gap-1">
           {caption ? <Text variant="caption">{caption}</Text> : null}

@@ -7,6 +7,7 @@ import { Badge } from '../Badge.js';
 import { joinDetails } from '../bidiText.js';
 import { Button } from '../Button.js';
 import { Card } from '../Card.js';
+import { UnsentBadge } from '../offline/UnsentBadge.js';
 import { QueryView } from '../QueryView.js';
 import { Text } from '../Text.js';
 import { describeTimelineEntry } from './describeTimelineEntry.js';
@@ -38,7 +39,7 @@ function TimelineEntry({ entry, isLast }) {
         ) : null}
         <Text variant="small">{joinDetails([formatEntryTime(entry), entry.memberName])}</Text>
         {badge && <Badge label={badge} tone={tone} className="mt-1" />}
-        {entry.isPending && <Badge label="Pending" icon="cloud-upload-outline" className="mt-1" />}
+        {entry.isPending && <UnsentBadge className="mt-1" />}
       </View>
     </View>
   );

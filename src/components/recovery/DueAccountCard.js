@@ -1,16 +1,12 @@
 import { formatCount } from '@qistwar/core/labels.js';
-import { buildReminder } from '@qistwar/core/messages/reminders.js';
 import { formatRupees } from '@qistwar/core/money.js';
-import { useNavigation } from '@react-navigation/native';
 import { useIsCompact } from '../../hooks/useIsCompact.js';
 import { useToday } from '../../hooks/useToday.js';
 import { joinDetails } from '../bidiText.js';
-import { Button } from '../Button.js';
+import { AccountActions } from './AccountActions.js';
 import { AccountCard, describeLateness } from './AccountCard.js';
-import { ContactButtons } from './ContactButtons.js';
 import { FollowUpNotes, NoteLine } from './FollowUpNotes.js';
 import { GuarantorContacts } from './GuarantorContacts.js';
-import { LogVisitButton } from './LogVisitButton.js';
 
 /**
  * A row of GET /installments with its actions. With `showsArrears`, the card covers all the
@@ -18,10 +14,9 @@ import { LogVisitButton } from './LogVisitButton.js';
  * in a wide window.
  */
 export function DueAccountCard({ installment, showsArrears = false, isInPanel = false }) {
-  const navigation = useNavigation();
   const today = useToday();
   const isCompact = useIsCompact() || isInPanel;
-  const { customer, plan, planId } = installment;
+  const { customer, plan } = installment;
   const amount = showsArrears ? plan.arrears : installment.outstanding;
   const scope = showsArrears
     ? `${formatCount(plan.overdueCount, 'installment')} overdue`
@@ -36,18 +31,7 @@ export function DueAccountCard({ installment, showsArrears = false, isInPanel = 
       caption={joinDetails([plan.productName, scope, customer.area])}
       footer={
         <>
-          <ContactButtons
-            person={customer}
-            message={buildReminder(installment, today)}
-            isCompact={isCompact}
-          />
-          <LogVisitButton customer={customer} size="small" isCompact={isCompact} />
-          <Button
-            title="Record payment"
-            size="small"
-            className={isCompact ? 'flex-1 px-1' : 'ml-auto'}
-            onPress={() => navigation.navigate('RecordPayment', { planId, amount })}
-          />
+          <AccountActions {...{ customer, installment, amount, today, isCompact }} />
           {showsArrears && <GuarantorContacts installment={installment} today={today} />}
         </>
       }

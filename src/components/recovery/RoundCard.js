@@ -1,14 +1,10 @@
-import { buildReminder } from '@qistwar/core/messages/reminders.js';
 import { formatRupees } from '@qistwar/core/money.js';
 import { VISIT_OUTCOME_LABELS } from '@qistwar/core/rounds/visits.js';
-import { useNavigation } from '@react-navigation/native';
 import { useIsCompact } from '../../hooks/useIsCompact.js';
 import { joinDetails } from '../bidiText.js';
-import { Button } from '../Button.js';
+import { AccountActions } from './AccountActions.js';
 import { AccountCard, describeLateness } from './AccountCard.js';
-import { ContactButtons } from './ContactButtons.js';
 import { FollowUpNotes, NoteLine } from './FollowUpNotes.js';
-import { LogVisitButton } from './LogVisitButton.js';
 
 /** Returns the `status`, `amount` and `amountTone` of an item's card. */
 function describeProgress(item, today) {
@@ -26,31 +22,9 @@ function describeProgress(item, today) {
   return { status, amount: customer.amountDue, amountTone: 'neutral' };
 }
 
-function RoundActions({ item: { customer, oldestUnpaid, paymentAmount }, today }) {
-  const navigation = useNavigation();
-  const isCompact = useIsCompact();
-  const payment = { planId: oldestUnpaid.planId, amount: paymentAmount };
-  return (
-    <>
-      <ContactButtons
-        person={customer}
-        message={buildReminder(oldestUnpaid, today)}
-        isCompact={isCompact}
-      />
-      <LogVisitButton customer={customer} size="small" {...(isCompact && { icon: null })} />
-      <Button
-        title="Collect"
-        aria-label={`Collect from ${customer.name}`}
-        size="small"
-        className={isCompact ? 'flex-1' : 'ml-auto px-6'}
-        onPress={() => navigation.navigate('RecordPayment', payment)}
-      />
-    </>
-  );
-}
-
 /** One account of GET /round. */
 export function RoundCard({ item, today }) {
+  const isCompact = useIsCompact();
   const { customer, oldestUnpaid } = item;
   const progress = describeProgress(item, today);
   const isOwing = customer.amountDue > 0 || item.amountToCollect > 0;
@@ -67,7 +41,17 @@ export function RoundCard({ item, today }) {
       {...progress}
       customer={customer}
       caption={caption}
-      footer={isOwing && <RoundActions item={item} today={today} />}
+      footer={
+        isOwing && (
+          <AccountActions
+            customer={customer}
+            installment={oldestUnpaid}
+            amount={item.paymentAmount}
+            today={today}
+            isCompact={isCompact}
+          />
+        )
+      }
     >
       {isOwing && customer.address && (
         <NoteLine icon="location-outline">{customer.address}</NoteLine>

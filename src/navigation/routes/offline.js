@@ -2,7 +2,7 @@ export const routes = [
   {
     name: 'Outbox',
     path: 'outbox',
-    title: 'Pending changes',
+    title: 'Unsent changes',
     loadScreen: () => import('../../screens/offline/OutboxScreen.js'),
   },
   {

@@ -18,7 +18,7 @@ export function OwnCashCard({ balance, unsentAmount, onHandOver }) {
         <Notice
           tone="warning"
           icon="cloud-upload-outline"
-          message={`${formatRupees(unsentAmount)} of this is pending. You can hand it over once it has synced.`}
+          message={`${formatRupees(unsentAmount)} of this is not sent yet. You can hand it over once you are online.`}
         />
       )}
       {getHandoverLimit(balance) > 0 && <Button title="Hand over cash" onPress={onHandOver} />}

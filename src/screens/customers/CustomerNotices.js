@@ -14,8 +14,8 @@ export function CustomerNotices({ customer }) {
         <Notice
           tone="warning"
           icon="cloud-upload-outline"
-          title="Waiting to sync"
-          message="This customer is saved on this device. A sale can start once you are online."
+          title="Saved only on this device"
+          message="A sale can start once you are online."
         />
       )}
       {customer.blacklisted && (

@@ -6,6 +6,7 @@ import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { ProfileHeader } from '../../components/customers/ProfileHeader.js';
 import { Money } from '../../components/Money.js';
+import { UnsentAmountBadge } from '../../components/offline/UnsentBadge.js';
 import { CallButton } from '../../components/recovery/CallButton.js';
 import { CustomerMessageButton } from '../../components/recovery/CustomerMessageButton.js';
 import { Text } from '../../components/Text.js';
@@ -24,11 +25,7 @@ function BalanceFigure({ customer: { balance, arrears, nextDueDate, pendingAmoun
       {arrears === 0 && nextDueDate && (
         <Text variant="caption">Next due {formatDay(nextDueDate)}</Text>
       )}
-      {pendingAmount > 0 && (
-        <Text variant="label" tone="warning">
-          After {formatRupees(pendingAmount)} pending on this device
-        </Text>
-      )}
+      <UnsentAmountBadge amount={pendingAmount} className="pt-1.5" />
     </View>
   );
 }

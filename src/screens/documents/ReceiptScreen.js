@@ -100,7 +100,7 @@ export function ReceiptScreen({ route }) {
                 <Notice
                   tone="warning"
                   icon="cloud-upload-outline"
-                  message="Waiting to be sent. The receipt number will stay the same."
+                  message="This payment is not sent yet. Its receipt number will stay the same."
                 />
               )}
               <ReceiptCard ref={cardRef} business={business} receipt={receipt} />

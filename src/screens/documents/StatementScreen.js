@@ -17,7 +17,7 @@ export function StatementScreen({ route }) {
         pendingAmount > 0 && (
           <Notice
             tone="warning"
-            message={`${formatRupees(pendingAmount)} is waiting to be sent and is not on this statement yet.`}
+            message={`${formatRupees(pendingAmount)} is not sent yet, so it is not on this statement.`}
           />
         )
       }

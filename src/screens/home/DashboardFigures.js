@@ -31,7 +31,9 @@ export function DashboardFigures({ dashboard, wideColumnCount }) {
       <FigureCard
         label="Collected today"
         value={formatRupees(collectedToday)}
-        caption={pendingAmount > 0 ? `${formatRupees(pendingAmount)} pending` : collectorCaption}
+        caption={
+          pendingAmount > 0 ? `${formatRupees(pendingAmount)} not sent yet` : collectorCaption
+        }
         tone="success"
         onPress={() => navigation.navigate('Payments', { from: today, to: today })}
       />

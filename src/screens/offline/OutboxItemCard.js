@@ -11,7 +11,7 @@ import { isPending } from '../../stores/outbox/outboxItem.js';
 import { OutboxItemActions } from './OutboxItemActions.js';
 
 const STATUS_APPEARANCES = {
-  queued: { label: 'Pending', tone: 'warning' },
+  queued: { label: 'Not sent yet', tone: 'warning' },
   refused: { label: 'Not accepted', tone: 'danger' },
   holding: {
     label: 'Going to the owner',

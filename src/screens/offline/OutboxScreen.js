@@ -15,7 +15,7 @@ export function OutboxScreen() {
 
   return (
     <Screen
-      title="Pending changes"
+      title="Unsent changes"
       width="form"
       footer={
         hasPendingItems && (

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { Card } from '../../components/Card.js';
 import { Money } from '../../components/Money.js';
+import { UnsentAmountBadge } from '../../components/offline/UnsentBadge.js';
 import { describeDueAmount } from '../../components/plans/describeDueAmount.js';
-import { PendingAmountBadge } from '../../components/plans/PendingAmountBadge.js';
 import { Text } from '../../components/Text.js';
 
 export function OpenPlanCard({ plan, onPress }) {
@@ -21,7 +21,7 @@ export function OpenPlanCard({ plan, onPress }) {
         </Text>
         <Text variant="caption">Balance</Text>
       </View>
-      <PendingAmountBadge plan={plan} className="pt-1" />
+      <UnsentAmountBadge amount={plan.pendingAmount} className="pt-1" />
     </Card>
   );
 }

@@ -40,7 +40,7 @@ function ReceiptSummary({ receipt, isPending }) {
         <Notice
           tone="warning"
           icon="cloud-upload-outline"
-          message="Saved on this device. It syncs when you are online."
+          message="Saved on this device. It is sent when you are online."
         />
       )}
       <DetailRow label="New balance" value={formatRupees(receipt.balance)} isTotal />

@@ -3,8 +3,8 @@ import { formatRupees } from '@qistwar/core/money.js';
 import { View } from 'react-native';
 import { Avatar } from '../../components/Avatar.js';
 import { Card } from '../../components/Card.js';
+import { UnsentAmountBadge } from '../../components/offline/UnsentBadge.js';
 import { formatInstallmentTerms } from '../../components/plans/formatInstallmentTerms.js';
-import { PendingAmountBadge } from '../../components/plans/PendingAmountBadge.js';
 import { PlanProgress } from '../../components/plans/PlanProgress.js';
 import { PlanStatusBadge } from '../../components/plans/PlanStatusBadge.js';
 import { Text } from '../../components/Text.js';
@@ -47,7 +47,7 @@ export function PlanCard({ plan, amountText = describeBalance(plan), isSelected,
         </View>
         <PlanStatusBadge status={plan.status} closureKind={plan.closureKind} />
       </View>
-      <PendingAmountBadge plan={plan} />
+      <UnsentAmountBadge amount={plan.pendingAmount} />
     </Card>
   );
 }

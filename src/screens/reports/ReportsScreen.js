@@ -48,7 +48,7 @@ function Report({ report }) {
         <Notice
           tone="warning"
           icon="time-outline"
-          message="These figures are from when you were last online. Pending payments are not in them."
+          message="These figures are from when you were last online. Payments not sent yet are not in them."
         />
       )}
       <RangeFigures report={report} />

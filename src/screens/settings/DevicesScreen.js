@@ -16,7 +16,7 @@ function confirmRemoteSignOut(path, title) {
     path,
     title,
     message:
-      'Your password will be needed to sign in there again. Changes not yet sent stay there until then.',
+      'Your password will be needed to sign in there again. Changes not sent yet stay there until then.',
     confirmLabel: 'Yes, sign out',
     icon: 'log-out-outline',
     doneMessage: 'Signed out',

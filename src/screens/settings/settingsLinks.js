@@ -49,7 +49,7 @@ export const MONEY_LINKS = [
   { screen: 'Cash', icon: 'wallet-outline', title: 'Cash in hand' },
   { screen: 'DaySheet', icon: 'reader-outline', title: 'Day sheet', access: 'manageCash' },
   { screen: 'HeldPayments', icon: 'alert-circle-outline', title: 'Held payments' },
-  { screen: 'Outbox', icon: 'cloud-upload-outline', title: 'Pending changes' },
+  { screen: 'Outbox', icon: 'cloud-upload-outline', title: 'Unsent changes' },
 ];
 
 export const RECORD_LINKS = [

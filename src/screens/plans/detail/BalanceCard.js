@@ -9,8 +9,8 @@ import { Card } from '../../../components/Card.js';
 import { ListRow } from '../../../components/ListRow.js';
 import { Money } from '../../../components/Money.js';
 import { Notice } from '../../../components/Notice.js';
+import { UnsentAmountBadge } from '../../../components/offline/UnsentBadge.js';
 import { describeDueAmount } from '../../../components/plans/describeDueAmount.js';
-import { PendingAmountBadge } from '../../../components/plans/PendingAmountBadge.js';
 import { PlanProgress } from '../../../components/plans/PlanProgress.js';
 import { CallButton } from '../../../components/recovery/CallButton.js';
 import { CustomerMessageButton } from '../../../components/recovery/CustomerMessageButton.js';
@@ -50,7 +50,7 @@ export function BalanceCard({ plan }) {
           aria-label={`Balance ${formatRupees(plan.balance)}`}
         />
       </View>
-      <PendingAmountBadge plan={plan} />
+      <UnsentAmountBadge amount={plan.pendingAmount} />
       {installmentTotal > 0 && (
         <View className="gap-1.5">
           <PlanProgress plan={plan} />

@@ -57,7 +57,7 @@ function EligibilityNotice({ customer }) {
     );
   }
   if (customer.isPending) {
-    const message = 'You can continue once this new customer has synced.';
+    const message = 'You can continue once you are online.';
     return <Notice tone="warning" title="Saved only on this device" message={message} />;
   }
   if (customer.isIncomplete) return <IncompleteProfileNotice customer={customer} />;

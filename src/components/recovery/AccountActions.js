@@ -1,0 +1,26 @@
+import { buildReminder } from '@qistwar/core/messages/reminders.js';
+import { useNavigation } from '@react-navigation/native';
+import { Button } from '../Button.js';
+import { ContactButtons } from './ContactButtons.js';
+import { LogVisitButton } from './LogVisitButton.js';
+
+/** The footer of an AccountCard. The reminder names `installment`, and `amount` goes to its plan. */
+export function AccountActions({ customer, installment, amount, today, isCompact }) {
+  const navigation = useNavigation();
+  return (
+    <>
+      <ContactButtons
+        person={customer}
+        message={buildReminder(installment, today)}
+        isCompact={isCompact}
+      />
+      <LogVisitButton customer={customer} size="small" isCompact={isCompact} />
+      <Button
+        title="Record payment"
+        size="small"
+        className={isCompact ? 'flex-1 px-1' : 'ml-auto'}
+        onPress={() => navigation.navigate('RecordPayment', { planId: installment.planId, amount })}
+      />
+    </>
+  );
+}
