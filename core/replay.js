@@ -28,7 +28,7 @@ function addBalances(plan) {
   let balanceAfter = getInstallmentTotal(plan) - plan.openingAmount;
   return plan.payments.map((payment) => {
     if (!payment.deletedAt) balanceAfter -= payment.amount;
-    return { ...payment, balanceAfter, allocations: [] };
+    return Object.assign({}, payment, { balanceAfter, allocations: [] });
   });
 }
 
@@ -75,7 +75,7 @@ export function replayPlan(plan, today) {
   const payments = addBalances(plan);
   const countedPayments = payments.filter((payment) => !payment.deletedAt);
   const paidAmount = countedPayments.reduce((sum, { amount }) => sum + amount, plan.openingAmount);
-  const state = { ...plan, closure, payments, paidAmount };
+  const state = Object.assign({}, plan, { closure, payments, paidAmount });
 
   state.installments = describeInstallments(state, closure?.date ?? today);
   for (const installment of state.installments) {

@@ -1,5 +1,6 @@
 import compression from 'compression';
 import express from 'express';
+import { createIdentityLoader } from './auth/createIdentityLoader.js';
 import { createPdfRenderer } from './documents/createPdfRenderer.js';
 import { createApiRouter } from './http/createApiRouter.js';
 import { createRequestLogger } from './http/createRequestLogger.js';
@@ -30,6 +31,7 @@ export function createServer({ pool, mailer, clock, config, logger }) {
     backgroundTasks,
     changeFeed,
     pdfRenderer,
+    loadIdentity: createIdentityLoader(pool),
   };
 
   const app = express();

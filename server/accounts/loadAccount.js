@@ -29,7 +29,7 @@ export function loadAccount(db, businessId, selector) {
 /** The load is a statement of its own, so that it sees what the lock's last holder committed. */
 export function lockAccount(db, businessId, selector) {
   const [[key, id]] = Object.entries(selector);
-  db.defer(db.query({ ...LOCK_STATEMENTS[key], values: [businessId, id] }));
+  db.defer(db.query(LOCK_STATEMENTS[key], [businessId, id]));
   return loadAccount(db, businessId, selector);
 }
 

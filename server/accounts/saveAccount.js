@@ -20,7 +20,7 @@ const hasChanged = (stored, figures) =>
   Object.keys(figures).some((key) => stored[key] !== figures[key]);
 
 function listChangedInstallments(plan, today) {
-  const storedPlan = { ...plan, ...plan.stored };
+  const storedPlan = Object.assign({}, plan, plan.stored);
   const storedInstallments = describeInstallments(storedPlan, today);
   return plan.installments.filter((installment, index) => {
     const stored = storedInstallments[index];
@@ -35,11 +35,11 @@ function listChangedInstallments(plan, today) {
 function savePlanFigures(db, { businessId, today }, plan) {
   const figures = getPlanFigures(plan);
   if (!hasChanged(plan.stored, figures)) return;
-  db.defer(db.query({ ...UPDATE_PLAN, values: [businessId, plan.id, ...Object.values(figures)] }));
+  db.defer(db.query(UPDATE_PLAN, [businessId, plan.id, ...Object.values(figures)]));
   for (const installment of listChangedInstallments(plan, today)) {
     const columns = Object.values(getInstallmentFigures(plan, installment));
     const values = [businessId, plan.id, installment.seq, ...columns];
-    db.defer(db.query({ ...UPDATE_INSTALLMENT, values }));
+    db.defer(db.query(UPDATE_INSTALLMENT, values));
   }
 }
 
@@ -56,7 +56,7 @@ export function saveAccount(db, context, account) {
   const figures = getAccountFigures(state);
   if (hasChanged(account.stored, figures)) {
     const values = [context.businessId, account.customer.id, ...Object.values(figures)];
-    db.defer(db.query({ ...UPDATE_ACCOUNT, values }));
+    db.defer(db.query(UPDATE_ACCOUNT, values));
     account.stored = figures;
   }
   return state;

@@ -9,8 +9,7 @@ const INSERT_ENTRY = prepareStatement(`
     RETURNING business_id, member_id, entered_on, amount, method, is_owed
   )
   INSERT INTO cash_days (business_id, member_id, day, amount)
-  SELECT business_id, member_id, entered_on, amount FROM entry WHERE method = 'cash' AND is_owed
-  ON CONFLICT (business_id, member_id, day) DO UPDATE SET amount = cash_days.amount + excluded.amount`);
+  SELECT business_id, member_id, entered_on, amount FROM entry WHERE method = 'cash' AND is_owed`);
 
 const SELECT_PAYMENT_ENTRY = `
   SELECT amount, plan_id FROM cash_entries WHERE business_id = $1 AND id = $2`;
@@ -27,10 +26,7 @@ export const describeHolder = (member) => ({
   isOwed: member.role !== 'owner',
 });
 
-/**
- * Appends to the cash ledger. It locks the member's day until the commit, so call it after the
- * write's other locks.
- */
+/** Appends to the cash ledger and, for cash that is owed, to the member's total of the day. */
 export function addCashEntry(db, { businessId, now, today }, entry) {
   const {
     id = randomUUID(),
@@ -60,16 +56,16 @@ export function addCashEntry(db, { businessId, now, today }, entry) {
     awaitsVerification,
     now,
   ];
-  db.defer(db.query({ ...INSERT_ENTRY, values }));
+  db.defer(db.query(INSERT_ENTRY, values));
 }
 
 /** Records that the acting member took `payment`. `kind` is `payment` or `held`. */
 export function addPaymentEntry(db, context, kind, payment) {
   addCashEntry(db, context, {
+    kind,
     ...payment,
     ...describeHolder(context.member),
     id: payment.clientId,
-    kind,
   });
 }
 

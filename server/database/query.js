@@ -17,7 +17,7 @@ export const prepareStatement = memoize((text) => ({
  */
 export async function queryRows(db, statement, values) {
   const config = typeof statement === 'string' ? { text: statement } : statement;
-  const { fields, rows } = await db.query({ ...config, values, rowMode: 'array' });
+  const { fields, rows } = await db.query({ rowMode: 'array', ...config }, values);
   const keys = fields.map((field) => convertToCamelCase(field.name));
   return rows.map((row) => {
     const record = {};

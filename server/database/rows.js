@@ -11,7 +11,7 @@ export function insertRow(db, table, row) {
   const columns = listColumns(row);
   const placeholders = columns.map((_, index) => `$${index + 1}`);
   const statement = prepareStatement(`INSERT INTO ${table} (${columns}) VALUES (${placeholders})`);
-  return db.query({ ...statement, values: Object.values(row) });
+  return db.query(statement, Object.values(row));
 }
 
 /** Inserts rows in one statement. The first row's keys name the columns. */
@@ -28,7 +28,7 @@ export async function insertRows(db, table, rows) {
     `INSERT INTO ${table} (${columns})
      SELECT ${columns} FROM json_populate_recordset(NULL::${table}, $1)`,
   );
-  await db.query({ ...statement, values: [JSON.stringify(records)] });
+  await db.query(statement, [JSON.stringify(records)]);
 }
 
 /** Sets the columns that `changes` names on the row with this `businessId` and `id`. */

@@ -1,4 +1,10 @@
-export const BEGIN_SNAPSHOT = 'BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY';
+import { prepareStatement } from './query.js';
+
+// pg would send plain text without parameters at once, ahead of BatchingSocket's batch.
+const BEGIN = prepareStatement('BEGIN');
+export const BEGIN_SNAPSHOT = prepareStatement('BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY');
+// A session lock that an opening statement took must not return to the pool.
+const ROLLBACK = 'ROLLBACK; SELECT pg_advisory_unlock_all()';
 
 /**
  * Runs `work(db)` in a transaction and returns its result.
@@ -8,7 +14,7 @@ export const BEGIN_SNAPSHOT = 'BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY';
  * failure still fails the transaction. Defer only work that issues all its statements at once,
  * because one issued after an `await` could land behind the COMMIT.
  */
-export async function runTransaction(pool, work, beginStatement = 'BEGIN') {
+export async function runTransaction(pool, work, openingStatements = [BEGIN]) {
   const client = await pool.connect();
   const deferred = [];
   let isOpen = true;
@@ -24,7 +30,7 @@ export async function runTransaction(pool, work, beginStatement = 'BEGIN') {
     },
   };
   try {
-    db.defer(db.query(beginStatement));
+    for (const statement of openingStatements) db.defer(db.query(statement));
     const result = await work(db);
     db.defer(db.query('COMMIT'));
     isOpen = false;
@@ -33,10 +39,7 @@ export async function runTransaction(pool, work, beginStatement = 'BEGIN') {
     return result;
   } catch (error) {
     isOpen = false;
-    const [rollback, ...outcomes] = await Promise.allSettled([
-      client.query('ROLLBACK'),
-      ...deferred,
-    ]);
+    const [rollback, ...outcomes] = await Promise.allSettled([client.query(ROLLBACK), ...deferred]);
     // Releasing with an error discards a connection that could not roll back.
     client.release(rollback.reason);
     // After a deferred statement fails, later ones only say "current transaction is aborted".
@@ -46,5 +49,5 @@ export async function runTransaction(pool, work, beginStatement = 'BEGIN') {
 
 /** Runs several reads against one snapshot, so that their figures agree with each other. */
 export function readSnapshot(pool, work) {
-  return runTransaction(pool, work, BEGIN_SNAPSHOT);
+  return runTransaction(pool, work, [BEGIN_SNAPSHOT]);
 }

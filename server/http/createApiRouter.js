@@ -49,8 +49,6 @@ function createRouteHandler(route, dependencies) {
     await route.upload?.(request, response);
     const now = dependencies.clock.now();
     const result = await route.handle({
-      ...dependencies,
-      ...identity,
       businessId: identity.member?.businessId,
       now,
       today: getBusinessDay(now),
@@ -59,6 +57,8 @@ function createRouteHandler(route, dependencies) {
       body: route.body && parseInput(route.body, request.body ?? {}),
       request,
       response,
+      ...dependencies,
+      ...identity,
     });
     sendResult(response, route.status ?? 200, result);
   };

@@ -14,8 +14,7 @@ import { createConcurrentChangeError, saveSales } from './saveSales.js';
 const INSERT_IMPORT = `
   INSERT INTO imports (business_id, id, file_name, account_count, customer_count, balance,
                        position, created_by, created_at)
-  SELECT business_id, $2, $3, $4, $5, $6, position, $7, $8
-  FROM activity_counters WHERE business_id = $1`;
+  VALUES ($1, $2, $3, $4, $5, $6, nextval('activity_positions'), $7, $8)`;
 
 async function saveImport(db, context, sales, { accounts, customers, balance }) {
   const { businessId, importId, fileName, member, now } = context;

@@ -30,7 +30,7 @@ export function addPayment(db, { businessId, member, now, today }, plan, input) 
     createdAt: now,
   };
   db.defer(insertRow(db, 'payments', { businessId, ...payment }));
-  plan.payments.push({ ...payment, deletedAt: null, deletedBy: null, deleteReason: null });
+  plan.payments.push({ deletedAt: null, deletedBy: null, deleteReason: null, ...payment });
   return payment;
 }
 

@@ -4,7 +4,7 @@ import difference from 'lodash/difference.js';
 import { getVisibleMemberId, loadCashBalances } from '../cash/cashBalances.js';
 import { getCollectorId, SELECT_COLLECTED_AMOUNT } from '../dashboard/collections.js';
 import { prepareStatement, queryRow, queryRows } from '../database/query.js';
-import { readSnapshot } from '../database/runTransaction.js';
+import { readLogSnapshot } from '../writes/activityLog.js';
 import { loadBookAccounts } from './loadBookAccounts.js';
 import { loadLogHead, selectPage } from './selectPage.js';
 import { decodeSyncCursor, encodeSyncCursor } from './syncCursor.js';
@@ -38,7 +38,7 @@ async function loadOwnCashBalance(db, { businessId, member }) {
  */
 export function readChanges(context) {
   const { pool, clock, businessId, member, query } = context;
-  return readSnapshot(pool, async (db) => {
+  return readLogSnapshot(pool, businessId, async (db) => {
     const head = await loadLogHead(db, businessId);
     const since = query.since ? decodeSyncCursor(member, query.since) : null;
     const { customerIds, cursor, ...flags } = await selectPage(db, context, since, head);

@@ -15,8 +15,10 @@ const INITIAL_PROGRESS = [0, OWN_RANK, ...LOWEST_KEYS];
 const SELECT_HEAD = prepareStatement(`
   SELECT position, nonce FROM activity WHERE business_id = $1 ORDER BY position DESC LIMIT 1`);
 
-const SELECT_NONCE = prepareStatement(`
-  SELECT nonce FROM activity WHERE business_id = $1 AND position = $2`);
+const SELECT_RECENT_NONCE = prepareStatement(`
+  SELECT nonce FROM activity WHERE business_id = $1 AND position = $2 AND NOT EXISTS (
+    SELECT FROM activity WHERE business_id = $1 AND position > $2
+    ORDER BY position OFFSET ${MAX_ENTRIES_BEHIND})`);
 
 const SELECT_ENTRIES = prepareStatement(`
   SELECT position, nonce, action, customer_ids, rebuilds_book FROM activity
@@ -43,9 +45,8 @@ export async function loadLogHead(db, businessId) {
 }
 
 async function isCursorUsable(db, businessId, { position, nonce }, head) {
-  if (head.position - position > MAX_ENTRIES_BEHIND) return false;
   if (position === head.position) return nonce === head.nonce;
-  return (await queryRow(db, SELECT_NONCE, [businessId, position]))?.nonce === nonce;
+  return (await queryRow(db, SELECT_RECENT_NONCE, [businessId, position]))?.nonce === nonce;
 }
 
 async function selectAccountsAfter(db, { businessId, member }, [rank, ...keys], limit) {

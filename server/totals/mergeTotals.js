@@ -10,11 +10,13 @@ const SELECT_BUSINESSES_WITH_DELTAS = TOTAL_TABLES.map(
 ).join(' UNION ');
 
 const MERGE_STATEMENTS = TOTAL_TABLES.map(({ table, keys, sums }) => {
-  const [indexedKey] = keys;
+  const keyConditions = keys.map(
+    (key) =>
+      `${key} = ANY(ARRAY(SELECT DISTINCT ${key} FROM ${table} WHERE business_id = $1 AND is_delta))`,
+  );
   return `
     WITH removed AS (
-      DELETE FROM ${table} WHERE business_id = $1 AND ${indexedKey} = ANY(ARRAY(
-        SELECT DISTINCT ${indexedKey} FROM ${table} WHERE business_id = $1 AND is_delta))
+      DELETE FROM ${table} WHERE business_id = $1 AND ${keyConditions.join(' AND ')}
       RETURNING *
     )
     INSERT INTO ${table} (business_id, ${keys}, ${sums}, is_delta)

@@ -1,7 +1,7 @@
 /**
- * The tables of stored totals, which the triggers of migrations/080_totals.sql append to. A total
- * is the sum of the rows that share `business_id` and `keys`. `recount` selects the keys and sums
- * of business $1 from its records.
+ * The tables of stored totals, to which each write appends deltas. A total is the sum of the rows
+ * that share `business_id` and `keys`. `recount` selects the keys and sums of business $1 from its
+ * records.
  */
 export const TOTAL_TABLES = [
   {
@@ -21,6 +21,14 @@ export const TOTAL_TABLES = [
              get_markup_share(amount, cash_price, advance, total_payable)
       FROM payments y JOIN plans p ON p.business_id = $1 AND p.id = y.plan_id
       WHERE y.business_id = $1 AND deleted_at IS NULL`,
+  },
+  {
+    table: 'cash_days',
+    keys: ['member_id', 'day'],
+    sums: ['amount'],
+    recount: `
+      SELECT member_id, entered_on, amount FROM cash_entries
+      WHERE business_id = $1 AND method = 'cash' AND is_owed`,
   },
   {
     table: 'record_counts',

@@ -59,12 +59,4 @@ export const LEDGER_TOTALS = [
       SELECT member_id, CASE WHEN is_return THEN amount ELSE -amount END FROM handovers
       WHERE business_id = $1 AND status = 'confirmed'`,
   },
-  {
-    table: 'cash_days',
-    keys: ['member_id', 'day'],
-    sums: ['amount'],
-    recount: `
-      SELECT member_id, entered_on, amount FROM cash_entries
-      WHERE business_id = $1 AND method = 'cash' AND is_owed`,
-  },
 ];

@@ -1,4 +1,10 @@
 import { prepareStatement, queryRow } from '../database/query.js';
+import { BEGIN_SNAPSHOT, runTransaction } from '../database/runTransaction.js';
+
+// A position is drawn before its commit, so entries can become visible out of order. A writer
+// therefore shares the log's lock from the draw until the commit, and a reader who keeps a cursor
+// takes its snapshot under the exclusive lock.
+const LOG_LOCK_KEY = "hashtextextended('activity ' || $1::uuid, 0)";
 
 /** A write that changes more accounts than this tells devices to rebuild their offline book. */
 const MAX_CUSTOMERS_PER_ENTRY = 500;
@@ -7,21 +13,31 @@ const FIND_BY_CLIENT_ID = prepareStatement(`
   SELECT action, record_id FROM activity WHERE business_id = $1 AND client_id = $2`);
 
 const APPEND_ENTRY = prepareStatement(`
-  WITH counter AS (
-    INSERT INTO activity_counters (business_id, position) VALUES ($1, 1)
-    ON CONFLICT (business_id) DO UPDATE SET position = activity_counters.position + 1
-    RETURNING position
-  )
   INSERT INTO activity (business_id, position, member_id, action, summary, record_id, client_id,
                         customer_ids, rebuilds_book, created_at)
-  SELECT $1, position, $2, $3, $4, $5, $6, $7, $8, $9 FROM counter`);
+  SELECT $1, nextval('activity_positions'), $2, $3, $4, $5, $6, $7, $8, $9
+  FROM pg_advisory_xact_lock_shared(${LOG_LOCK_KEY})`);
+
+const LOCK_LOG = prepareStatement(`SELECT pg_advisory_lock(${LOG_LOCK_KEY})`);
+const UNLOCK_LOG = prepareStatement(`SELECT pg_advisory_unlock(${LOG_LOCK_KEY})`);
+
+/** Runs `work(db)` in a snapshot after which every new entry of the business has a higher position. */
+export function readLogSnapshot(pool, businessId, work) {
+  const values = [businessId];
+  // PostgreSQL takes the snapshot as the first statement after BEGIN starts, before it unlocks.
+  return runTransaction(pool, work, [
+    { ...LOCK_LOG, values },
+    BEGIN_SNAPSHOT,
+    { ...UNLOCK_LOG, values },
+  ]);
+}
 
 /** Returns `{ action, recordId }` of the write that used `clientId`, or undefined. */
 export function findEntryByClientId(db, businessId, clientId) {
   return queryRow(db, FIND_BY_CLIENT_ID, [businessId, clientId]);
 }
 
-/** Must be a transaction's last statement: every write in the business waits on its row lock. */
+/** Must be a transaction's last statement: the business's sync waits from here until the commit. */
 export function appendEntry(db, { businessId, member, now }, entry) {
   const { action, summary, recordId, clientId, customerIds } = entry;
   const rebuildsBook = Boolean(entry.rebuildsBook) || customerIds.length > MAX_CUSTOMERS_PER_ENTRY;
@@ -37,5 +53,5 @@ export function appendEntry(db, { businessId, member, now }, entry) {
     rebuildsBook,
     now,
   ];
-  return db.query({ ...APPEND_ENTRY, values });
+  return db.query(APPEND_ENTRY, values);
 }

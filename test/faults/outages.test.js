@@ -68,7 +68,7 @@ async function interruptPayments(stream, injectFault) {
   const { pool } = deployment;
   const lockHolder = await pool.connect();
   try {
-    await lockHolder.query('BEGIN; SELECT FROM activity_counters FOR UPDATE');
+    await lockHolder.query('BEGIN; LOCK TABLE activity IN SHARE MODE');
     await waitUntil(() => stream.isEverySenderWaiting() && queryRow(pool, SELECT_BLOCKED_SESSION));
     await injectFault();
   } finally {

@@ -109,10 +109,7 @@ test('a cursor from before a restored dump rebuilds the book, also once its posi
   const { cursor } = await getChanges(shop.owner);
   await server.pool.query('DELETE FROM customers WHERE id = $1', [lostCustomer.id]);
   await server.pool.query('DELETE FROM activity WHERE record_id = $1', [lostCustomer.id]);
-  await server.pool.query(
-    'UPDATE activity_counters SET position = position - 1 WHERE business_id = $1',
-    [shop.business.id],
-  );
+  await server.pool.query("SELECT setval('activity_positions', max(position)) FROM activity");
 
   for (let writeCount = 0; writeCount < 3; writeCount += 1) {
     assert.equal((await getChanges(shop.owner, { since: cursor })).rebuild, true);

@@ -1,0 +1,74 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { queryRow } from '../../server/database/query.js';
+import { appendEntry, readLogSnapshot } from '../../server/writes/activityLog.js';
+import { startTestServer } from '../support/testServer.js';
+import { createShop } from '../support/testShop.js';
+import { waitUntil } from '../support/waitUntil.js';
+
+const SELECT_ADVISORY_LOCK = `
+  SELECT FROM pg_locks WHERE locktype = 'advisory' AND granted = $1
+    AND database = (SELECT oid FROM pg_database WHERE datname = current_database())`;
+
+const server = await startTestServer();
+after(server.stop);
+
+/** Logs a write to `customer` and leaves its transaction open. Returns the function that commits. */
+async function beginWrite(testContext, shop, customer) {
+  const client = await server.pool.connect();
+  testContext.after(() => client.release(true));
+  await client.query('BEGIN');
+  await appendEntry(
+    client,
+    { businessId: shop.business.id, now: server.clock.now() },
+    { action: 'customer.update', summary: 'Edited', customerIds: [customer.id] },
+  );
+  return () => client.query('COMMIT');
+}
+
+test("a payment does not wait for the commit of the shop's other write", async (testContext) => {
+  const shop = await createShop(server);
+  const plan = await shop.addPlan();
+  await beginWrite(testContext, shop, await shop.addCustomer());
+
+  const payment = await shop.addPayment(plan, 1000);
+
+  assert.equal(payment.balanceAfter, plan.balance - 1000);
+});
+
+test('sync includes a write that commits after one with a higher position', async (testContext) => {
+  const shop = await createShop(server);
+  const slowCustomer = await shop.addCustomer({ name: 'Slow' });
+  const { cursor } = await shop.owner.get('/sync/changes');
+  const commitSlowWrite = await beginWrite(testContext, shop, slowCustomer);
+  await shop.addCustomer({ name: 'Fast' });
+
+  const pendingPage = shop.owner.get(`/sync/changes?since=${cursor}`);
+  await waitUntil(() => queryRow(server.pool, SELECT_ADVISORY_LOCK, [false]));
+  await commitSlowWrite();
+
+  const names = (await pendingPage).accounts.map((account) => account.customer.name);
+  assert.deepEqual(names.sort(), ['Fast', 'Slow']);
+});
+
+test("sync does not wait for another shop's write", async (testContext) => {
+  const [shop, otherShop] = [await createShop(server), await createShop(server)];
+  await shop.addCustomer();
+  await beginWrite(testContext, otherShop, await otherShop.addCustomer());
+
+  const page = await shop.owner.get('/sync/changes');
+
+  assert.equal(page.accounts.length, 1);
+});
+
+test('a write commits during a log snapshot, which does not see it', async () => {
+  const shop = await createShop(server);
+
+  const visibleCustomer = await readLogSnapshot(server.pool, shop.business.id, async (db) => {
+    await db.query('SELECT');
+    const { id } = await shop.addCustomer();
+    return queryRow(db, 'SELECT FROM customers WHERE id = $1', [id]);
+  });
+
+  assert.equal(visibleCustomer, undefined);
+});
