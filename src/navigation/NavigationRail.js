@@ -3,13 +3,12 @@ import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { View } from 'react-native';
 import { Avatar } from '../components/Avatar.js';
-import { Icon } from '../components/Icon.js';
 import { Logo } from '../components/shell/Logo.js';
 import { Text } from '../components/Text.js';
 import { Touchable } from '../components/Touchable.js';
 import { useSearchShortcut } from '../hooks/useSearchShortcut';
 import { useSessionStore } from '../stores/sessionStore.js';
-import { colors } from '../styles/theme.js';
+import { TabIcon } from './TabIcon.js';
 
 function RailTab({ route, isSelected, onPress }) {
   return (
@@ -20,11 +19,7 @@ function RailTab({ route, isSelected, onPress }) {
       onPress={onPress}
       className={`min-h-12 flex-row items-center gap-3 rounded-xl px-3 ${isSelected ? 'bg-primary-tint' : ''}`}
     >
-      <Icon
-        name={isSelected ? route.tabIcon : `${route.tabIcon}-outline`}
-        size={22}
-        color={isSelected ? colors.primary.DEFAULT : colors.muted.DEFAULT}
-      />
+      <TabIcon name={route.tabIcon} size={22} isSelected={isSelected} />
       <Text className={isSelected ? 'font-semibold text-primary' : 'font-medium text-muted-strong'}>
         {route.title}
       </Text>

@@ -1,19 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
-import { View } from 'react-native';
-
-// The navigators toggle `pointer-events`. Inheriting it would restyle every element of the screen.
-const SCENE_CLASSES = 'flex-1 web:pointer-events-auto';
-const HIDDEN_SCENE_CLASSES = `${SCENE_CLASSES} web:invisible web:[content-visibility:hidden]`;
-
-/**
- * On web, keeps the keyboard out of a hidden screen and lets the browser skip its styles and layout.
- * With `display: none`, lists would measure their rows as 0 high and mount more on each return.
- */
-function Scene({ children }) {
-  return <View className={useIsFocused() ? SCENE_CLASSES : HIDDEN_SCENE_CLASSES}>{children}</View>;
-}
-
-/** A navigator's `screenLayout`. */
+/** A navigator's `screenLayout`. On Android, react-native-screens detaches a hidden screen. */
 export function renderScene({ children }) {
-  return <Scene>{children}</Scene>;
+  return children;
 }

@@ -6,7 +6,7 @@ import { Platform } from 'react-native';
 import { colors } from '../styles/theme.js';
 import { LazyScreen } from './LazyScreen.js';
 import { navigationRef } from './navigationRef.js';
-import { renderScene } from './Scene.js';
+import { renderScene } from './Scene';
 
 export const Stack = createStackNavigator();
 

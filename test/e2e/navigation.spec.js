@@ -66,3 +66,15 @@ test('a due installment is taken in three taps from Home', async ({ page, server
   await expect(getButton(page, /^Collected today Rs 10,000/)).toBeVisible();
   await expect(dueCard).toBeHidden();
 });
+
+test('the Tab key passes over the controls of a hidden tab', async ({ page, shop }) => {
+  await signIn(page, shop.owner, '/settings');
+  await expect(getButton(page, 'Sign out')).toBeVisible();
+  await openTab(page, 'Home');
+  await expect(getButton(page, /^Active plans/)).toBeVisible();
+
+  // Settings lies between Home and the tab bar in the document.
+  await page.keyboard.press('Shift+Tab');
+
+  await expect(getButton(page, /^Active plans/)).toBeFocused();
+});
