@@ -1,12 +1,10 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { TONES } from '../styles/tones.js';
 
 /** A decorative icon: screen readers skip it, so its control carries the accessible name. */
-export function Icon({ name, size = 20, tone = 'neutral', color, className }) {
-  return (
-    <View aria-hidden className={className}>
-      <Ionicons name={name} size={size} color={color ?? TONES[tone].color} />
-    </View>
-  );
-}
+export const Icon = memo(function Icon({ name, size = 20, tone = 'neutral', color, className }) {
+  const glyph = <Ionicons aria-hidden name={name} size={size} color={color ?? TONES[tone].color} />;
+  return className ? <View className={className}>{glyph}</View> : glyph;
+});

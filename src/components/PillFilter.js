@@ -1,10 +1,11 @@
+import { memo } from 'react';
 import { ScrollView, View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { useIsWide } from '../hooks/useIsWide.js';
 import { Pill } from './Pill.js';
 
 /** Scrolls sideways on a phone. Wraps in a wide window, where a mouse cannot swipe. */
-export function PillFilter({ label, options, value, onChange, className }) {
+export const PillFilter = memo(function PillFilter({ label, options, value, onChange, className }) {
   const isWide = useIsWide();
   const pills = (
     <View
@@ -35,4 +36,4 @@ export function PillFilter({ label, options, value, onChange, className }) {
       {pills}
     </ScrollView>
   );
-}
+});

@@ -1,8 +1,8 @@
 import { NavigationContext } from '@react-navigation/native';
-import { useCallback, useContext, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
-import { buildQueryKey, parseQueryKey } from '../stores/queryKey.js';
+import { useCallback, useContext, useMemo, useState, useSyncExternalStore } from 'react';
 import { runWhileFocused } from './runWhileFocused.js';
 import { useToday } from './useToday.js';
+import { useWatchQuery } from './useWatchQuery.js';
 import { useWorkspace } from './useWorkspace.js';
 
 const DISABLED_RESULT = { data: undefined, error: null, isStale: false };
@@ -16,15 +16,10 @@ const getDisabledResult = () => DISABLED_RESULT;
  * `tracksStaleness` adds `isStale`, which is true until the new response arrives. It is optional
  * because it renders the caller twice for each fetch.
  */
-export function useQuery(
-  path,
-  params,
-  { enabled = true, pageCount = 1, tracksStaleness = false } = {},
-) {
+export function useQuery(path, params, { enabled, pageCount, tracksStaleness = false } = {}) {
   const { queryCache, queryResults } = useWorkspace();
   const today = useToday();
-  const key = enabled ? buildQueryKey(path, params) : null;
-  const query = useMemo(() => key && { ...parseQueryKey(key), pageCount }, [key, pageCount]);
+  const query = useWatchQuery(path, params, { enabled, pageCount });
   const navigation = useContext(NavigationContext);
   const [isRefreshing, setIsRefreshing] = useState(false);
 
@@ -43,13 +38,6 @@ export function useQuery(
     [navigation, queryResults],
   );
   const result = useSyncExternalStore(subscribe, getResult);
-
-  useEffect(() => queryCache.retainEntry(key), [queryCache, key]);
-
-  useEffect(
-    () => (query ? runWhileFocused(navigation, () => queryCache.watchQuery(query)) : undefined),
-    [navigation, queryCache, query],
-  );
 
   const refresh = useCallback(async () => {
     if (!query) return;

@@ -90,15 +90,24 @@ export function createQueryCache({ request, getOutboxRevision, clock }) {
     await load;
   }
 
-  /** Loads `query` now and after each change, until the returned function is called. */
+  /**
+   * Loads `query`, and again after each change, until the returned function is called. With a cached
+   * response, the first request waits for the next task, so that it does not delay the paint.
+   */
   function watchQuery(query) {
     const entry = getEntry(query.key);
     const isOld = query.pageCount === 1 && clock.now() - entry?.loadedAt > MAX_AGE_ON_FOCUS_MS;
     if (isOld || entry?.error) setEntry(query.key, { ...entry, revision: null });
-    loadQuery(query);
-    return store.subscribe(({ revision }, previous) => {
+    let cancelFirstLoad;
+    if (entry?.data) cancelFirstLoad = clock.schedule(() => loadQuery(query), 0);
+    else loadQuery(query);
+    const unsubscribe = store.subscribe(({ revision }, previous) => {
       if (revision !== previous.revision) loadQuery(query);
     });
+    return () => {
+      cancelFirstLoad?.();
+      unsubscribe();
+    };
   }
 
   /** Protects the entry from eviction until the returned function is called. */

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { test } from 'node:test';
+import { setTimeout } from 'node:timers/promises';
 import { create as createAxios } from 'axios';
 import { ApiError, createOfflineError } from '../../src/services/apiError.js';
 import { createApiClient } from '../../src/services/createApiClient.js';
@@ -120,4 +121,36 @@ test('a refetch with an equal response keeps the identity of the data', async ()
 
   assert.equal(source.requestCount, 2);
   assert.equal(getData(), firstData);
+});
+
+test('a screen with no cached response fetches at once', () => {
+  const { cache, source } = createListCache();
+
+  cache.watchQuery(QUERY);
+
+  assert.equal(source.requestCount, 1);
+});
+
+test('a screen with a stale response fetches in the next task', async () => {
+  const { cache, source, visitScreen } = createListCache();
+  await visitScreen();
+  cache.invalidateAll();
+
+  cache.watchQuery(QUERY);
+  assert.equal(source.requestCount, 1);
+
+  await setTimeout(0);
+  assert.equal(source.requestCount, 2);
+});
+
+test('a screen that loses the focus before the next task fetches nothing', async () => {
+  const { cache, source, visitScreen } = createListCache();
+  await visitScreen();
+  cache.invalidateAll();
+
+  const stopWatching = cache.watchQuery(QUERY);
+  stopWatching();
+  await setTimeout(0);
+
+  assert.equal(source.requestCount, 1);
 });

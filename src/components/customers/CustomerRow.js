@@ -1,5 +1,6 @@
 import { formatDay } from '@qistwar/core/days.js';
 import { formatRupees } from '@qistwar/core/money.js';
+import isEqual from 'lodash/isEqual.js';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { Card } from '../Card.js';
@@ -13,7 +14,7 @@ function describeDue({ arrears, nextDueDate }) {
   return nextDueDate ? `Next due ${formatDay(nextDueDate)}` : 'Nothing owed';
 }
 
-// Memoized, because the list renders again whenever its query or selection changes.
+// Compared by value, because each search and refresh returns new objects for unchanged customers.
 const CustomerSummary = memo(function CustomerSummary({ customer }) {
   return (
     <>
@@ -29,7 +30,7 @@ const CustomerSummary = memo(function CustomerSummary({ customer }) {
       </View>
     </>
   );
-});
+}, isEqual);
 
 export function CustomerRow({ customer, isSelected, onPress }) {
   return (

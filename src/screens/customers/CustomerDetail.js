@@ -7,6 +7,7 @@ import { CustomerTimeline } from '../../components/recovery/CustomerTimeline.js'
 import { ScrollBody } from '../../components/ScrollBody.js';
 import { useRefusedItems } from '../../hooks/useOutbox.js';
 import { useQuery } from '../../hooks/useQuery.js';
+import { useWatchQuery } from '../../hooks/useWatchQuery.js';
 import { CustomerGuarantorsCard } from './CustomerGuarantorsCard.js';
 import { CustomerNotices } from './CustomerNotices.js';
 import { CustomerOwnerActions } from './CustomerOwnerActions.js';
@@ -50,6 +51,8 @@ function CustomerSections({ customer, onDeleted }) {
 /** A customer's page, as a screen of its own or beside the list. */
 export function CustomerDetail({ customerId, onDeleted }) {
   const query = useQuery(`/customers/${customerId}`);
+  // The WhatsApp button needs it, and would otherwise request it after the customer has loaded.
+  useWatchQuery(`/customers/${customerId}/follow-up`);
   const refusedItem = useRefusedItems().find(({ payload }) => payload.clientId === customerId);
   if (refusedItem) return <RefusedCustomerState outboxItem={refusedItem} />;
 

@@ -1,6 +1,7 @@
 import { formatDay } from '@qistwar/core/days.js';
 import { formatRange, resolveRange } from '@qistwar/core/reports/ranges.js';
 import { View } from 'react-native';
+import { AfterFirstPaint } from '../../components/AfterFirstPaint.js';
 import { Notice } from '../../components/Notice.js';
 import { QueryView } from '../../components/QueryView.js';
 import { Screen } from '../../components/Screen.js';
@@ -53,8 +54,10 @@ function Report({ report }) {
       )}
       <RangeFigures report={report} />
       <CollectionsChart report={report} />
-      <CollectionBreakdowns report={report} />
-      {report.scope === 'business' && <BusinessSections report={report} />}
+      <AfterFirstPaint>
+        <CollectionBreakdowns report={report} />
+        {report.scope === 'business' && <BusinessSections report={report} />}
+      </AfterFirstPaint>
     </>
   );
 }

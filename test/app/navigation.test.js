@@ -1,0 +1,58 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
+import { navigationRef } from '../../src/navigation/navigationRef.js';
+import { pressControl } from './support/actions.js';
+import { createFakeShop, getCurrentRoute, renderApp } from './support/renderApp.js';
+
+const KEYBOARD_EVENT = { endCoordinates: { screenX: 0, screenY: 400, width: 360, height: 240 } };
+
+let api;
+let shop;
+
+beforeEach(async () => {
+  ({ api, shop } = await createFakeShop());
+});
+
+describe('the tab bar', () => {
+  const emitKeyboardEvent = (name) =>
+    act(async () => DeviceEventEmitter.emit(name, KEYBOARD_EVENT));
+
+  test('opens and selects the pressed tab', async () => {
+    await renderApp({ api, user: shop.owner });
+    await pressControl('tab', 'Settings');
+    expect(await screen.findByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
+    expect(screen.getByRole('tab', { selected: true })).toHaveAccessibleName('Settings');
+  });
+
+  test("keeps a tab's parameters", async () => {
+    await renderApp({ api, user: shop.owner, route: 'Recovery', params: { tab: 'overdue' } });
+    await pressControl('tab', 'Home');
+    await pressControl('tab', 'Recovery');
+    expect(getCurrentRoute()).toMatchObject({ name: 'Recovery', params: { tab: 'overdue' } });
+  });
+
+  test('going back returns to the previous tab', async () => {
+    await renderApp({ api, user: shop.owner, route: 'Settings' });
+    await pressControl('tab', 'Recovery');
+    await act(async () => navigationRef.goBack());
+    expect(getCurrentRoute().name).toBe('Settings');
+  });
+
+  test('is hidden while the keyboard is open', async () => {
+    await renderApp({ api, user: shop.owner });
+    await emitKeyboardEvent('keyboardDidShow');
+    expect(screen.queryAllByRole('tab').length).toBe(0);
+    await emitKeyboardEvent('keyboardDidHide');
+    expect(screen.getByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+  });
+});
+
+test("a customer's follow-up is requested before the customer has loaded", async () => {
+  const customer = await shop.addCustomer();
+  api.addHandler('get', `/customers/${customer.id}`, () => new Promise(() => {}));
+  const params = { customerId: customer.id };
+  await renderApp({ api, user: shop.owner, route: 'CustomerDetail', params });
+  await waitFor(() =>
+    expect(api.listRequests('get', `/customers/${customer.id}/follow-up`)).toHaveLength(1),
+  );
+});
