@@ -1,4 +1,5 @@
 import { addDays, addMonths, formatDay, getBusinessDay } from '@qistwar/core/days.js';
+import { RuleError } from '@qistwar/core/errors.js';
 import { screen, waitFor } from '@testing-library/react-native';
 import { printAsync } from 'expo-print';
 import { addAccount, buildPromiseInput } from '../support/recoveryInputs.js';
@@ -104,6 +105,27 @@ describe("an agent's Home", () => {
 
     await expectText('This is more than the balance of Rs 60,000.');
     expect(listBodies('/visits')).toEqual([]);
+  });
+
+  test('closing a started promise asks before discarding it', async () => {
+    await pressButton('Log visit to Imran Yousaf');
+    await pressButton('Promised');
+    await pressButton('Close');
+
+    await expectText('Discard changes?');
+  });
+
+  test('the visit sheet stays open until its save is answered', async () => {
+    let refuse;
+    api.addHandler('post', '/visits', () => new Promise((_resolve, reject) => (refuse = reject)));
+    await pressButton('Log visit to Imran Yousaf');
+    await pressButton('Not home');
+    await waitFor(() => expect(refuse).toBeDefined());
+    await pressButton('Close');
+    refuse(new RuleError('plan_closed', 'This plan is closed.'));
+
+    await expectText('This plan is closed.');
+    await expectText('What happened?');
   });
 
   test('the round prints as a run sheet', async () => {

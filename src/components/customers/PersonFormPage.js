@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import { SubmitButton } from '../form/SubmitButton.js';
 import { useDiscardGuard } from '../form/useDiscardGuard.js';
 import { Screen } from '../Screen.js';
 import { PersonFields } from './PersonFields.js';
 import { PERSON_KINDS } from './personKinds.js';
-import { SavePersonButton } from './SavePersonButton.js';
 import { usePersonForm } from './usePersonForm.js';
 
 /** The full-screen form that edits `person`, or else adds one and opens their profile. */
@@ -27,7 +27,7 @@ export function PersonFormPage({ kind, person, draft, notice }) {
     <Screen
       title={`${person ? 'Edit' : 'New'} ${kind}`}
       width="form"
-      footer={<SavePersonButton form={form} kind={kind} />}
+      footer={<SubmitButton form={form} title={`Save ${kind}`} />}
     >
       {notice}
       <PersonFields

@@ -1,23 +1,22 @@
-import { Button } from '../Button.js';
-import { FormError } from './FormError.js';
-import { requestSheetClose } from './requestSheetClose.js';
 import { Sheet } from '../Sheet.js';
+import { SubmitButton } from './SubmitButton.js';
+import { confirmDiscard } from './useDiscardGuard.js';
 
-/** A sheet around the fields of `form`, which asks before discarding what was typed. */
-export function FormSheet({ form, title, confirmLabel, confirmVariant, onClose, children }) {
-  const requestClose = () => requestSheetClose(form, onClose);
+/** A sheet around the fields of `form`. It stays open during a save, and asks before discarding. */
+export function FormSheet({
+  form,
+  title,
+  confirmLabel,
+  confirmVariant,
+  footer = <SubmitButton form={form} title={confirmLabel} variant={confirmVariant} />,
+  onClose,
+  children,
+}) {
+  async function requestClose() {
+    if (form.getPendingSubmit()) return;
+    if (!form.isDirty || (await confirmDiscard())) onClose();
+  }
 
-  const footer = (
-    <>
-      <FormError form={form} />
-      <Button
-        title={confirmLabel}
-        variant={confirmVariant}
-        onPress={form.submit}
-        isLoading={form.isSaving}
-      />
-    </>
-  );
   return (
     <Sheet isOpen title={title} onClose={requestClose} footer={footer}>
       {children}

@@ -1,3 +1,4 @@
+import { MIN_PASSWORD_LENGTH } from '@qistwar/core/schemas/auth.js';
 import { useState } from 'react';
 import { IconButton } from '../IconButton.js';
 import { TextField } from './TextField.js';
@@ -8,6 +9,7 @@ export function PasswordField({ isNew = false, ...fieldProps }) {
   return (
     <TextField
       icon="lock-closed-outline"
+      hint={isNew ? `At least ${MIN_PASSWORD_LENGTH} characters.` : undefined}
       secureTextEntry={!isVisible}
       autoComplete={isNew ? 'new-password' : 'current-password'}
       autoCapitalize="none"

@@ -2,14 +2,11 @@ import { getAreaKey } from '@qistwar/core/rounds/areas.js';
 import { customerAssignmentSchema } from '@qistwar/core/schemas/recovery.js';
 import { useWatch } from 'react-hook-form';
 import { saveChange } from '../../stores/saveChange.js';
-import { Button } from '../Button.js';
 import { ChoiceField } from '../form/ChoiceField.js';
-import { FormError } from '../form/FormError.js';
+import { FormSheet } from '../form/FormSheet.js';
 import { TextField } from '../form/TextField.js';
-import { requestSheetClose } from '../form/requestSheetClose.js';
 import { useSchemaForm } from '../form/useSchemaForm.js';
 import { PillFilter } from '../PillFilter.js';
-import { Sheet } from '../Sheet.js';
 import { showToast } from '../showToast.js';
 import { listAssigneeOptions } from './memberOptions.js';
 
@@ -37,20 +34,8 @@ export function AssignCustomerSheet({ customer, areas, members, onClose }) {
   const typedArea = useWatch({ control: form.control, name: 'area' });
   const suggestions = listAreaSuggestions(areas, typedArea);
 
-  const requestClose = () => requestSheetClose(form, onClose);
-
   return (
-    <Sheet
-      isOpen
-      title="Area and collector"
-      onClose={requestClose}
-      footer={
-        <>
-          <FormError form={form} />
-          <Button title="Save" onPress={form.submit} isLoading={form.isSaving} />
-        </>
-      }
-    >
+    <FormSheet form={form} title="Area and collector" confirmLabel="Save" onClose={onClose}>
       <TextField
         form={form}
         name="area"
@@ -73,6 +58,6 @@ export function AssignCustomerSheet({ customer, areas, members, onClose }) {
         label="Assigned to"
         options={listAssigneeOptions(members)}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -10,10 +10,9 @@ import { getCurrentTime } from '../../stores/currentTime.js';
 import { saveChange } from '../../stores/saveChange.js';
 import { Button } from '../Button.js';
 import { FormError } from '../form/FormError.js';
+import { FormSheet } from '../form/FormSheet.js';
 import { TextField } from '../form/TextField.js';
-import { confirmDiscard } from '../form/useDiscardGuard.js';
 import { useSchemaForm } from '../form/useSchemaForm.js';
-import { Sheet } from '../Sheet.js';
 import { showToast } from '../showToast.js';
 import { Text } from '../Text.js';
 import { PromiseFields } from './PromiseFields.js';
@@ -59,24 +58,20 @@ export function VisitSheet({ customer, onClose }) {
       onClose();
     },
   });
-  const [outcome, note] = useWatch({ control: form.control, name: ['outcome', 'note'] });
+  const outcome = useWatch({ control: form.control, name: 'outcome' });
   const isPromise = outcome === 'promised';
 
   function setOutcome(nextOutcome) {
     const needsPromise = nextOutcome === 'promised';
-    form.setValue('outcome', nextOutcome);
     form.setValue('promisedDate', needsPromise ? addDays(today, 1) : '');
     form.setValue('promisedAmount', needsPromise ? String(customer.amountDue || '') : '');
+    form.setValue('outcome', nextOutcome, { shouldDirty: true });
   }
 
   function chooseOutcome(nextOutcome) {
     if (form.getPendingSubmit()) return;
     setOutcome(nextOutcome);
     if (nextOutcome !== 'promised') form.submit();
-  }
-
-  async function closeUnlessEdited() {
-    if ((!note && !isPromise) || (await confirmDiscard())) onClose();
   }
 
   const promiseFooter = (
@@ -92,11 +87,11 @@ export function VisitSheet({ customer, onClose }) {
   );
 
   return (
-    <Sheet
-      isOpen
+    <FormSheet
+      form={form}
       title={customer.name}
-      onClose={closeUnlessEdited}
       footer={isPromise && promiseFooter}
+      onClose={onClose}
     >
       {isPromise && <PromiseFields form={form} today={today} />}
       <TextField
@@ -113,6 +108,6 @@ export function VisitSheet({ customer, onClose }) {
         </>
       )}
       <FormError form={form} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,11 +1,11 @@
 import { createBusinessSchema } from '@qistwar/core/schemas/business.js';
 import { acceptInviteSchema } from '@qistwar/core/schemas/team.js';
+import { SubmitButton } from '../../components/form/SubmitButton.js';
 import { BusinessFields } from '../../components/settings/BusinessFields.js';
 import { useSchemaForm } from '../../components/form/useSchemaForm.js';
 import { requestApi } from '../../services/api.js';
 import { reloadProfile } from '../../stores/sessionActions.js';
 import { CodeField } from './CodeField.js';
-import { SubmitButton } from './SubmitButton.js';
 
 async function requestMembership(path, body) {
   try {
@@ -25,7 +25,7 @@ export function CreateBusinessForm() {
   return (
     <>
       <BusinessFields form={form} />
-      <SubmitButton form={form} title="Create business" />
+      <SubmitButton form={form} title="Create business" className="mt-2" />
     </>
   );
 }
@@ -43,7 +43,7 @@ export function JoinBusinessForm() {
         label="Invite code"
         hint="The owner makes one in Settings, under Team."
       />
-      <SubmitButton form={form} title="Join business" />
+      <SubmitButton form={form} title="Join business" className="mt-2" />
     </>
   );
 }

@@ -1,12 +1,10 @@
 import { deleteRequestSchema } from '@qistwar/core/schemas/auth.js';
-import { Button } from '../../components/Button.js';
-import { Dialog } from '../../components/Dialog.js';
+import { FormDialog } from '../../components/form/FormDialog.js';
 import { PasswordField } from '../../components/form/PasswordField.js';
 import { useSchemaForm } from '../../components/form/useSchemaForm.js';
 import { showToast } from '../../components/showToast.js';
 import { requestApi } from '../../services/api.js';
 import { signOut } from '../../stores/sessionActions.js';
-import { SubmitButton } from './SubmitButton.js';
 
 export function DeleteLoginDialog({ onClose }) {
   const form = useSchemaForm({
@@ -20,8 +18,9 @@ export function DeleteLoginDialog({ onClose }) {
   });
 
   return (
-    <Dialog
-      isOpen
+    <FormDialog
+      form={form}
+      confirmLabel="Delete account"
       onClose={onClose}
       icon="trash-outline"
       tone="danger"
@@ -29,8 +28,6 @@ export function DeleteLoginDialog({ onClose }) {
       message="Your email address and password are erased at once. This cannot be undone."
     >
       <PasswordField form={form} name="password" label="Password" />
-      <SubmitButton form={form} variant="danger" title="Delete account" />
-      <Button variant="secondary" title="Cancel" onPress={onClose} />
-    </Dialog>
+    </FormDialog>
   );
 }

@@ -1,10 +1,10 @@
 import { forgotPasswordSchema } from '@qistwar/core/schemas/auth.js';
 import { Button } from '../../components/Button.js';
 import { EmailField } from '../../components/form/EmailField.js';
+import { SubmitButton } from '../../components/form/SubmitButton.js';
 import { useSchemaForm } from '../../components/form/useSchemaForm.js';
 import { requestApi } from '../../services/api.js';
 import { AuthPage } from './AuthPage.js';
-import { SubmitButton } from './SubmitButton.js';
 
 export function ForgotPasswordScreen({ navigation }) {
   const form = useSchemaForm({
@@ -19,7 +19,7 @@ export function ForgotPasswordScreen({ navigation }) {
   return (
     <AuthPage title="Forgot your password?" message="We will email you a code to reset it.">
       <EmailField form={form} name="email" label="Email" />
-      <SubmitButton form={form} title="Send code" />
+      <SubmitButton form={form} title="Send code" className="mt-2" />
       <Button
         variant="tint"
         title="I already have a code"

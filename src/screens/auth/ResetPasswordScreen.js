@@ -1,12 +1,12 @@
-import { MIN_PASSWORD_LENGTH, resetPasswordSchema } from '@qistwar/core/schemas/auth.js';
+import { resetPasswordSchema } from '@qistwar/core/schemas/auth.js';
 import { Button } from '../../components/Button.js';
 import { EmailField } from '../../components/form/EmailField.js';
 import { PasswordField } from '../../components/form/PasswordField.js';
+import { SubmitButton } from '../../components/form/SubmitButton.js';
 import { useSchemaForm } from '../../components/form/useSchemaForm.js';
 import { resetPassword } from '../../stores/sessionActions.js';
 import { AuthPage } from './AuthPage.js';
 import { CodeField } from './CodeField.js';
-import { SubmitButton } from './SubmitButton.js';
 
 export function ResetPasswordScreen({ navigation, route }) {
   const form = useSchemaForm({
@@ -26,10 +26,10 @@ export function ResetPasswordScreen({ navigation, route }) {
         form={form}
         name="password"
         label="New password"
-        hint={`At least ${MIN_PASSWORD_LENGTH} characters.`}
+
         isNew
       />
-      <SubmitButton form={form} title="Set new password" />
+      <SubmitButton form={form} title="Set new password" className="mt-2" />
       <Button
         variant="ghost"
         title="Get a new code"

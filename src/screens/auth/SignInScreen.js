@@ -1,11 +1,10 @@
 import { signInSchema } from '@qistwar/core/schemas/auth.js';
 import { Button } from '../../components/Button.js';
-import { EmailField } from '../../components/form/EmailField.js';
-import { PasswordField } from '../../components/form/PasswordField.js';
+import { SubmitButton } from '../../components/form/SubmitButton.js';
 import { useSchemaForm } from '../../components/form/useSchemaForm.js';
 import { signIn } from '../../stores/sessionActions.js';
 import { AuthPage } from './AuthPage.js';
-import { SubmitButton } from './SubmitButton.js';
+import { CredentialFields } from './CredentialFields.js';
 
 export function SignInScreen({ navigation }) {
   const form = useSchemaForm({
@@ -16,15 +15,8 @@ export function SignInScreen({ navigation }) {
 
   return (
     <AuthPage title="Welcome back" message="Sign in to open your shop's accounts.">
-      <EmailField
-        form={form}
-        name="email"
-        label="Email"
-        autoComplete="username"
-        nextField="password"
-      />
-      <PasswordField form={form} name="password" label="Password" />
-      <SubmitButton form={form} title="Sign in" />
+      <CredentialFields form={form} />
+      <SubmitButton form={form} title="Sign in" className="mt-2" />
       <Button
         variant="ghost"
         title="Forgot password?"

@@ -1,13 +1,12 @@
-import { MIN_PASSWORD_LENGTH, signUpSchema } from '@qistwar/core/schemas/auth.js';
+import { signUpSchema } from '@qistwar/core/schemas/auth.js';
 import { Button } from '../../components/Button.js';
-import { EmailField } from '../../components/form/EmailField.js';
-import { PasswordField } from '../../components/form/PasswordField.js';
+import { SubmitButton } from '../../components/form/SubmitButton.js';
 import { TextField } from '../../components/form/TextField.js';
 import { useSchemaForm } from '../../components/form/useSchemaForm.js';
 import { openPrivacyPolicy } from '../../components/shell/openPrivacyPolicy.js';
 import { signUp } from '../../stores/sessionActions.js';
 import { AuthPage } from './AuthPage.js';
-import { SubmitButton } from './SubmitButton.js';
+import { CredentialFields } from './CredentialFields.js';
 
 export function SignUpScreen({ navigation }) {
   const form = useSchemaForm({
@@ -27,21 +26,8 @@ export function SignUpScreen({ navigation }) {
         autoCapitalize="words"
         nextField="email"
       />
-      <EmailField
-        form={form}
-        name="email"
-        label="Email"
-        autoComplete="username"
-        nextField="password"
-      />
-      <PasswordField
-        form={form}
-        name="password"
-        label="Password"
-        hint={`At least ${MIN_PASSWORD_LENGTH} characters.`}
-        isNew
-      />
-      <SubmitButton form={form} title="Create account" />
+      <CredentialFields form={form} isNew />
+      <SubmitButton form={form} title="Create account" className="mt-2" />
       <Button
         variant="tint"
         title="I already have an account"

@@ -1,8 +1,6 @@
 import { blacklistSchema } from '@qistwar/core/schemas/customer.js';
 import { isolateText } from '../../components/bidiText.js';
-import { Button } from '../../components/Button.js';
-import { Dialog } from '../../components/Dialog.js';
-import { FormError } from '../../components/form/FormError.js';
+import { FormDialog } from '../../components/form/FormDialog.js';
 import { TextField } from '../../components/form/TextField.js';
 import { useSchemaForm } from '../../components/form/useSchemaForm.js';
 import { showToast } from '../../components/showToast.js';
@@ -20,8 +18,9 @@ export function BlacklistDialog({ customer, onClose }) {
   });
 
   return (
-    <Dialog
-      isOpen
+    <FormDialog
+      form={form}
+      confirmLabel="Blacklist customer"
       onClose={onClose}
       tone="danger"
       icon="ban"
@@ -35,14 +34,6 @@ export function BlacklistDialog({ customer, onClose }) {
         hint="Shown to anyone who tries to sell to them."
         autoFocus
       />
-      <FormError form={form} />
-      <Button
-        title="Blacklist customer"
-        variant="danger"
-        onPress={form.submit}
-        isLoading={form.isSaving}
-      />
-      <Button title="Cancel" variant="secondary" onPress={onClose} />
-    </Dialog>
+    </FormDialog>
   );
 }

@@ -1,11 +1,9 @@
 import { linkGuarantorSchema } from '@qistwar/core/schemas/guarantor.js';
 import { useState } from 'react';
 import { isolateText } from '../../components/bidiText.js';
-import { Button } from '../../components/Button.js';
 import { BlacklistedCnicNotice } from '../../components/customers/BlacklistedCnicNotice.js';
 import { GuarantorPicker } from '../../components/customers/GuarantorPicker.js';
-import { Dialog } from '../../components/Dialog.js';
-import { FormError } from '../../components/form/FormError.js';
+import { FormDialog } from '../../components/form/FormDialog.js';
 import { TextField } from '../../components/form/TextField.js';
 import { useSchemaForm } from '../../components/form/useSchemaForm.js';
 import { Sheet } from '../../components/Sheet.js';
@@ -25,8 +23,9 @@ function RelationDialog({ customer, guarantor, onLinked, onCancel }) {
   });
 
   return (
-    <Dialog
-      isOpen
+    <FormDialog
+      form={form}
+      confirmLabel="Link guarantor"
       onClose={onCancel}
       icon="shield-checkmark-outline"
       title={`Link ${isolateText(guarantor.name)}?`}
@@ -34,10 +33,7 @@ function RelationDialog({ customer, guarantor, onLinked, onCancel }) {
     >
       <BlacklistedCnicNotice kind="guarantor" reason={guarantor.blacklistReason} />
       <TextField form={form} name="relation" label="Relation to this customer" />
-      <FormError form={form} />
-      <Button title="Link guarantor" onPress={form.submit} isLoading={form.isSaving} />
-      <Button title="Cancel" variant="secondary" onPress={onCancel} />
-    </Dialog>
+    </FormDialog>
   );
 }
 

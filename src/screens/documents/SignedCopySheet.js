@@ -1,11 +1,8 @@
 import { signAgreementSchema } from '@qistwar/core/schemas/agreement.js';
-import { Button } from '../../components/Button.js';
-import { FormError } from '../../components/form/FormError.js';
+import { FormSheet } from '../../components/form/FormSheet.js';
 import { PhotoField } from '../../components/form/PhotoField.js';
-import { requestSheetClose } from '../../components/form/requestSheetClose.js';
 import { useSchemaForm } from '../../components/form/useSchemaForm.js';
 import { Notice } from '../../components/Notice.js';
-import { Sheet } from '../../components/Sheet.js';
 import { showToast } from '../../components/showToast.js';
 import { saveChange } from '../../stores/saveChange.js';
 
@@ -20,13 +17,12 @@ export function SignedCopySheet({ agreement, onClose }) {
     },
   });
 
-  const requestClose = () => requestSheetClose(form, onClose);
-
   return (
-    <Sheet
-      isOpen
-      onClose={requestClose}
+    <FormSheet
+      form={form}
       title={agreement.signed ? 'Replace photo' : 'Mark as signed'}
+      confirmLabel="Save signed copy"
+      onClose={onClose}
     >
       <PhotoField
         form={form}
@@ -38,8 +34,6 @@ export function SignedCopySheet({ agreement, onClose }) {
       {!agreement.signed && (
         <Notice message="After this, the price, installments and guarantors cannot be changed." />
       )}
-      <FormError form={form} />
-      <Button title="Save signed copy" onPress={form.submit} isLoading={form.isSaving} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -8,12 +8,10 @@ import { Card } from '../../components/Card.js';
 import { DetailRow } from '../../components/DetailRow.js';
 import { AmountField } from '../../components/form/AmountField.js';
 import { ChoiceGroup } from '../../components/form/ChoiceGroup.js';
-import { FormError } from '../../components/form/FormError.js';
+import { FormSheet } from '../../components/form/FormSheet.js';
 import { TextField } from '../../components/form/TextField.js';
-import { requestSheetClose } from '../../components/form/requestSheetClose.js';
 import { useSchemaForm } from '../../components/form/useSchemaForm.js';
 import { ListRow } from '../../components/ListRow.js';
-import { Sheet } from '../../components/Sheet.js';
 import { showToast } from '../../components/showToast.js';
 import { saveChange } from '../../stores/saveChange.js';
 
@@ -57,23 +55,12 @@ export function ResolutionFormSheet({
     form.setValue('appliedAmount', proposeResolution(heldPayment, plan).appliedAmount);
   }
 
-  const requestClose = () => requestSheetClose(form, onClose);
-
   return (
-    <Sheet
-      isOpen
+    <FormSheet
+      form={form}
       title={`Resolve ${formatRupees(heldPayment.amount)}`}
-      onClose={requestClose}
-      footer={
-        <>
-          <FormError form={form} />
-          <Button
-            title={appliedAmount > 0 ? 'Apply payment' : 'Record as returned'}
-            onPress={form.submit}
-            isLoading={form.isSaving}
-          />
-        </>
-      }
+      confirmLabel={appliedAmount > 0 ? 'Apply payment' : 'Record as returned'}
+      onClose={onClose}
     >
       <ListRow
         icon="person-outline"
@@ -114,6 +101,6 @@ export function ResolutionFormSheet({
         />
       </Card>
       <TextField form={form} name="note" label="Note" isOptional />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -2,11 +2,10 @@ import { formatRupees, parseAmount } from '@qistwar/core/money.js';
 import { describeInstallments } from '@qistwar/core/schedule.js';
 import sumBy from 'lodash/sumBy.js';
 import { useWatch } from 'react-hook-form';
-import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { DoubleTapGuard } from '../../components/DoubleTapGuard.js';
 import { DateField } from '../../components/form/DateField.js';
-import { FormError } from '../../components/form/FormError.js';
+import { SubmitButton } from '../../components/form/SubmitButton.js';
 import { TextField } from '../../components/form/TextField.js';
 import { useDiscardGuard } from '../../components/form/useDiscardGuard.js';
 import { Notice } from '../../components/Notice.js';
@@ -47,8 +46,7 @@ export function PaymentForm({ plan, suggestedAmount, onSave }) {
 
   const footer = (
     <DoubleTapGuard className="gap-2">
-      <FormError form={form} />
-      <Button title="Save payment" onPress={form.submit} isLoading={form.isSaving} />
+      <SubmitButton form={form} title="Save payment" />
     </DoubleTapGuard>
   );
   const formPane = (

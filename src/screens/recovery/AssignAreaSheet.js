@@ -1,11 +1,9 @@
 import { formatCount } from '@qistwar/core/labels.js';
 import { areaAssignmentSchema } from '@qistwar/core/schemas/recovery.js';
-import { Button } from '../../components/Button.js';
 import { ChoiceField } from '../../components/form/ChoiceField.js';
-import { FormError } from '../../components/form/FormError.js';
+import { FormSheet } from '../../components/form/FormSheet.js';
 import { useSchemaForm } from '../../components/form/useSchemaForm.js';
 import { listAssigneeOptions } from '../../components/recovery/memberOptions.js';
-import { Sheet } from '../../components/Sheet.js';
 import { showToast } from '../../components/showToast.js';
 import { saveChange } from '../../stores/saveChange.js';
 
@@ -21,20 +19,11 @@ export function AssignAreaSheet({ area, members, onClose }) {
   });
 
   return (
-    <Sheet
-      isOpen
+    <FormSheet
+      form={form}
       title={area.name}
+      confirmLabel={`Assign ${formatCount(area.customerCount, 'customer')}`}
       onClose={onClose}
-      footer={
-        <>
-          <FormError form={form} />
-          <Button
-            title={`Assign ${formatCount(area.customerCount, 'customer')}`}
-            onPress={form.submit}
-            isLoading={form.isSaving}
-          />
-        </>
-      }
     >
       <ChoiceField
         form={form}
@@ -43,6 +32,6 @@ export function AssignAreaSheet({ area, members, onClose }) {
         hint="New customers in this area will go to the same person."
         options={listAssigneeOptions(members)}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,8 +1,7 @@
 import { MESSAGE_KINDS } from '@qistwar/core/messages/messageKinds.js';
 import { templateEntries, templatesSchema } from '@qistwar/core/schemas/message.js';
 import pick from 'lodash/pick.js';
-import { Button } from '../../components/Button.js';
-import { FormError } from '../../components/form/FormError.js';
+import { SubmitButton } from '../../components/form/SubmitButton.js';
 import { Screen } from '../../components/Screen.js';
 import { useSettingsForm } from '../../components/settings/useSettingsForm.js';
 import { useIsWide } from '../../hooks/useIsWide.js';
@@ -24,17 +23,7 @@ export function MessageTemplatesScreen() {
     <Screen
       title="WhatsApp messages"
       width="wide"
-      footer={
-        <>
-          <FormError form={form} />
-          <Button
-            title="Save"
-            onPress={form.submit}
-            isLoading={form.isSaving}
-            className={isWide && 'w-60 self-end'}
-          />
-        </>
-      }
+      footer={<SubmitButton form={form} title="Save" className={isWide && 'w-60 self-end'} />}
     >
       {Object.keys(MESSAGE_KINDS).map((kind) => (
         <TemplateEditor key={kind} form={form} kind={kind} business={business} />

@@ -1,4 +1,4 @@
-import { changePasswordSchema, MIN_PASSWORD_LENGTH } from '@qistwar/core/schemas/auth.js';
+import { changePasswordSchema } from '@qistwar/core/schemas/auth.js';
 import { Card } from '../../components/Card.js';
 import { PasswordField } from '../../components/form/PasswordField.js';
 import { useDiscardGuard } from '../../components/form/useDiscardGuard.js';
@@ -29,13 +29,7 @@ export function ChangePasswordScreen({ navigation }) {
           label="Current password"
           nextField="newPassword"
         />
-        <PasswordField
-          form={form}
-          name="newPassword"
-          label="New password"
-          isNew
-          hint={`At least ${MIN_PASSWORD_LENGTH} characters.`}
-        />
+        <PasswordField form={form} name="newPassword" label="New password" isNew />
       </Card>
       <Notice message="You stay signed in here. Your other devices are signed out." />
     </SettingsForm>

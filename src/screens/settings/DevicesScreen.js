@@ -3,13 +3,13 @@ import sortBy from 'lodash/sortBy.js';
 import { Badge } from '../../components/Badge.js';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
+import { confirmRemoval } from '../../components/confirmRemoval.js';
 import { ListRow } from '../../components/ListRow.js';
 import { Notice } from '../../components/Notice.js';
 import { PagedList } from '../../components/PagedList.js';
 import { Screen } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
 import { usePagedQuery } from '../../hooks/usePagedQuery.js';
-import { confirmRemoval } from './confirmRemoval.js';
 
 function confirmRemoteSignOut(path, title) {
   return confirmRemoval({
@@ -19,7 +19,7 @@ function confirmRemoteSignOut(path, title) {
       'Your password will be needed to sign in there again. Changes not sent yet stay there until then.',
     confirmLabel: 'Yes, sign out',
     icon: 'log-out-outline',
-    doneMessage: 'Signed out',
+    successMessage: 'Signed out',
   });
 }
 

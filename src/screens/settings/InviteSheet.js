@@ -4,13 +4,13 @@ import { ROLE_LABELS } from '@qistwar/core/labels.js';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button.js';
+import { confirmRemoval } from '../../components/confirmRemoval.js';
 import { Notice } from '../../components/Notice.js';
 import { Sheet } from '../../components/Sheet.js';
 import { Text } from '../../components/Text.js';
 import { PORTAL_URL } from '../../config/serverUrl';
 import { deliverMessage } from '../../services/messaging.js';
 import { useSessionStore } from '../../stores/sessionStore.js';
-import { confirmRemoval } from './confirmRemoval.js';
 
 const NO_SMS_NOTICE = {
   tone: 'warning',
@@ -63,7 +63,7 @@ export function InviteSheet({ invite, onClose }) {
       message: `The code ${invite.code} will stop working.`,
       confirmLabel: 'Withdraw',
       icon: 'close-circle-outline',
-      doneMessage: 'Invite withdrawn',
+      successMessage: 'Invite withdrawn',
     });
   }
 

@@ -2,14 +2,14 @@ import { formatDay, getBusinessDay } from '@qistwar/core/days.js';
 import { changeRoleSchema } from '@qistwar/core/schemas/team.js';
 import { isolateText } from '../../components/bidiText.js';
 import { Button } from '../../components/Button.js';
+import { confirmRemoval } from '../../components/confirmRemoval.js';
 import { DetailRow } from '../../components/DetailRow.js';
-import { FormError } from '../../components/form/FormError.js';
+import { SubmitButton } from '../../components/form/SubmitButton.js';
 import { useSchemaForm } from '../../components/form/useSchemaForm.js';
 import { Notice } from '../../components/Notice.js';
 import { Sheet } from '../../components/Sheet.js';
 import { showToast } from '../../components/showToast.js';
 import { saveProfileChange } from '../../stores/saveProfileChange.js';
-import { confirmRemoval } from './confirmRemoval.js';
 import { RoleField } from './RoleField.js';
 
 function MemberActions({ member, onClose }) {
@@ -26,15 +26,18 @@ function MemberActions({ member, onClose }) {
 
   function removeMember() {
     onClose();
-    confirmRemoval({
-      path,
-      title: `Remove ${isolateText(member.name)}?`,
-      message:
-        'They lose access at once, and their customers become unassigned. Their entries and cash in hand stay on record.',
-      confirmLabel: 'Remove',
-      icon: 'person-remove-outline',
-      doneMessage: 'Removed from the team',
-    });
+    confirmRemoval(
+      {
+        path,
+        title: `Remove ${isolateText(member.name)}?`,
+        message:
+          'They lose access at once, and their customers become unassigned. Their entries and cash in hand stay on record.',
+        confirmLabel: 'Remove',
+        icon: 'person-remove-outline',
+        successMessage: 'Removed from the team',
+      },
+      saveProfileChange,
+    );
   }
 
   return (
@@ -46,13 +49,7 @@ function MemberActions({ member, onClose }) {
           message="When someone stops being an owner, all open invites are withdrawn."
         />
       )}
-      <FormError form={form} />
-      <Button
-        title="Change role"
-        disabled={!form.isDirty}
-        onPress={form.submit}
-        isLoading={form.isSaving}
-      />
+      <SubmitButton form={form} title="Change role" disabled={!form.isDirty} />
       <Button variant="dangerTint" title="Remove from team" onPress={removeMember} />
     </>
   );

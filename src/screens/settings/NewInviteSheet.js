@@ -1,10 +1,7 @@
 import { createInviteSchema } from '@qistwar/core/schemas/team.js';
-import { Button } from '../../components/Button.js';
 import { EmailField } from '../../components/form/EmailField.js';
-import { FormError } from '../../components/form/FormError.js';
-import { confirmDiscard } from '../../components/form/useDiscardGuard.js';
+import { FormSheet } from '../../components/form/FormSheet.js';
 import { useSchemaForm } from '../../components/form/useSchemaForm.js';
-import { Sheet } from '../../components/Sheet.js';
 import { saveChange } from '../../stores/saveChange.js';
 import { RoleField } from './RoleField.js';
 
@@ -15,17 +12,8 @@ export function NewInviteSheet({ onCreated, onClose }) {
     onSubmit: async (body) => onCreated(await saveChange({ path: '/invites', body })),
   });
 
-  async function closeSheet() {
-    if (!form.getValues('email') || (await confirmDiscard())) onClose();
-  }
-
   return (
-    <Sheet
-      isOpen
-      title="Invite a member"
-      onClose={closeSheet}
-      footer={<Button title="Create invite" onPress={form.submit} isLoading={form.isSaving} />}
-    >
+    <FormSheet form={form} title="Invite a member" confirmLabel="Create invite" onClose={onClose}>
       <RoleField form={form} />
       <EmailField
         form={form}
@@ -35,7 +23,6 @@ export function NewInviteSheet({ onCreated, onClose }) {
         autoComplete="off"
         hint="Leave it empty to send the code by SMS or tell it in person."
       />
-      <FormError form={form} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -3,9 +3,7 @@ import { formatRupees } from '@qistwar/core/money.js';
 import { replayPlan } from '@qistwar/core/replay.js';
 import { deletePaymentSchema } from '@qistwar/core/schemas/payment.js';
 import { isolateText } from '../../../components/bidiText.js';
-import { Button } from '../../../components/Button.js';
-import { Dialog } from '../../../components/Dialog.js';
-import { FormError } from '../../../components/form/FormError.js';
+import { FormDialog } from '../../../components/form/FormDialog.js';
 import { TextField } from '../../../components/form/TextField.js';
 import { useSchemaForm } from '../../../components/form/useSchemaForm.js';
 import { showToast } from '../../../components/showToast.js';
@@ -27,8 +25,9 @@ export function DeletePaymentDialog({ plan, payment, onClose }) {
   const otherPayments = plan.payments.filter(({ id }) => id !== payment.id);
 
   return (
-    <Dialog
-      isOpen
+    <FormDialog
+      form={form}
+      confirmLabel="Delete payment"
       onClose={onClose}
       icon="trash-outline"
       tone="danger"
@@ -43,14 +42,6 @@ export function DeletePaymentDialog({ plan, payment, onClose }) {
         placeholder="Why is it being deleted?"
         autoComplete="off"
       />
-      <FormError form={form} />
-      <Button
-        title="Delete payment"
-        variant="danger"
-        onPress={form.submit}
-        isLoading={form.isSaving}
-      />
-      <Button title="Keep it" variant="secondary" onPress={onClose} />
-    </Dialog>
+    </FormDialog>
   );
 }

@@ -1,7 +1,5 @@
 import * as v from 'valibot';
-import { Button } from '../../../components/Button.js';
-import { Dialog } from '../../../components/Dialog.js';
-import { FormError } from '../../../components/form/FormError.js';
+import { FormDialog } from '../../../components/form/FormDialog.js';
 import { useSchemaForm } from '../../../components/form/useSchemaForm.js';
 import { showToast } from '../../../components/showToast.js';
 import { saveChange } from '../../../stores/saveChange.js';
@@ -9,15 +7,7 @@ import { PlanEffect, usePlanAfterEvent } from './PlanEffect.js';
 
 const NO_FIELDS_SCHEMA = v.object({});
 
-function StatusChangeDialog({
-  plan,
-  eventKind,
-  path,
-  confirmLabel,
-  successMessage,
-  onClose,
-  ...dialogProps
-}) {
+function StatusChangeDialog({ plan, eventKind, path, successMessage, onClose, ...dialogProps }) {
   const planAfter = usePlanAfterEvent(plan, eventKind);
   const form = useSchemaForm({
     schema: NO_FIELDS_SCHEMA,
@@ -28,12 +18,9 @@ function StatusChangeDialog({
     },
   });
   return (
-    <Dialog isOpen onClose={onClose} {...dialogProps}>
+    <FormDialog form={form} onClose={onClose} {...dialogProps}>
       <PlanEffect before={plan} after={planAfter} />
-      <FormError form={form} />
-      <Button title={confirmLabel} onPress={form.submit} />
-      <Button title="Cancel" variant="secondary" onPress={onClose} />
-    </Dialog>
+    </FormDialog>
   );
 }
 
