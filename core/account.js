@@ -6,6 +6,16 @@ function findEarliestDay(days) {
   return days.filter(Boolean).sort()[0] ?? null;
 }
 
+function findLastPaymentDay(plans) {
+  let lastDay = null;
+  for (const { payments } of plans) {
+    for (const { date, deletedAt } of payments) {
+      if (!deletedAt && (lastDay === null || date > lastDay)) lastDay = date;
+    }
+  }
+  return lastDay;
+}
+
 /** Returns the next day on which time alone changes the plan's status, arrears or risk points. */
 function findReviewDay(plan, today) {
   const installment = plan.installments.find(
@@ -29,6 +39,7 @@ export function replayAccount(account, today) {
     arrears: plans.reduce((sum, plan) => sum + plan.arrears, 0),
     nextDueDate: findEarliestDay(plans.map((plan) => plan.nextDueDate)),
     reviewOn: findEarliestDay(plans.map((plan) => findReviewDay(plan, today))),
+    lastPaidOn: findLastPaymentDay(plans),
     ...calculateRisk({ plans, hasGuarantor }),
   };
 }

@@ -1,3 +1,4 @@
+import groupBy from 'lodash/groupBy.js';
 import sumBy from 'lodash/sumBy.js';
 import { describeInstallment, getInstallmentTotal, summarizeInstallments } from '../schedule.js';
 
@@ -24,6 +25,21 @@ function listOwedInstallmentsPast(plan, today, day) {
 /** Returns an open plan's unpaid installments that are due on or before `lastDay`. */
 export function listOwedInstallments(plan, today, lastDay) {
   return listOwedInstallmentsPast(plan, today, lastDay).filter(({ dueDate }) => dueDate <= lastDay);
+}
+
+/** Returns `{ date, count, amount }` for each day of a range on which open `plans` owe something. */
+export function sumOwedByDay(plans, { from, to }, today) {
+  const installments = plans.flatMap((plan) =>
+    listOwedInstallments(plan, today, to).filter(({ dueDate }) => dueDate >= from),
+  );
+  const installmentsByDate = groupBy(installments, 'dueDate');
+  return Object.keys(installmentsByDate)
+    .sort()
+    .map((date) => ({
+      date,
+      count: installmentsByDate[date].length,
+      amount: sumBy(installmentsByDate[date], 'outstanding'),
+    }));
 }
 
 /** Returns `{ balance, arrears, amountDue, nextDueDate, nextDueAmount }` of an open plan. */

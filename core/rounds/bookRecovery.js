@@ -1,9 +1,8 @@
-import groupBy from 'lodash/groupBy.js';
 import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { listAccountGuarantors } from '../book/details.js';
-import { listOwedInstallments, summarizeAccount } from '../book/figures.js';
+import { listOwedInstallments, summarizeAccount, sumOwedByDay } from '../book/figures.js';
 import { takePage } from '../book/paging.js';
 import { getMonthRange } from '../days.js';
 import { hasPermission } from '../roles.js';
@@ -32,14 +31,8 @@ const selectPlans = (book, filter) => selectAccounts(book, filter).flatMap(({ pl
 
 /** GET /calendar */
 export function readBookCalendar(book, query, today) {
-  const { from, to } = getMonthRange(query.month);
-  const installments = selectPlans(book, query)
-    .flatMap((plan) => listOwedInstallments(plan, today, to))
-    .filter(({ dueDate }) => dueDate >= from);
-  const days = Object.entries(groupBy(installments, 'dueDate')).map(([date, group]) =>
-    buildCalendarDay({ date, count: group.length, amount: sumBy(group, 'outstanding') }, today),
-  );
-  return { month: query.month, days: sortBy(days, 'date') };
+  const totals = sumOwedByDay(selectPlans(book, query), getMonthRange(query.month), today);
+  return { month: query.month, days: totals.map((total) => buildCalendarDay(total, today)) };
 }
 
 /** GET /installments, by `dueDate` or `status`. */

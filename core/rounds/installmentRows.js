@@ -1,11 +1,9 @@
-import pick from 'lodash/pick.js';
 import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
-import { listOwedInstallments, summarizeAccount, summarizePlan } from '../book/figures.js';
+import { getPlanBalance, listOwedInstallments, summarizeAccount } from '../book/figures.js';
 import { getRiskBand } from '../risk.js';
+import { summarizeInstallments } from '../schedule.js';
 import { describeFollowUp } from './followUp.js';
-
-const ROW_GUARANTOR_FIELDS = ['id', 'name', 'mobile', 'relation'];
 
 /**
  * Derives what the recovery lists show of an account on `today`. The server and the offline book
@@ -29,24 +27,30 @@ const CLOSED_PLAN_FIGURES = { balance: 0, arrears: 0, amountDue: 0, overdueCount
 
 function calculatePlanFigures(plan, today) {
   if (plan.closure) return CLOSED_PLAN_FIGURES;
-  const { balance, arrears, amountDue } = summarizePlan(plan, today);
-  const overdue = listOwedInstallments(plan, today, today).filter(({ daysLate }) => daysLate > 0);
-  return { balance, arrears, amountDue, overdueCount: overdue.length };
+  const dueInstallments = listOwedInstallments(plan, today, today);
+  const { arrears, amountDue } = summarizeInstallments(dueInstallments, today);
+  const overdueCount = dueInstallments.filter(({ daysLate }) => daysLate > 0).length;
+  return { balance: getPlanBalance(plan), arrears, amountDue, overdueCount };
 }
+
+const getGuarantorContact = ({ id, name, mobile, relation }) => ({ id, name, mobile, relation });
 
 /** Returns a row of GET /installments. `dayTotal` is what all the account's plans owe for that day. */
 export function buildInstallmentRow({ account, plan, installment }, today) {
   const sameDayInstallments = account.plans
     .flatMap((openPlan) => listOwedInstallments(openPlan, today, installment.dueDate))
     .filter(({ dueDate }) => dueDate === installment.dueDate);
+  const { customer, lastRemindedAt, lastVisit, promise } = account;
+  const { productName, months } = plan;
   return {
-    ...installment,
     dayTotal: sumBy(sameDayInstallments, 'outstanding'),
-    plan: { ...pick(plan, 'productName', 'months'), ...calculatePlanFigures(plan, today) },
-    guarantors: sortBy(account.guarantors, 'name', 'id').map((guarantor) =>
-      pick(guarantor, ROW_GUARANTOR_FIELDS),
-    ),
-    ...pick(account, 'customer', 'lastRemindedAt', 'lastVisit', 'promise'),
+    plan: { productName, months, ...calculatePlanFigures(plan, today) },
+    guarantors: sortBy(account.guarantors, 'name', 'id').map(getGuarantorContact),
+    customer,
+    lastRemindedAt,
+    lastVisit,
+    promise,
+    ...installment,
   };
 }
 

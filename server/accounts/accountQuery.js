@@ -1,4 +1,4 @@
-import { selectFields } from '../database/rows.js';
+import { selectArray, selectFields, selectObject } from '../database/rows.js';
 
 export const PERSON_FIELDS = [
   'id',
@@ -85,14 +85,18 @@ const STORED_PLAN_FIELDS = [
   'closureKind',
   'closedOn',
 ];
-const STORED_ACCOUNT_FIELDS = ['balance', 'arrears', 'riskScore', 'nextDueDate', 'reviewOn'];
+const STORED_ACCOUNT_FIELDS = [
+  'balance',
+  'arrears',
+  'riskScore',
+  'nextDueDate',
+  'reviewOn',
+  'lastPaidOn',
+];
 
 /** A customer's columns, for a query on `customers c` that left-joins `blacklist_entries b`. */
 export const CUSTOMER_COLUMNS = `${selectFields('c', CUSTOMER_FIELDS)},
   b.reason IS NOT NULL AS blacklisted, b.reason AS "blacklistReason"`;
-
-const selectObject = (columns) => `(SELECT row_to_json(item) FROM (SELECT ${columns}) item)`;
-const selectArray = (query) => `(SELECT coalesce(json_agg(item), '[]') FROM (${query}) item)`;
 
 const PAYMENTS = `
   SELECT ${selectFields('y', PAYMENT_FIELDS)} FROM payments y

@@ -5,8 +5,15 @@ import { PLAN_FIELDS } from './accountQuery.js';
 
 // Each function maps the result of a core replay to the columns that store it.
 
-export function getAccountFigures({ balance, arrears, riskScore, nextDueDate, reviewOn }) {
-  return { balance, arrears, riskScore, nextDueDate, reviewOn };
+export function getAccountFigures({
+  balance,
+  arrears,
+  riskScore,
+  nextDueDate,
+  reviewOn,
+  lastPaidOn,
+}) {
+  return { balance, arrears, riskScore, nextDueDate, reviewOn, lastPaidOn };
 }
 
 export function getPlanFigures({ status, paidAmount, balance, forgivenAmount, closure }) {

@@ -4,7 +4,8 @@ import { prepareStatement } from '../database/query.js';
 import { getAccountFigures, getInstallmentFigures, getPlanFigures } from './accountRows.js';
 
 const UPDATE_ACCOUNT = prepareStatement(`
-  UPDATE accounts SET balance = $3, arrears = $4, risk_score = $5, next_due_date = $6, review_on = $7
+  UPDATE accounts SET balance = $3, arrears = $4, risk_score = $5, next_due_date = $6,
+                      review_on = $7, last_paid_on = $8
   WHERE business_id = $1 AND customer_id = $2`);
 
 const UPDATE_PLAN = prepareStatement(`

@@ -9,17 +9,21 @@ const ASSIGN_ENTRIES_BY_CNIC = `
   WHERE c.business_id = $1 AND c.id = ANY($2)
     AND b.business_id = $1 AND b.cnic = c.cnic AND b.customer_id <> c.id`;
 
-const FILL_ENTRY_CNICS = `
-  UPDATE blacklist_entries b SET cnic = c.cnic FROM customers c
+const COPY_NAMES_AND_CNICS = `
+  UPDATE blacklist_entries b SET name = c.name, cnic = coalesce(b.cnic, c.cnic) FROM customers c
   WHERE c.business_id = $1 AND c.id = ANY($2)
-    AND b.business_id = $1 AND b.customer_id = c.id AND b.cnic IS NULL`;
+    AND b.business_id = $1 AND b.customer_id = c.id`;
 
 /**
- * Call after giving customers a CNIC. Each takes over the entry that a deleted customer left under
- * that CNIC, unless they have an entry of their own, which then records the CNIC.
+ * Call after setting customers' names or CNICs. Each takes over the entry that a deleted customer
+ * left under that CNIC, unless they have an entry of their own. Their entry then records both.
  */
 export function linkBlacklistEntries(db, businessId, customerIds) {
-  for (const statement of [DELETE_SUPERSEDED_ENTRIES, ASSIGN_ENTRIES_BY_CNIC, FILL_ENTRY_CNICS]) {
+  for (const statement of [
+    DELETE_SUPERSEDED_ENTRIES,
+    ASSIGN_ENTRIES_BY_CNIC,
+    COPY_NAMES_AND_CNICS,
+  ]) {
     db.defer(db.query(statement, [businessId, customerIds]));
   }
 }

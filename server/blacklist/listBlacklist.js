@@ -7,11 +7,11 @@ export async function listBlacklist({ pool, businessId, query }) {
   const conditions = ['b.business_id = $1'];
   if (query.cursor) {
     const keys = decodeCursor(query.cursor, ['text', 'uuid']);
-    conditions.push(`(coalesce(c.name, b.name), b.customer_id) > (${keys.map(bind)})`);
+    conditions.push(`(b.name, b.customer_id) > (${keys.map(bind)})`);
   }
   const rows = await queryRows(
     pool,
-    `SELECT b.customer_id, coalesce(c.name, b.name) AS name, b.cnic, c.mobile, b.reason,
+    `SELECT b.customer_id, b.name, b.cnic, c.mobile, b.reason,
             coalesce(a.balance, 0) AS balance, c.id IS NULL AS is_deleted,
             m.name AS created_by_name, b.created_at
      FROM blacklist_entries b
@@ -19,7 +19,7 @@ export async function listBlacklist({ pool, businessId, query }) {
      LEFT JOIN customers c ON c.business_id = b.business_id AND c.id = b.customer_id
      LEFT JOIN accounts a ON a.business_id = b.business_id AND a.customer_id = b.customer_id
      WHERE ${conditions.join(' AND ')}
-     ORDER BY coalesce(c.name, b.name), b.customer_id LIMIT ${bind(query.limit + 1)}`,
+     ORDER BY b.name, b.customer_id LIMIT ${bind(query.limit + 1)}`,
     values,
   );
   return buildPage(rows, query.limit, (row) => [row.name, row.customerId]);

@@ -2,6 +2,7 @@ import { RISK_BAND_RANGES } from '@qistwar/core/risk.js';
 import { normalizeIdentifier } from '@qistwar/core/search.js';
 import { CUSTOMER_COLUMNS } from '../accounts/accountQuery.js';
 import { prepareStatement, queryRow, queryRows } from '../database/query.js';
+import { selectFields } from '../database/rows.js';
 import { searchPeople } from '../people/searchPeople.js';
 import { selectRecordCount } from '../totals/totalTables.js';
 import { presentCustomer } from './presentCustomer.js';
@@ -40,7 +41,7 @@ export async function listCustomers(context) {
   return searchPeople(context, {
     table: 'customers',
     alias: 'c',
-    columns: `${CUSTOMER_COLUMNS}, a.balance, a.arrears, a.next_due_date, a.risk_score`,
+    columns: `${CUSTOMER_COLUMNS}, ${selectFields('a', ['balance', 'arrears', 'nextDueDate', 'riskScore'])}`,
     // LIMIT 1 makes it a lookup by key. As a plain join, it reads the whole blacklist.
     joins: `JOIN accounts a ON a.business_id = $1 AND a.customer_id = c.id
             LEFT JOIN LATERAL (${SELECT_BLACKLIST_ENTRY} LIMIT 1) b ON true`,

@@ -81,7 +81,7 @@ export function updateCustomer(context) {
 
       Object.assign(account.customer, changes);
       db.defer(updateRow(db, 'customers', { businessId, id }, { ...changes, updatedAt: now }));
-      if (changesCnic) linkBlacklistEntries(db, businessId, [id]);
+      if (changesCnic || account.customer.blacklisted) linkBlacklistEntries(db, businessId, [id]);
       await saveSearchText(db, businessId, account);
       return {
         record: await readCustomer(db, context, id),

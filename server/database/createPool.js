@@ -9,6 +9,8 @@ const KEEPALIVE_DELAY_MS = 10_000;
 const SESSION_SETTINGS = [
   // Compiling a query takes longer than running any of ours.
   'jit=off',
+  // Starting a parallel worker takes longer than reading a page of any list.
+  'max_parallel_workers_per_gather=0',
   // A machine that loses power closes no socket. With the system's defaults, its open transactions
   // would keep their accounts locked for two hours.
   'tcp_keepalives_idle=10s',

@@ -44,3 +44,10 @@ export function updateRow(db, table, { businessId, id }, changes) {
 export function selectFields(alias, keys) {
   return keys.map((key) => `${alias}.${convertToSnakeCase(key)} AS "${key}"`).join(', ');
 }
+
+/** Returns SQL for a JSON object of `columns`. */
+export const selectObject = (columns) => `(SELECT row_to_json(item) FROM (SELECT ${columns}) item)`;
+
+/** Returns SQL for a JSON array of the rows of `query`. */
+export const selectArray = (query) =>
+  `(SELECT coalesce(json_agg(item), '[]') FROM (${query}) item)`;

@@ -1,7 +1,7 @@
 import { presentPerson } from '../people/personFields.js';
 
 export function presentGuarantor(guarantor, member) {
-  return { ...presentPerson(guarantor, member), blacklisted: guarantor.blacklistReason !== null };
+  return { blacklisted: guarantor.blacklistReason !== null, ...presentPerson(guarantor, member) };
 }
 
 /** Returns the guarantors behind `links`, each with the relation that its link holds. */

@@ -51,7 +51,7 @@ export function listGuarantors(context) {
   return searchPeople(context, {
     table: 'guarantors',
     alias: 'g',
-    columns: `${GUARANTOR_COLUMNS}, b.reason AS blacklist_reason`,
+    columns: `${GUARANTOR_COLUMNS}, b.reason AS "blacklistReason"`,
     joins: 'LEFT JOIN blacklist_entries b ON b.business_id = $1 AND b.cnic = g.cnic',
     presentRow: (guarantor) => presentGuarantor(guarantor, context.member),
   });

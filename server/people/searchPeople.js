@@ -1,42 +1,70 @@
-import { getNamePrefix } from '@qistwar/core/search.js';
+import { getNamePrefix, parseSearchQuery } from '@qistwar/core/search.js';
 import { buildPage, decodeCursor } from '../database/paging.js';
 import { createParameters, queryRows } from '../database/query.js';
-import { buildSearchConditions } from '../database/searchConditions.js';
+import { selectObject } from '../database/rows.js';
+import { buildCandidateCondition, buildTermCondition } from './searchConditions.js';
+
+// Up to this many candidates are sorted. More are frequent enough to fill a page in name order.
+export const MAX_SORTED_CANDIDATES = 1000;
+const HAS_FEW_CANDIDATES = `(SELECT count(*) <= ${MAX_SORTED_CANDIDATES} FROM candidates)`;
+const LAST_RANK = 2;
 
 /**
- * Returns a function that builds the SQL condition of each rank. A person has the first rank that
+ * Returns `{ rank, conditions }` for each rank from the cursor on. A person has the first rank that
  * fits. Names that start with the query are one range of the name index, so a common first name
  * fills a page without a scan through the names before it.
  */
-function listRankConditions(query, { alias, firstIds = [] }) {
-  const namePrefix = getNamePrefix(query.q);
-  return [
-    firstIds.length > 0 && ((bind) => `${alias}.id = ANY(${bind(firstIds)})`),
-    namePrefix && ((bind) => `starts_with(${alias}.sort_name, ${bind(namePrefix)})`),
-    () => 'true',
+function listRanks({ q, cursor }, firstIds, bind) {
+  const [cursorRank = 0, ...cursorKeys] = cursor
+    ? decodeCursor(cursor, ['integer', 'text', 'uuid'])
+    : [];
+  const namePrefix = getNamePrefix(q);
+  const ownConditions = [
+    firstIds.length > 0 && `id = ANY(${bind(firstIds)})`,
+    namePrefix && `starts_with(sort_name, ${bind(namePrefix)})`,
+    'true',
   ];
+  return ownConditions.flatMap((ownCondition, rank) => {
+    if (!ownCondition || rank < Math.min(cursorRank, LAST_RANK)) return [];
+    const earlierConditions = ownConditions.slice(0, rank).filter(Boolean);
+    const conditions = [ownCondition, ...earlierConditions.map((condition) => `NOT ${condition}`)];
+    if (cursor && rank === cursorRank) {
+      conditions.push(`(sort_name, id) > (${cursorKeys.map(bind)})`);
+    }
+    return { rank, conditions };
+  });
 }
 
-function selectRows({ pool, businessId, query }, search, { rankConditions, rank, afterKeys }) {
-  const { table, alias, columns, joins, buildConditions } = search;
-  const { values, bind } = createParameters(businessId);
-  const earlierRankConditions = rankConditions.slice(0, rank).filter(Boolean);
-  const conditions = [
-    `${alias}.business_id = $1`,
-    ...buildSearchConditions(`${alias}.search_text`, query.q, bind),
+/** PostgreSQL runs the parts of the union in order, and stops once the page is full. */
+function buildPageSelect(query, { table, alias, buildConditions, firstIds = [] }, bind) {
+  const terms = parseSearchQuery(query.q ?? '');
+  const limit = bind(query.limit + 1);
+  const filters = [
+    'business_id = $1',
+    ...terms.map((term) => buildTermCondition(term, bind)),
     ...(buildConditions?.(bind) ?? []),
-    ...earlierRankConditions.map((buildCondition) => `NOT ${buildCondition(bind)}`),
-    rankConditions[rank](bind),
   ];
-  if (afterKeys) conditions.push(`(${alias}.sort_name, ${alias}.id) > (${afterKeys.map(bind)})`);
-  return queryRows(
-    pool,
-    `SELECT ${columns}, ${alias}.sort_name, ${rank} AS rank FROM (
-       SELECT * FROM ${table} ${alias} WHERE ${conditions.join(' AND ')}
-       ORDER BY sort_name, id LIMIT ${bind(query.limit + 1)}
-     ) ${alias} ${joins} ORDER BY ${alias}.sort_name, ${alias}.id`,
-    values,
-  );
+  const buildRankSelect = ({ rank, conditions }, source = table, sourceCondition = 'true') => `(
+    SELECT ${rank} AS rank, * FROM ${source} ${alias}
+    WHERE ${[...filters, ...conditions, sourceCondition].join(' AND ')}
+    ORDER BY sort_name, id LIMIT ${limit})`;
+  const buildUnion = (selects) =>
+    `SELECT * FROM (${selects.join(' UNION ALL ')}) ranked LIMIT ${limit}`;
+
+  const ranks = listRanks(query, firstIds, bind);
+  const lastRank = ranks.pop();
+  const earlierSelects = ranks.map((rank) => buildRankSelect(rank));
+  const candidateCondition = buildCandidateCondition(terms, bind);
+  if (!candidateCondition) return buildUnion([...earlierSelects, buildRankSelect(lastRank)]);
+  return `
+    WITH candidates AS (
+      SELECT * FROM ${table} WHERE business_id = $1 AND ${candidateCondition}
+      LIMIT ${MAX_SORTED_CANDIDATES + 1})
+    ${buildUnion([
+      ...earlierSelects,
+      buildRankSelect(lastRank, 'candidates', HAS_FEW_CANDIDATES),
+      buildRankSelect(lastRank, table, `NOT ${HAS_FEW_CANDIDATES}`),
+    ])}`;
 }
 
 /**
@@ -46,22 +74,20 @@ function selectRows({ pool, businessId, query }, search, { rankConditions, rank,
  * @param search `{ table, alias, columns, joins, presentRow, buildConditions?, firstIds? }`. `joins`
  *   apply to the page's rows only, and `buildConditions(bind)` returns further filters on `table`.
  */
-export async function searchPeople(context, search) {
-  const { cursor, limit } = context.query;
-  const [cursorRank, ...cursorKeys] = cursor
-    ? decodeCursor(cursor, ['integer', 'text', 'uuid'])
-    : [];
-  const rankConditions = listRankConditions(context.query, search);
-  const rows = [];
-  for (let rank = 0; rank < rankConditions.length && rows.length <= limit; rank += 1) {
-    if (!rankConditions[rank] || rank < cursorRank) continue;
-    const afterKeys = rank === cursorRank ? cursorKeys : null;
-    rows.push(...(await selectRows(context, search, { rankConditions, rank, afterKeys })));
-  }
+export async function searchPeople({ pool, businessId, query }, search) {
+  const { alias, columns, joins, presentRow } = search;
+  const { values, bind } = createParameters(businessId);
+  const rows = await queryRows(
+    pool,
+    `SELECT rank, sort_name, ${selectObject(columns)} AS person
+     FROM (${buildPageSelect(query, search, bind)}) ${alias} ${joins}
+     ORDER BY rank, sort_name, ${alias}.id`,
+    values,
+  );
   return buildPage(
     rows,
-    limit,
-    (row) => [row.rank, row.sortName, row.id],
-    ({ rank: _rank, sortName: _sortName, ...row }) => search.presentRow(row),
+    query.limit,
+    ({ rank, sortName, person }) => [rank, sortName, person.id],
+    ({ person }) => presentRow(person),
   );
 }

@@ -4,48 +4,48 @@ import {
   PROMISE_FIELDS,
   RECENT_PAYMENT_FIELDS,
 } from '@qistwar/core/rounds/followUp.js';
-import pickBy from 'lodash/pickBy.js';
-import { prepareStatement, queryRows } from '../database/query.js';
-import { selectFields } from '../database/rows.js';
+import pg from 'pg';
+import { selectFields, selectObject } from '../database/rows.js';
 
-const SELECT_FOLLOW_UPS = prepareStatement(`
-  SELECT c.id AS customer_id, reminder.sent_at AS last_reminded_at,
-         to_json(visit) AS last_visit, to_json(promise) AS promise, recent.payments
-  FROM unnest($2::uuid[]) c (id)
-  LEFT JOIN LATERAL (
-    SELECT to_json(r.sent_at) AS sent_at FROM reminders r
-    WHERE r.business_id = $1 AND r.customer_id = c.id AND r.kind = ANY($4)
-    ORDER BY r.sent_at DESC LIMIT 1
-  ) reminder ON true
-  LEFT JOIN LATERAL (
-    SELECT ${selectFields('v', LAST_VISIT_FIELDS)} FROM visits v
-    WHERE v.business_id = $1 AND v.customer_id = c.id
-    ORDER BY v.visited_at DESC, v.entry_number DESC LIMIT 1
-  ) visit ON true
-  LEFT JOIN LATERAL (
-    SELECT ${selectFields('v', PROMISE_FIELDS)} FROM visits v
-    WHERE v.business_id = $1 AND v.customer_id = c.id AND v.outcome = 'promised'
-    ORDER BY v.visited_at DESC, v.entry_number DESC LIMIT 1
-  ) promise ON true
-  CROSS JOIN LATERAL (
-    SELECT json_agg(payment) AS payments FROM plans p
-    CROSS JOIN LATERAL (
-      SELECT ${selectFields('y', RECENT_PAYMENT_FIELDS)} FROM payments y
-      WHERE y.business_id = $1 AND y.plan_id = p.id AND y.deleted_at IS NULL
-      -- OFFSET 0 keeps the date condition out, or the planner may read the whole shop's day.
-      OFFSET 0
-    ) payment
-    WHERE p.business_id = $1 AND p.customer_id = c.id
-      AND payment.date >= least($3::date, (promise."visitedAt" AT TIME ZONE 'Asia/Karachi')::date)
-  ) recent`);
+const LAST_REMINDER_TIME = `
+  SELECT r.sent_at FROM reminders r
+  WHERE r.business_id = $1 AND r.customer_id = c.id
+    AND r.kind IN (${CUSTOMER_REMINDER_KINDS.map(pg.escapeLiteral)})
+  ORDER BY r.sent_at DESC LIMIT 1`;
 
-/** Returns the follow-up (see core/rounds/followUp.js) of each of these customers who has one. */
-export async function loadFollowUpsByCustomerId(db, businessId, customerIds, today) {
-  const values = [businessId, customerIds, today, CUSTOMER_REMINDER_KINDS];
-  const followUpsByCustomerId = {};
-  for (const { customerId, ...columns } of await queryRows(db, SELECT_FOLLOW_UPS, values)) {
-    const followUp = pickBy(columns);
-    if (Object.keys(followUp).length > 0) followUpsByCustomerId[customerId] = followUp;
-  }
-  return followUpsByCustomerId;
+const selectLastVisit = (fields, condition) => `
+  SELECT ${selectFields('v', fields)} FROM visits v
+  WHERE v.business_id = $1 AND v.customer_id = c.id AND ${condition}
+  ORDER BY v.visited_at DESC, v.entry_number DESC LIMIT 1`;
+
+const FIRST_PAYMENT_DAY = `least($3::date, (promise."visitedAt" AT TIME ZONE 'Asia/Karachi')::date)`;
+
+const RECENT_PAYMENTS = `
+  SELECT json_agg(payment) FROM plans p, LATERAL (
+    SELECT ${selectFields('y', RECENT_PAYMENT_FIELDS)} FROM payments y
+    WHERE y.business_id = $1 AND y.plan_id = p.id AND y.deleted_at IS NULL
+    -- OFFSET 0 keeps the date condition out, or the planner may read the whole shop's day.
+    OFFSET 0
+  ) payment
+  WHERE p.business_id = $1 AND p.customer_id = c.id AND p.paid_amount > 0
+    AND payment.date >= ${FIRST_PAYMENT_DAY} AND a.last_paid_on >= ${FIRST_PAYMENT_DAY}`;
+
+/** The customers $2 of business $1 as `c`, with their accounts as `a`. LIMIT keeps it a key lookup. */
+export const CUSTOMERS_WITH_ACCOUNTS = `
+  customers c, LATERAL (SELECT * FROM accounts WHERE business_id = $1 AND customer_id = c.id LIMIT 1) a
+  WHERE c.business_id = $1 AND c.id = ANY($2)`;
+
+/** A column for a query on CUSTOMERS_WITH_ACCOUNTS: the input of buildFollowUp on day $3. */
+export const FOLLOW_UP_COLUMN = `(
+  SELECT ${selectObject(`
+    (${LAST_REMINDER_TIME}) AS "lastRemindedAt", visit AS "lastVisit", promise,
+    (${RECENT_PAYMENTS}) AS payments`)}
+  FROM (SELECT) one_row
+  LEFT JOIN (${selectLastVisit(LAST_VISIT_FIELDS, 'true')}) visit ON true
+  LEFT JOIN (${selectLastVisit(PROMISE_FIELDS, "v.outcome = 'promised'")}) promise ON true)`;
+
+/** Returns a follow-up (see core/rounds/followUp.js), or undefined if all its fields are null. */
+export function buildFollowUp(fields) {
+  const entries = Object.entries(fields).filter(([, value]) => value !== null);
+  return entries.length > 0 ? Object.fromEntries(entries) : undefined;
 }

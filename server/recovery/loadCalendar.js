@@ -1,31 +1,48 @@
 import { getMonthRange } from '@qistwar/core/days.js';
 import { buildCalendarDay } from '@qistwar/core/rounds/calendar.js';
+import { sumOwedByDay } from '@qistwar/core/book/figures.js';
 import { createParameters, queryRows } from '../database/query.js';
-import { buildUnpaidSelect } from './recoveryFilter.js';
+import { buildOpenPlansSelect, buildUnpaidScan, selectsManyCustomers } from './recoveryFilter.js';
 
 const SELECT_SHOP_DAYS = `
   SELECT due_date AS date, sum(unpaid_count) AS count, sum(outstanding) AS amount FROM due_totals
   WHERE business_id = $1 AND due_date BETWEEN $2 AND $3
   GROUP BY due_date HAVING sum(unpaid_count) > 0 ORDER BY due_date`;
 
-async function selectFilteredDays(context, { from, to }) {
-  const { pool, businessId } = context;
+function sumInstallmentRows({ pool, businessId, query }, { from, to }) {
   const { values, bind } = createParameters(businessId, from, to);
-  const unpaidSelect = await buildUnpaidSelect(pool, context, { lastDueDate: to, bind });
   return queryRows(
     pool,
-    `SELECT due_date AS date, count(*), sum(outstanding) AS amount FROM (${unpaidSelect}) i
+    `SELECT due_date AS date, count(*), sum(outstanding) AS amount
+     FROM (${buildUnpaidScan(query, bind)}) i
      WHERE due_date BETWEEN $2 AND $3 GROUP BY due_date ORDER BY due_date`,
     values,
   );
 }
 
+/** Deriving a plan's installments from its terms is quicker than looking them up. */
+async function sumPlanSchedules({ pool, businessId, today, query }, range) {
+  const { values, bind } = createParameters(businessId);
+  const plans = await queryRows(
+    pool,
+    `SELECT advance, total_payable, months, installment_amount, first_due_date, due_day, paid_amount
+     FROM (${buildOpenPlansSelect(query, { lastDueDate: range.to, bind })}) p`,
+    values,
+  );
+  return sumOwedByDay(plans, range, today);
+}
+
+async function loadDayTotals(context, range) {
+  const { pool, businessId, query } = context;
+  if (!query.area && !query.memberId) {
+    return queryRows(pool, SELECT_SHOP_DAYS, [businessId, range.from, range.to]);
+  }
+  const isManyCustomers = await selectsManyCustomers(pool, context);
+  return isManyCustomers ? sumInstallmentRows(context, range) : sumPlanSchedules(context, range);
+}
+
 export async function loadCalendar(context) {
-  const { pool, businessId, today, query } = context;
-  const range = getMonthRange(query.month);
-  const totals =
-    query.area || query.memberId
-      ? await selectFilteredDays(context, range)
-      : await queryRows(pool, SELECT_SHOP_DAYS, [businessId, range.from, range.to]);
+  const { today, query } = context;
+  const totals = await loadDayTotals(context, getMonthRange(query.month));
   return { month: query.month, days: totals.map((total) => buildCalendarDay(total, today)) };
 }

@@ -1,7 +1,7 @@
 import { describeRecoveryAccount } from '@qistwar/core/rounds/installmentRows.js';
 import { prepareStatement, queryRows } from '../database/query.js';
-import { selectFields } from '../database/rows.js';
-import { loadFollowUpsByCustomerId } from './followUps.js';
+import { selectArray, selectFields, selectObject } from '../database/rows.js';
+import { buildFollowUp, CUSTOMERS_WITH_ACCOUNTS, FOLLOW_UP_COLUMN } from './followUps.js';
 
 const SCHEDULE_FIELDS = [
   'id',
@@ -15,40 +15,39 @@ const SCHEDULE_FIELDS = [
   'paidAmount',
 ];
 
+const OPEN_PLANS = `
+  SELECT ${selectFields('p', SCHEDULE_FIELDS)} FROM plans p
+  WHERE p.business_id = $1 AND p.customer_id = c.id AND p.balance > 0 ORDER BY p.entry_number`;
+
+const GUARANTORS = `
+  SELECT g.id, g.name, g.mobile, coalesce(link.relation, g.relation) AS relation FROM (
+    SELECT DISTINCT ON (guarantor_id) * FROM (
+      SELECT guarantor_id, relation FROM customer_guarantors
+      WHERE business_id = $1 AND customer_id = c.id
+      UNION ALL
+      SELECT guarantor_id, relation FROM plan_guarantors
+      WHERE business_id = $1 AND plan_id = ANY(open_plans.ids)
+    ) links ORDER BY guarantor_id, relation
+  ) link, LATERAL (SELECT * FROM guarantors WHERE business_id = $1 AND id = guarantor_id LIMIT 1) g`;
+
 // Related rows are subqueries by key: given a join, the planner may scan the whole shop instead.
 const SELECT_RECOVERY_ACCOUNTS = prepareStatement(`
-  SELECT c.id, c.name, c.mobile, c.alt_phone, c.address, c.area, c.assigned_member_id,
-    (SELECT a.risk_score FROM accounts a WHERE a.business_id = $1 AND a.customer_id = c.id),
+  SELECT c.id, c.name, c.mobile, c.alt_phone, c.address, c.area, c.assigned_member_id, a.risk_score,
     EXISTS (SELECT FROM blacklist_entries b WHERE b.business_id = $1 AND b.customer_id = c.id)
       AS blacklisted,
-    (SELECT coalesce(json_agg(plan), '[]') FROM (
-      SELECT ${selectFields('p', SCHEDULE_FIELDS)} FROM plans p
-      WHERE p.business_id = $1 AND p.customer_id = c.id AND p.balance > 0
-      ORDER BY p.entry_number
-    ) plan) AS plans,
-    (SELECT coalesce(json_agg(guarantor), '[]') FROM (
-      SELECT DISTINCT ON (g.id) g.id, g.name, g.mobile, coalesce(link.relation, g.relation) AS relation
-      FROM (
-        SELECT l.guarantor_id, l.relation FROM customer_guarantors l
-        WHERE l.business_id = $1 AND l.customer_id = c.id
-        UNION ALL
-        SELECT l.guarantor_id, l.relation FROM plans p
-        JOIN plan_guarantors l ON l.business_id = $1 AND l.plan_id = p.id
-        WHERE p.business_id = $1 AND p.customer_id = c.id AND p.balance > 0
-      ) link
-      JOIN guarantors g ON g.business_id = $1 AND g.id = link.guarantor_id
-      ORDER BY g.id, link.relation
-    ) guarantor) AS guarantors
-  FROM customers c WHERE c.business_id = $1 AND c.id = ANY($2)`);
+    (SELECT ${selectObject(`open_plans.plans, ${selectArray(GUARANTORS)} AS guarantors`)} FROM (
+       SELECT coalesce(json_agg(plan), '[]') AS plans, array_agg(id) AS ids FROM (${OPEN_PLANS}) plan
+     ) open_plans) AS debts,
+    ${FOLLOW_UP_COLUMN} AS follow_up
+  FROM ${CUSTOMERS_WITH_ACCOUNTS}`);
 
 /** Returns the result of core's describeRecoveryAccount for each of these customers that exists. */
 export async function loadRecoveryAccounts(db, { businessId, today }, customerIds) {
-  const [rows, followUpsByCustomerId] = await Promise.all([
-    queryRows(db, SELECT_RECOVERY_ACCOUNTS, [businessId, customerIds]),
-    loadFollowUpsByCustomerId(db, businessId, customerIds, today),
-  ]);
-  return rows.map(({ plans, guarantors, ...customer }) => {
-    const followUp = followUpsByCustomerId[customer.id];
-    return describeRecoveryAccount({ customer, plans, guarantors, followUp }, today);
-  });
+  const rows = await queryRows(db, SELECT_RECOVERY_ACCOUNTS, [businessId, customerIds, today]);
+  return rows.map((row) =>
+    describeRecoveryAccount(
+      { customer: row, followUp: buildFollowUp(row.followUp), ...row.debts },
+      today,
+    ),
+  );
 }

@@ -17,11 +17,30 @@ const SELECT_UNPAID = `
   SELECT due_date, plan_id, seq, outstanding FROM installments
   WHERE business_id = $1 AND outstanding > 0`;
 
-async function selectsManyCustomers(db, { businessId, query }) {
+export async function selectsManyCustomers(db, { businessId, query }) {
   const { values, bind } = createParameters(businessId);
   const statement = `SELECT FROM customers c WHERE ${buildCustomerCondition(query, bind)}
                      OFFSET ${MAX_CUSTOMERS_FOR_LOOKUPS} LIMIT 1`;
   return Boolean(await queryRow(db, statement, values));
+}
+
+/** For many customers: SQL that reads the shop's unpaid installments and keeps those of `query`. */
+export function buildUnpaidScan(query, bind) {
+  return `${SELECT_UNPAID} AND plan_id IN (
+    SELECT p.id FROM customers c JOIN plans p ON p.business_id = $1 AND p.customer_id = c.id
+    WHERE ${buildCustomerCondition(query, bind)})`;
+}
+
+/** For few customers: SQL for the open plans of those who owe something by `lastDueDate`. */
+export function buildOpenPlansSelect(query, { lastDueDate, bind }) {
+  // OFFSET 0 makes the planner start from the customers and look up each one's rows.
+  return `
+    SELECT p.* FROM customers c,
+      LATERAL (SELECT * FROM plans
+               WHERE business_id = $1 AND customer_id = c.id AND balance > 0 OFFSET 0) p
+    WHERE ${buildCustomerCondition(query, bind)}
+      AND (SELECT next_due_date FROM accounts WHERE business_id = $1 AND customer_id = c.id)
+          <= ${bind(lastDueDate ?? 'infinity')}`;
 }
 
 /**
@@ -31,19 +50,8 @@ async function selectsManyCustomers(db, { businessId, query }) {
 export async function buildUnpaidSelect(db, context, { lastDueDate, bind }) {
   const { query } = context;
   if (!query.area && !query.memberId) return SELECT_UNPAID;
-  const customerCondition = buildCustomerCondition(query, bind);
-  if (await selectsManyCustomers(db, context)) {
-    return `${SELECT_UNPAID} AND plan_id IN (
-      SELECT p.id FROM customers c JOIN plans p ON p.business_id = $1 AND p.customer_id = c.id
-      WHERE ${customerCondition})`;
-  }
-  // OFFSET 0 makes the planner start from the customers and look up each one's rows.
+  if (await selectsManyCustomers(db, context)) return buildUnpaidScan(query, bind);
   return `
-    SELECT unpaid.* FROM customers c,
-      LATERAL (SELECT id FROM plans
-               WHERE business_id = $1 AND customer_id = c.id AND balance > 0 OFFSET 0) p,
-      LATERAL (${SELECT_UNPAID} AND plan_id = p.id OFFSET 0) unpaid
-    WHERE ${customerCondition}
-      AND (SELECT next_due_date FROM accounts WHERE business_id = $1 AND customer_id = c.id)
-          <= ${bind(lastDueDate ?? 'infinity')}`;
+    SELECT unpaid.* FROM (${buildOpenPlansSelect(query, { lastDueDate, bind })}) p,
+      LATERAL (${SELECT_UNPAID} AND plan_id = p.id OFFSET 0) unpaid`;
 }

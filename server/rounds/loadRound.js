@@ -21,8 +21,7 @@ const CANDIDATE_CONDITIONS = [
     SELECT customer_id FROM visits
     WHERE business_id = $1 AND visited_at >= ${bind(getDayStart(today))}
     UNION ALL
-    SELECT (SELECT customer_id FROM plans WHERE business_id = $1 AND id = y.plan_id)
-    FROM payments y WHERE y.business_id = $1 AND y.date = ${bind(today)})`,
+    SELECT customer_id FROM accounts WHERE business_id = $1 AND last_paid_on = ${bind(today)})`,
 ];
 
 async function selectCandidateIds(db, { businessId, today, query }, buildCondition) {

@@ -3,7 +3,7 @@ import groupBy from 'lodash/groupBy.js';
 import without from 'lodash/without.js';
 import { prepareStatement, queryRows } from '../database/query.js';
 import { selectFields } from '../database/rows.js';
-import { loadFollowUpsByCustomerId } from '../recovery/followUps.js';
+import { buildFollowUp, CUSTOMERS_WITH_ACCOUNTS, FOLLOW_UP_COLUMN } from '../recovery/followUps.js';
 
 const CUSTOMER_TABLE_FIELDS = without(BOOK_CUSTOMER_FIELDS, 'riskScore', 'blacklistReason');
 const PLAN_TABLE_FIELDS = without(BOOK_PLAN_FIELDS, 'guarantors', 'agreementNumber');
@@ -15,13 +15,13 @@ const GUARANTOR_CONTACT = `(
 
 // Each related row is a subquery by key, whose plan does not depend on the table's statistics.
 const SELECT_CUSTOMERS = prepareStatement(`
-  SELECT ${selectFields('c', CUSTOMER_TABLE_FIELDS)},
-         (SELECT risk_score FROM accounts WHERE business_id = $1 AND customer_id = c.id),
+  SELECT ${selectFields('c', CUSTOMER_TABLE_FIELDS)}, a.risk_score,
          (SELECT reason FROM blacklist_entries WHERE business_id = $1 AND customer_id = c.id)
            AS blacklist_reason,
          (SELECT coalesce(json_agg(${GUARANTOR_CONTACT}), '[]') FROM customer_guarantors l
-          WHERE l.business_id = $1 AND l.customer_id = c.id) AS guarantors
-  FROM customers c WHERE c.business_id = $1 AND c.id = ANY($2)`);
+          WHERE l.business_id = $1 AND l.customer_id = c.id) AS guarantors,
+         ${FOLLOW_UP_COLUMN} AS follow_up
+  FROM ${CUSTOMERS_WITH_ACCOUNTS}`);
 
 const SELECT_OPEN_PLANS = prepareStatement(`
   SELECT ${selectFields('p', PLAN_TABLE_FIELDS)}, p.customer_id,
@@ -35,16 +35,15 @@ const SELECT_OPEN_PLANS = prepareStatement(`
 /** Returns the book accounts (core/book/accountFormat.js) of those `customerIds` that still exist. */
 export async function loadBookAccounts(db, { businessId, today }, customerIds) {
   if (customerIds.length === 0) return [];
-  const [customers, plans, followUpsByCustomerId] = await Promise.all([
-    queryRows(db, SELECT_CUSTOMERS, [businessId, customerIds]),
+  const [customers, plans] = await Promise.all([
+    queryRows(db, SELECT_CUSTOMERS, [businessId, customerIds, today]),
     queryRows(db, SELECT_OPEN_PLANS, [businessId, customerIds]),
-    loadFollowUpsByCustomerId(db, businessId, customerIds, today),
   ]);
   const plansByCustomerId = groupBy(plans, 'customerId');
-  return customers.map(({ guarantors, ...customer }) => ({
+  return customers.map(({ guarantors, followUp, ...customer }) => ({
     customer,
     guarantors,
     plans: plansByCustomerId[customer.id] ?? [],
-    followUp: followUpsByCustomerId[customer.id],
+    followUp: buildFollowUp(followUp),
   }));
 }
