@@ -2,7 +2,7 @@ import { formatDay } from '../days.js';
 import { CATEGORY_LABELS, formatCount } from '../labels.js';
 import { formatAmount, formatRupees } from '../money.js';
 import { getInstallmentTotal } from '../schedule.js';
-import { renderSchedule } from './agreementSchedule.js';
+import { renderSchedule, renderScheduleSummary } from './agreementSchedule.js';
 import { renderSignatures } from './agreementSignatures.js';
 import { AGREEMENT_STYLES } from './agreementStyles.js';
 import { formatAmountInWords } from './amountInWords.js';
@@ -32,8 +32,10 @@ function renderProduct(plan) {
     ({ label, value }) =>
       html`<span class="number"><span class="muted">${label}</span> ${value}</span>`,
   );
-  return html`<p class="name">${renderUserText(plan.productName)}</p>
-    <p>${joinParts([plan.category !== 'other' && CATEGORY_LABELS[plan.category], ...numbers])}</p>`;
+  return html`<div class="product">
+    <p class="name">${renderUserText(plan.productName)}</p>
+    <p>${joinParts([plan.category !== 'other' && CATEGORY_LABELS[plan.category], ...numbers])}</p>
+  </div>`;
 }
 
 function renderPrice(plan) {
@@ -74,7 +76,10 @@ function renderTerms(agreementTerms) {
   );
 }
 
-/** Returns the A4 sale agreement as HTML text. Each guarantor's `relation` is to this buyer. */
+/**
+ * Returns the A4 sale agreement as HTML text. Each guarantor's `relation` is to this buyer. The
+ * schedule is last, so that a long one takes a second page and the signatures stay with the terms.
+ */
 export function renderAgreement({ business, customer, guarantors, plan, number }) {
   const parties = [
     { role: 'Buyer', person: customer },
@@ -97,11 +102,9 @@ export function renderAgreement({ business, customer, guarantors, plan, number }
       <section class="parties">
         ${parties.map(({ role, person }) => renderParty(role, person))}
       </section>
-      ${renderSection('Product and price', [renderProduct(plan), renderPrice(plan)])}
+      ${renderSection('Product and price', [renderProduct(plan), renderPrice(plan), renderScheduleSummary(plan)])}
+      ${renderTerms(business.agreementTerms)} ${renderSignatures(business, parties)}
       ${renderSchedule(plan)}
-      <div class="closing">
-        ${renderTerms(business.agreementTerms)} ${renderSignatures(business, parties)}
-      </div>
     `,
   });
 }

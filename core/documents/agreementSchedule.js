@@ -5,18 +5,22 @@ import { buildSchedule, getInstallmentTotal } from '../schedule.js';
 import { html } from './html.js';
 import { renderSection, renderTable } from './parts.js';
 
-// Three tables side by side hold the longest schedule, 60 months, on the first page.
-const TABLE_COUNT = 3;
-const COLUMNS = [
-  { label: 'No.' },
-  { label: 'Due date' },
-  { label: 'Amount (Rs)', isNumeric: true },
-];
+const TABLE_COUNT = 4;
+const COLUMNS = [{ label: 'No.' }, { label: 'Due date' }, { label: 'Rs', isNumeric: true }];
+
+export function renderScheduleSummary(plan) {
+  if (getInstallmentTotal(plan) === 0) return html`<p>The whole price was paid in advance.</p>`;
+  const openingNote =
+    plan.openingAmount > 0 &&
+    `Of these installments, ${formatRupees(plan.openingAmount)} is already paid.`;
+  return html`<p>
+    The installments start on <strong>${formatDay(plan.firstDueDate)}</strong> and follow the
+    schedule at the end of this agreement. ${openingNote}
+  </p>`;
+}
 
 export function renderSchedule(plan) {
-  if (getInstallmentTotal(plan) === 0) {
-    return renderSection('Installments', html`<p>None. The whole price was paid in advance.</p>`);
-  }
+  if (getInstallmentTotal(plan) === 0) return null;
   const rows = buildSchedule(plan).map(({ seq, dueDate, amount }) => [
     seq,
     formatDay(dueDate),
@@ -25,14 +29,5 @@ export function renderSchedule(plan) {
   const tables = chunk(rows, Math.ceil(rows.length / TABLE_COUNT)).map((tableRows) =>
     renderTable({ columns: COLUMNS, rows: tableRows }),
   );
-  const openingNote =
-    plan.openingAmount > 0 &&
-    html`<p class="opening-note">
-      Of these installments, ${formatRupees(plan.openingAmount)} is already paid.
-    </p>`;
-  return renderSection(
-    'Installments',
-    html`<div class="schedule">${tables}</div>
-      ${openingNote}`,
-  );
+  return renderSection('Schedule of installments', html`<div class="schedule">${tables}</div>`);
 }

@@ -2,12 +2,13 @@ import { css } from './html.js';
 
 export const AGREEMENT_STYLES = css`
   @page {
+    margin-top: 11mm;
     @bottom-center {
       content: 'Buyer’s initials ____________';
     }
   }
   section {
-    margin-top: 3.5mm;
+    margin-top: 3mm;
   }
   h2 {
     margin-bottom: 1mm;
@@ -22,6 +23,12 @@ export const AGREEMENT_STYLES = css`
   .name {
     font-size: 1.15rem;
     font-weight: 600;
+  }
+  .product {
+    display: flex;
+    flex-wrap: wrap;
+    align-items: baseline;
+    column-gap: 3mm;
   }
   .number {
     display: inline-block;
@@ -40,29 +47,31 @@ export const AGREEMENT_STYLES = css`
   .figures {
     margin: 2mm 0 1.5mm;
   }
-  .schedule,
+  .schedule {
+    display: grid;
+    grid-template-columns: repeat(4, 1fr);
+    column-gap: 5mm;
+    font-size: 0.9rem;
+  }
   .signatories {
     display: grid;
     grid-template-columns: repeat(3, minmax(0, 1fr));
     column-gap: 6mm;
   }
   .schedule,
-  .closing,
   .signatures,
   .terms li {
     break-inside: avoid;
   }
   .schedule th,
   .schedule td {
-    padding-block: 0.6mm;
+    padding: 0.3mm 0.5mm;
     font-variant-numeric: tabular-nums;
   }
   .schedule td:first-child {
     color: var(--muted);
   }
-  .opening-note {
-    margin-top: 1.5mm;
-  }
+
   .terms {
     columns: 2;
     column-gap: 6mm;
@@ -118,6 +127,7 @@ export const AGREEMENT_STYLES = css`
       display: none;
     }
     .schedule table {
+      font-size: 1rem;
       table-layout: fixed;
     }
     .schedule td {

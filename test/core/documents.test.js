@@ -100,6 +100,10 @@ describe('agreement', () => {
     assert.match(text, /60 10\/01\/2032 794/);
   });
 
+  test('puts the schedule last, so that a long one cannot push the signatures off the first page', () => {
+    assert.match(renderAgreementText(), /Terms .* Signatures .* Schedule of installments /);
+  });
+
   test('has no schedule when the advance is the whole price', () => {
     assert.match(
       renderAgreementText({ terms: { advance: 60_000 } }),

@@ -20,9 +20,9 @@ const downloadPdf = async ({ pdfUrl }) => inspectPdf(await shop.owner.get(pdfUrl
 const readStatement = (plan) => shop.owner.get(`/customers/${plan.customerId}/statement`);
 
 describe('agreement PDF', () => {
-  test('fits twelve months, two guarantors and the logo on one A4 page', async () => {
+  test('fits 24 months, two guarantors and the logo on one A4 page', async () => {
     const guarantorIds = [(await shop.addGuarantor()).id, (await shop.addGuarantor()).id];
-    const { agreement } = await shop.addPlan({ months: 12, guarantorIds });
+    const { agreement } = await shop.addPlan({ months: 24, guarantorIds });
     const { pageCount, pageSizePoints, hasImage } = await downloadPdf(agreement);
     assert.deepEqual([pageCount, pageSizePoints, hasImage], [1, [595, 842], true]);
   });
