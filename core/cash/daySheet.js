@@ -47,7 +47,7 @@ export function listSheetRows(member) {
     ...listMethodRows('cash'),
     holdsCash && takenAsOwner !== 0 && { label: 'Taken as owner', amount: takenAsOwner },
     holdsCash && { label: 'Handed over', amount: handedOver },
-    holdsCash && { label: 'Still held', amount: closingCash, isTotal: true },
+    holdsCash && { label: 'Still in hand', amount: closingCash, isTotal: true },
     ...listMethodRows('bank_transfer'),
     ...listMethodRows('mobile_wallet'),
   ].filter(Boolean);
@@ -61,6 +61,6 @@ export function listSheetTotals(members) {
     { label: 'Cash in', amount: sumMethod('cash') },
     { label: 'Bank and wallet', amount: sumMethod('bank_transfer') + sumMethod('mobile_wallet') },
     { label: 'Handed over', amount: sumBy(members, 'handedOver') },
-    { label: 'Still held', amount: sumBy(members, 'closingCash'), isTotal: true },
+    { label: 'Still in hand', amount: sumBy(members, 'closingCash'), isTotal: true },
   ];
 }

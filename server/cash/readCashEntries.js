@@ -12,6 +12,21 @@ export const ENTRY_TABLES = `
   LEFT JOIN plans p ON p.business_id = $1 AND p.id = e.plan_id
   LEFT JOIN customers c ON c.business_id = $1 AND c.id = p.customer_id`;
 
+// What is left of an unverified entry after a part was returned or its advance was lowered. A cut
+// starts with the latest raise, so an advance entry keeps the lowest running sum from itself on.
+export const UNVERIFIED_AMOUNT_COLUMN = `
+  CASE
+    WHEN NOT e.awaits_verification THEN 0
+    WHEN e.kind = 'held' THEN e.amount - (
+      SELECT returned_amount FROM held_payments WHERE business_id = $1 AND client_id = e.id)
+    WHEN e.kind IN ('advance', 'advance_changed') THEN (
+      SELECT greatest(0, min(running_amount)) FROM (
+        SELECT sum(amount) OVER (ORDER BY entry_number) AS running_amount FROM cash_entries
+        WHERE business_id = $1 AND plan_id = e.plan_id AND kind IN ('advance', 'advance_changed')
+          AND member_id = e.member_id AND is_owed AND entry_number >= e.entry_number) later_entries)
+    ELSE e.amount
+  END AS unverified_amount`;
+
 /** Lists one day's entries or, with `unverified`, those of any day. Newest first. */
 export async function listCashEntries({ pool, businessId, member, today, query }) {
   const { values, bind } = createParameters(businessId);
@@ -25,7 +40,8 @@ export async function listCashEntries({ pool, businessId, member, today, query }
     conditions.push(`e.entry_number < ${decodeCursor(query.cursor, ['integer']).map(bind)}`);
   const rows = await queryRows(
     pool,
-    `SELECT ${ENTRY_COLUMNS} FROM ${ENTRY_TABLES} WHERE ${conditions.join(' AND ')}
+    `SELECT ${ENTRY_COLUMNS}, ${UNVERIFIED_AMOUNT_COLUMN}
+     FROM ${ENTRY_TABLES} WHERE ${conditions.join(' AND ')}
      ORDER BY e.entry_number DESC LIMIT ${bind(query.limit + 1)}`,
     values,
   );

@@ -3,10 +3,10 @@ import { queryRow } from '../database/query.js';
 import { updateRow } from '../database/rows.js';
 import { requireRecord } from '../http/errors.js';
 import { runWrite } from '../writes/runWrite.js';
-import { ENTRY_COLUMNS, ENTRY_TABLES } from './readCashEntries.js';
+import { ENTRY_COLUMNS, ENTRY_TABLES, UNVERIFIED_AMOUNT_COLUMN } from './readCashEntries.js';
 
 const LOCK_ENTRY = `
-  SELECT ${ENTRY_COLUMNS} FROM ${ENTRY_TABLES}
+  SELECT ${ENTRY_COLUMNS}, ${UNVERIFIED_AMOUNT_COLUMN} FROM ${ENTRY_TABLES}
   WHERE e.business_id = $1 AND e.id = $2 FOR UPDATE OF e`;
 
 /** Records that the owner has seen a bank or wallet entry arrive in the account. */
@@ -21,8 +21,8 @@ export function verifyCashEntry(context) {
       const change = { awaitsVerification: false };
       db.defer(updateRow(db, 'cash_entries', { businessId, id }, change));
       return {
-        record: { ...entry, ...change },
-        summary: `Saw ${formatRupees(entry.amount)} entered by ${entry.memberName} in the account`,
+        record: { ...entry, ...change, unverifiedAmount: 0 },
+        summary: `Saw ${formatRupees(entry.unverifiedAmount)} entered by ${entry.memberName} in the account`,
       };
     },
   });

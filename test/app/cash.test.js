@@ -18,6 +18,7 @@ const WALLET_ENTRY = {
   kind: 'payment',
   method: 'mobile_wallet',
   amount: 900,
+  unverifiedAmount: 600,
   date: '2026-12-14',
   enteredOn: DATE,
   customerName: 'Imran Yousaf',
@@ -60,6 +61,13 @@ test('an agent hands over part of their cash', async () => {
   expect(api.listRequests('post', '/handovers')).toMatchObject([{ body: { amount: 2000 } }]);
 });
 
+test('a hand-over says why it offers less than the cash in hand', async () => {
+  const { api, agent } = await createCashShop();
+  await renderApp({ api, user: agent, route: 'Cash' });
+  await pressButton('Hand over cash');
+  expect(screen.getByText(/Another Rs 3,000 is waiting to be confirmed/)).toBeOnTheScreen();
+});
+
 test('a hand-over above what is left is refused at its field', async () => {
   await submitHandover('5001');
   expect(
@@ -82,10 +90,16 @@ test('the owner rejects a hand-over with a reason', async () => {
 test('the owner verifies a wallet entry on the day sheet', async () => {
   const { api, owner } = await createCashShop();
   await renderApp({ api, user: owner, route: 'DaySheet' });
-  await pressButton(/^Seen: Rs 900/);
+  await pressButton(/^Seen: Rs 600/);
   await waitFor(() =>
     expect(api.listRequests('post', '/cash/entries/entry/verify')).toHaveLength(1),
   );
+});
+
+test('a partly reversed entry also shows the amount that was entered', async () => {
+  const { api, owner } = await createCashShop();
+  await renderApp({ api, user: owner, route: 'DaySheet' });
+  expect(await screen.findByText(/entered as Rs 900, less Rs 300 reversed/)).toBeOnTheScreen();
 });
 
 test('the day sheet prints', async () => {

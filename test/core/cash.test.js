@@ -65,24 +65,24 @@ for (const amount of ['', 0, -1, '150.50']) {
   });
 }
 
-test("a member's rows lead from the opening cash to what is still held", () => {
+test("a member's rows lead from the opening cash to what is still in hand", () => {
   assert.deepEqual(mapAmountsByLabel(listSheetRows(agentDay)), {
     'Opening cash': 1000,
     'Cash received': 7500,
     'Cash corrections': -2000,
     'Handed over': 4000,
-    'Still held': 2500,
+    'Still in hand': 2500,
     'Bank transfer received': 0,
     'Mobile wallet received': 900,
   });
 });
 
-test("an owner's cash counts as cash in, and not as still held", () => {
+test("an owner's cash counts as cash in, and not as still in hand", () => {
   assert.deepEqual(mapAmountsByLabel(listSheetTotals([agentDay, ownerDay])), {
     'Cash in': 15_500,
     'Bank and wallet': 900,
     'Handed over': 4000,
-    'Still held': 2500,
+    'Still in hand': 2500,
   });
 });
 

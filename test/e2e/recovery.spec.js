@@ -157,6 +157,6 @@ test('a round is worked offline and its cash balances', async ({
     /Opening cash\s*Rs 0/,
     /Cash received\s*Rs 20,000/,
     /Handed over\s*Rs 15,000/,
-    /Still held\s*Rs 5,000/,
+    /Still in hand\s*Rs 5,000/,
   ]);
 });

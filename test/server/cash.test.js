@@ -186,6 +186,31 @@ test("another member's wallet payment is listed on later days until the owner ve
   assert.deepEqual((await owner.get('/cash/entries?unverified=true')).items, []);
 });
 
+describe('the amount to verify', () => {
+  async function listUnverifiedAmounts(owner) {
+    const { items } = await owner.get('/cash/entries?unverified=true');
+    return items.map(({ unverifiedAmount }) => unverifiedAmount);
+  }
+
+  test('leaves out the returned part of a held transfer', async () => {
+    const { owner, agent, business, plan } = await createCashShop();
+    const transfer = { planId: plan.id, amount: 900, date: '2027-01-15', method: 'bank_transfer' };
+    const input = buildPaymentInput({ ...transfer, businessId: business.id, reason: 'Refused' });
+    const { id } = await agent.post('/held-payments', input);
+    await owner.post(`/held-payments/${id}/resolve`, { planId: plan.id, appliedAmount: 600 });
+    assert.deepEqual(await listUnverifiedAmounts(owner), [600]);
+  });
+
+  test('follows a lowered advance, starting with its latest raise', async () => {
+    const { owner, addMember, addPlan } = await createCashShop();
+    const staff = await addMember('staff');
+    const { id } = await addPlan({ advance: 10_000, advanceMethod: 'bank_transfer' }, staff);
+    await staff.patch(`/plans/${id}`, { advance: 12_000 });
+    await owner.patch(`/plans/${id}`, { advance: 9000 });
+    assert.deepEqual(await listUnverifiedAmounts(owner), [0, 9000]);
+  });
+});
+
 describe('a held transfer that is applied in part to another plan and then deleted', () => {
   async function createDeletedTransfer() {
     const { owner, agent, business, plan, addPlan } = await createCashShop();

@@ -29,6 +29,12 @@ function getWording(name, { isOwn, isReturn }) {
   };
 }
 
+function describeLimit(limit, unconfirmedAmount) {
+  const limitText = `All of the ${formatRupees(limit)}, or a part.`;
+  if (unconfirmedAmount === 0) return limitText;
+  return `${limitText} Another ${formatRupees(unconfirmedAmount)} is waiting to be confirmed.`;
+}
+
 export function HandoverSheet({ balance, isOwn, onClose }) {
   const isReturn = balance.inHand < 0;
   const limit = getHandoverLimit(balance, isReturn);
@@ -54,7 +60,7 @@ export function HandoverSheet({ balance, isOwn, onClose }) {
         form={form}
         name="amount"
         label="Amount"
-        hint={`All of the ${formatRupees(limit)}, or a part.`}
+        hint={describeLimit(limit, isReturn ? 0 : balance.pendingAmount)}
         selectTextOnFocus
       />
     </FormSheet>

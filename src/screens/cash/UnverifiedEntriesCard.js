@@ -14,7 +14,8 @@ import { saveChange } from '../../stores/saveChange.js';
 const PAGE_SIZE = 10;
 
 function UnverifiedEntryRow({ entry }) {
-  const title = `${formatRupees(entry.amount)} · ${PAYMENT_METHOD_LABELS[entry.method]}`;
+  const { amount, unverifiedAmount } = entry;
+  const title = `${formatRupees(unverifiedAmount)} · ${PAYMENT_METHOD_LABELS[entry.method]}`;
   const verifyEntry = () =>
     saveChange({ path: `/cash/entries/${entry.id}/verify` }).catch(showErrorToast);
   return (
@@ -25,6 +26,8 @@ function UnverifiedEntryRow({ entry }) {
         entry.customerName,
         entry.reference,
         `by ${entry.memberName}`,
+        unverifiedAmount < amount &&
+          `entered as ${formatRupees(amount)}, less ${formatRupees(amount - unverifiedAmount)} reversed`,
       ])}
       action={
         <Button
