@@ -91,15 +91,16 @@ export function createQueryCache({ request, getOutboxRevision, clock }) {
   }
 
   /**
-   * Loads `query`, and again after each change, until the returned function is called. With a cached
-   * response, the first request waits for the next task, so that it does not delay the paint.
+   * Loads `query`, and again after each change, until the returned function is called. If the cached
+   * response is only old, the request waits for the next task, so that it does not delay the paint.
    */
   function watchQuery(query) {
     const entry = getEntry(query.key);
     const isOld = query.pageCount === 1 && clock.now() - entry?.loadedAt > MAX_AGE_ON_FOCUS_MS;
+    const isStale = entry?.revision !== store.getState().revision;
     if (isOld || entry?.error) setEntry(query.key, { ...entry, revision: null });
     let cancelFirstLoad;
-    if (entry?.data) cancelFirstLoad = clock.schedule(() => loadQuery(query), 0);
+    if (isOld && !isStale) cancelFirstLoad = clock.schedule(() => loadQuery(query), 0);
     else loadQuery(query);
     const unsubscribe = store.subscribe(({ revision }, previous) => {
       if (revision !== previous.revision) loadQuery(query);

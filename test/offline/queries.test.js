@@ -123,18 +123,21 @@ test('a refetch with an equal response keeps the identity of the data', async ()
   assert.equal(getData(), firstData);
 });
 
-test('a screen with no cached response fetches at once', () => {
-  const { cache, source } = createListCache();
+test('after a change, a screen fetches as soon as it is focused', async () => {
+  const { cache, source, clock, visitScreen } = createListCache();
+  await visitScreen();
+  clock.advance(60_000);
+  cache.invalidateAll();
 
   cache.watchQuery(QUERY);
 
-  assert.equal(source.requestCount, 1);
+  assert.equal(source.requestCount, 2);
 });
 
-test('a screen with a stale response fetches in the next task', async () => {
-  const { cache, source, visitScreen } = createListCache();
+test('with no change, an old response is fetched in the next task', async () => {
+  const { cache, source, clock, visitScreen } = createListCache();
   await visitScreen();
-  cache.invalidateAll();
+  clock.advance(60_000);
 
   cache.watchQuery(QUERY);
   assert.equal(source.requestCount, 1);
@@ -144,9 +147,9 @@ test('a screen with a stale response fetches in the next task', async () => {
 });
 
 test('a screen that loses the focus before the next task fetches nothing', async () => {
-  const { cache, source, visitScreen } = createListCache();
+  const { cache, source, clock, visitScreen } = createListCache();
   await visitScreen();
-  cache.invalidateAll();
+  clock.advance(60_000);
 
   const stopWatching = cache.watchQuery(QUERY);
   stopWatching();

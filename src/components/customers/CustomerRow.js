@@ -1,11 +1,10 @@
 import { formatDay } from '@qistwar/core/days.js';
 import { formatRupees } from '@qistwar/core/money.js';
-import isEqual from 'lodash/isEqual.js';
-import { memo } from 'react';
 import { View } from 'react-native';
 import { Card } from '../Card.js';
 import { PersonBadges } from './PersonBadges.js';
 import { PersonHeading } from './PersonHeading.js';
+import { memoByValue } from '../memoByValue.js';
 import { Money } from '../Money.js';
 import { Text } from '../Text.js';
 
@@ -14,8 +13,7 @@ function describeDue({ arrears, nextDueDate }) {
   return nextDueDate ? `Next due ${formatDay(nextDueDate)}` : 'Nothing owed';
 }
 
-// Compared by value, because each search and refresh returns new objects for unchanged customers.
-const CustomerSummary = memo(function CustomerSummary({ customer }) {
+const CustomerSummary = memoByValue(function CustomerSummary({ customer }) {
   return (
     <>
       <PersonHeading person={customer} />
@@ -30,7 +28,7 @@ const CustomerSummary = memo(function CustomerSummary({ customer }) {
       </View>
     </>
   );
-}, isEqual);
+});
 
 export function CustomerRow({ customer, isSelected, onPress }) {
   return (

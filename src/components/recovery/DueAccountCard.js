@@ -3,6 +3,7 @@ import { formatRupees } from '@qistwar/core/money.js';
 import { useIsCompact } from '../../hooks/useIsCompact.js';
 import { useToday } from '../../hooks/useToday.js';
 import { joinDetails } from '../bidiText.js';
+import { memoByValue } from '../memoByValue.js';
 import { AccountActions } from './AccountActions.js';
 import { AccountCard, describeLateness } from './AccountCard.js';
 import { FollowUpNotes, NoteLine } from './FollowUpNotes.js';
@@ -13,7 +14,11 @@ import { GuarantorContacts } from './GuarantorContacts.js';
  * overdue installments of its plan, and lists the guarantors. `isInPanel` keeps the phone layout
  * in a wide window.
  */
-export function DueAccountCard({ installment, showsArrears = false, isInPanel = false }) {
+export const DueAccountCard = memoByValue(function DueAccountCard({
+  installment,
+  showsArrears = false,
+  isInPanel = false,
+}) {
   const today = useToday();
   const isCompact = useIsCompact() || isInPanel;
   const { customer, plan } = installment;
@@ -44,4 +49,4 @@ export function DueAccountCard({ installment, showsArrears = false, isInPanel = 
       <FollowUpNotes followUp={installment} today={today} />
     </AccountCard>
   );
-}
+});

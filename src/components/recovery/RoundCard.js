@@ -2,6 +2,7 @@ import { formatRupees } from '@qistwar/core/money.js';
 import { VISIT_OUTCOME_LABELS } from '@qistwar/core/rounds/visits.js';
 import { useIsCompact } from '../../hooks/useIsCompact.js';
 import { joinDetails } from '../bidiText.js';
+import { memoByValue } from '../memoByValue.js';
 import { AccountActions } from './AccountActions.js';
 import { AccountCard, describeLateness } from './AccountCard.js';
 import { FollowUpNotes, NoteLine } from './FollowUpNotes.js';
@@ -23,7 +24,7 @@ function describeProgress(item, today) {
 }
 
 /** One account of GET /round. */
-export function RoundCard({ item, today }) {
+export const RoundCard = memoByValue(function RoundCard({ item, today }) {
   const isCompact = useIsCompact();
   const { customer, oldestUnpaid } = item;
   const progress = describeProgress(item, today);
@@ -67,4 +68,4 @@ export function RoundCard({ item, today }) {
       <FollowUpNotes followUp={item} today={today} />
     </AccountCard>
   );
-}
+});

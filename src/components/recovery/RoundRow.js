@@ -30,11 +30,11 @@ function GroupHeading({ group: { key, title, items } }) {
   );
 }
 
-export function RoundRow({ row, today }) {
+export function RoundRow({ row: { group, ...item }, today }) {
   return (
     <View className="gap-3">
-      {row.group && <GroupHeading group={row.group} />}
-      <RoundCard item={row} today={today} />
+      {group && <GroupHeading group={group} />}
+      <RoundCard item={item} today={today} />
     </View>
   );
 }

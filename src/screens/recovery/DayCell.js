@@ -2,6 +2,7 @@ import { formatDay, getDayOfMonth } from '@qistwar/core/days.js';
 import { formatAmount } from '@qistwar/core/money.js';
 import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
+import { memoByValue } from '../../components/memoByValue.js';
 import { Money } from '../../components/Money.js';
 import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
@@ -36,7 +37,14 @@ export function CountChip({ label, isOverdue = false }) {
   );
 }
 
-export function DayCell({ day, totals, isToday, isSelected, isLarge, onPress }) {
+export const DayCell = memoByValue(function DayCell({
+  day,
+  totals,
+  isToday,
+  isSelected,
+  isLarge,
+  onSelect,
+}) {
   const labelParts = [
     formatDay(day),
     isToday && 'today',
@@ -46,7 +54,7 @@ export function DayCell({ day, totals, isToday, isSelected, isLarge, onPress }) 
   return (
     <Touchable
       aria-label={labelParts.filter(Boolean).join(', ')}
-      onPress={onPress}
+      onPress={() => onSelect(day)}
       className={twMerge(
         'grow items-center rounded-xl border',
         isLarge ? 'min-h-24 gap-1 py-2' : 'min-h-12 py-0.5',
@@ -66,4 +74,4 @@ export function DayCell({ day, totals, isToday, isSelected, isLarge, onPress }) 
       )}
     </Touchable>
   );
-}
+});

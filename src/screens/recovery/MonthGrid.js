@@ -49,7 +49,7 @@ export function MonthGrid({ days, today, selectedDay, onSelectDay }) {
             isToday={day === today}
             isSelected={day === selectedDay}
             isLarge={isLarge}
-            onPress={() => onSelectDay(day)}
+            onSelect={onSelectDay}
           />
         )}
       </View>

@@ -1,4 +1,5 @@
 import { isDay } from '@qistwar/core/days.js';
+import { useCallback } from 'react';
 import { joinDetails } from '../../components/bidiText.js';
 import { useRecoveryFilter } from '../../components/recovery/useRecoveryFilter.js';
 import { Screen } from '../../components/Screen.js';
@@ -24,6 +25,10 @@ export function RecoveryScreen({ navigation, route: { params = {} } }) {
   const { filter, setFilter, options } = useRecoveryFilter();
   const emptyAction = useEmptyAction(filter, setFilter);
   const tab = TABS.some(({ value }) => value === params.tab) ? params.tab : 'calendar';
+  const selectDay = useCallback(
+    (date) => navigation.setParams({ date: date === today ? undefined : date }),
+    [navigation, today],
+  );
 
   const tabControl = (
     <SegmentedControl
@@ -55,7 +60,7 @@ export function RecoveryScreen({ navigation, route: { params = {} } }) {
           emptyAction={emptyAction}
           today={today}
           selectedDay={isDay(params.date) ? params.date : today}
-          onSelectDay={(date) => navigation.setParams({ date: date === today ? undefined : date })}
+          onSelectDay={selectDay}
         />
       )}
       {tab === 'overdue' && <OverdueTab filter={filter} emptyAction={emptyAction} />}
