@@ -1,82 +1,7 @@
+import mapValues from 'lodash/mapValues.js';
 import { selectArray, selectFields, selectObject } from '../database/rows.js';
+import { ACCOUNT_FIELD_SETS, CUSTOMER_FIELDS } from './accountFields.js';
 
-export const PERSON_FIELDS = [
-  'id',
-  'name',
-  'fatherName',
-  'cnic',
-  'mobile',
-  'altPhone',
-  'address',
-  'occupation',
-  'monthlyIncome',
-  'cnicFrontFileId',
-  'cnicBackFileId',
-  'createdAt',
-  'updatedAt',
-];
-const CUSTOMER_FIELDS = [...PERSON_FIELDS, 'clientId', 'area', 'assignedMemberId', 'createdBy'];
-
-export const PRODUCT_FIELDS = [
-  'productName',
-  'category',
-  'serial',
-  'engineNumber',
-  'chassisNumber',
-  'registrationNumber',
-  'khataNumber',
-];
-export const TERM_FIELDS = [
-  'cashPrice',
-  'advance',
-  'advanceMethod',
-  'markupPct',
-  'pricingBasis',
-  'months',
-  'totalPayable',
-  'installmentAmount',
-  'saleDate',
-  'firstDueDate',
-  'dueDay',
-  'openingAmount',
-];
-export const PLAN_FIELDS = [
-  'id',
-  'clientId',
-  'customerId',
-  ...PRODUCT_FIELDS,
-  ...TERM_FIELDS,
-  'importId',
-  'createdBy',
-  'createdAt',
-];
-export const PAYMENT_FIELDS = [
-  'id',
-  'clientId',
-  'planId',
-  'amount',
-  'date',
-  'method',
-  'note',
-  'reference',
-  'receivedBy',
-  'createdAt',
-  'deletedAt',
-  'deletedBy',
-  'deleteReason',
-];
-const EVENT_FIELDS = [
-  'kind',
-  'date',
-  'reason',
-  'amount',
-  'itemValue',
-  'refund',
-  'refundMethod',
-  'changes',
-  'createdBy',
-  'createdAt',
-];
 const STORED_PLAN_FIELDS = [
   'status',
   'paidAmount',
@@ -94,17 +19,14 @@ const STORED_ACCOUNT_FIELDS = [
   'lastPaidOn',
 ];
 
+const BLACKLIST_COLUMNS = 'b.reason IS NOT NULL AS blacklisted, b.reason AS "blacklistReason"';
+
 /** A customer's columns, for a query on `customers c` that left-joins `blacklist_entries b`. */
-export const CUSTOMER_COLUMNS = `${selectFields('c', CUSTOMER_FIELDS)},
-  b.reason IS NOT NULL AS blacklisted, b.reason AS "blacklistReason"`;
+export const CUSTOMER_COLUMNS = `${selectFields('c', CUSTOMER_FIELDS)}, ${BLACKLIST_COLUMNS}`;
 
-const PAYMENTS = `
-  SELECT ${selectFields('y', PAYMENT_FIELDS)} FROM payments y
-  WHERE y.business_id = p.business_id AND y.plan_id = p.id ORDER BY y.entry_number`;
-
-const EVENTS = `
-  SELECT ${selectFields('e', EVENT_FIELDS)} FROM plan_events e
-  WHERE e.business_id = p.business_id AND e.plan_id = p.id ORDER BY e.entry_number`;
+const selectPlanRecords = (table, fields) => `
+  SELECT ${selectFields('r', fields)} FROM ${table} r
+  WHERE r.business_id = p.business_id AND r.plan_id = p.id ORDER BY r.entry_number`;
 
 const PLAN_GUARANTOR_LINKS = `
   SELECT l.guarantor_id AS "guarantorId", l.relation FROM plan_guarantors l
@@ -114,26 +36,28 @@ const CUSTOMER_GUARANTOR_LINKS = `
   SELECT l.guarantor_id AS "guarantorId", l.relation FROM customer_guarantors l
   WHERE l.business_id = c.business_id AND l.customer_id = c.id`;
 
-const PLANS = `
-  SELECT ${selectFields('p', PLAN_FIELDS)},
+const selectPlans = (fields) => `
+  SELECT ${selectFields('p', fields.plan)},
          ${selectObject(selectFields('p', STORED_PLAN_FIELDS))} AS stored,
-         ${selectArray(PAYMENTS)} AS payments,
-         ${selectArray(EVENTS)} AS events,
+         ${selectArray(selectPlanRecords('payments', fields.payment))} AS payments,
+         ${selectArray(selectPlanRecords('plan_events', fields.event))} AS events,
          ${selectArray(PLAN_GUARANTOR_LINKS)} AS "guarantorLinks"
   FROM plans p
   WHERE p.business_id = c.business_id AND p.customer_id = c.id ORDER BY p.entry_number`;
 
-/**
- * Selects accounts as `{ customer, stored, guarantorLinks, plans }`, the input of core's
- * replayAccount. `stored`, on the account and on each plan, holds the figures last saved. It is one
- * statement, so that an account is read from one snapshot.
- */
-export const SELECT_ACCOUNTS = `
-  SELECT ${selectObject(CUSTOMER_COLUMNS)} AS customer,
+const selectAccounts = (fields) => `
+  SELECT ${selectObject(`${selectFields('c', fields.customer)}, ${BLACKLIST_COLUMNS}`)} AS customer,
          ${selectObject(selectFields('a', STORED_ACCOUNT_FIELDS))} AS stored,
          ${selectArray(CUSTOMER_GUARANTOR_LINKS)} AS guarantor_links,
-         ${selectArray(PLANS)} AS plans
+         ${selectArray(selectPlans(fields))} AS plans
   FROM customers c
   JOIN accounts a ON a.business_id = c.business_id AND a.customer_id = c.id
   LEFT JOIN blacklist_entries b ON b.business_id = c.business_id AND b.customer_id = c.id
   WHERE c.business_id = $1`;
+
+/**
+ * Each selects accounts as `{ customer, stored, guarantorLinks, plans }`, the input of core's
+ * replayAccount. `stored`, on the account and on each plan, holds the figures last saved. It is one
+ * statement, so that an account is read from one snapshot.
+ */
+export const SELECT_ACCOUNTS_BY_FIELD_SET = mapValues(ACCOUNT_FIELD_SETS, selectAccounts);

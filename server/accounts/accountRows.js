@@ -1,7 +1,7 @@
 import { splitInstallment } from '@qistwar/core/reports/splitInstallment.js';
 import { normalizeIdentifier } from '@qistwar/core/search.js';
 import pick from 'lodash/pick.js';
-import { PLAN_FIELDS } from './accountQuery.js';
+import { PLAN_FIELDS } from './accountFields.js';
 
 // Each function maps the result of a core replay to the columns that store it.
 

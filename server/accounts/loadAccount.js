@@ -1,6 +1,6 @@
 import mapValues from 'lodash/mapValues.js';
 import { prepareStatement, queryRow, queryRows } from '../database/query.js';
-import { SELECT_ACCOUNTS } from './accountQuery.js';
+import { SELECT_ACCOUNTS_BY_FIELD_SET } from './accountQuery.js';
 
 // SQL for the customer id behind each kind of selector, whose value is $2.
 const CUSTOMER_ID_BY_SELECTOR = {
@@ -10,8 +10,10 @@ const CUSTOMER_ID_BY_SELECTOR = {
                AND id = (SELECT plan_id FROM payments WHERE business_id = $1 AND id = $2))`,
 };
 
-const LOAD_STATEMENTS = mapValues(CUSTOMER_ID_BY_SELECTOR, (customerId) =>
-  prepareStatement(`${SELECT_ACCOUNTS} AND c.id = ${customerId}`),
+const LOAD_STATEMENTS = mapValues(SELECT_ACCOUNTS_BY_FIELD_SET, (selectAccounts) =>
+  mapValues(CUSTOMER_ID_BY_SELECTOR, (customerId) =>
+    prepareStatement(`${selectAccounts} AND c.id = ${customerId}`),
+  ),
 );
 
 const LOCK_STATEMENTS = mapValues(CUSTOMER_ID_BY_SELECTOR, (customerId) =>
@@ -20,21 +22,25 @@ const LOCK_STATEMENTS = mapValues(CUSTOMER_ID_BY_SELECTOR, (customerId) =>
   ),
 );
 
-/** Returns the account of `{ customerId }`, `{ planId }` or `{ paymentId }`, or undefined. */
-export function loadAccount(db, businessId, selector) {
+/**
+ * Returns the account of `{ customerId }`, `{ planId }` or `{ paymentId }`, or undefined. `fieldSet`
+ * is a key of ACCOUNT_FIELD_SETS.
+ */
+export function loadAccount(db, businessId, selector, fieldSet = 'all') {
   const [[key, id]] = Object.entries(selector);
-  return queryRow(db, LOAD_STATEMENTS[key], [businessId, id]);
+  return queryRow(db, LOAD_STATEMENTS[fieldSet][key], [businessId, id]);
 }
 
 /** The load is a statement of its own, so that it sees what the lock's last holder committed. */
-export function lockAccount(db, businessId, selector) {
+export function lockAccount(db, businessId, selector, fieldSet) {
   const [[key, id]] = Object.entries(selector);
   db.defer(db.query(LOCK_STATEMENTS[key], [businessId, id]));
-  return loadAccount(db, businessId, selector);
+  return loadAccount(db, businessId, selector, fieldSet);
 }
 
-export function loadAccounts(db, businessId, customerIds) {
-  return queryRows(db, `${SELECT_ACCOUNTS} AND c.id = ANY($2)`, [businessId, customerIds]);
+export function loadAccounts(db, businessId, customerIds, fieldSet = 'all') {
+  const statement = `${SELECT_ACCOUNTS_BY_FIELD_SET[fieldSet]} AND c.id = ANY($2)`;
+  return queryRows(db, statement, [businessId, customerIds]);
 }
 
 export const findPlan = (account, planId) => account.plans.find((plan) => plan.id === planId);

@@ -1,7 +1,7 @@
 import keyBy from 'lodash/keyBy.js';
 import { prepareStatement, queryRows } from '../database/query.js';
 import { selectFields } from '../database/rows.js';
-import { PERSON_FIELDS } from './accountQuery.js';
+import { PERSON_FIELDS } from './accountFields.js';
 
 export const GUARANTOR_COLUMNS = selectFields('g', [...PERSON_FIELDS, 'relation']);
 

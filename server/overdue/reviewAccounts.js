@@ -38,7 +38,7 @@ function reviewBatch(context, candidateIds) {
         today,
       ]);
       if (customerIds.length === 0) return {};
-      for (const account of await loadAccounts(db, businessId, customerIds)) {
+      for (const account of await loadAccounts(db, businessId, customerIds, 'replay')) {
         saveAccount(db, context, account);
       }
       return {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { validatePayment } from '@qistwar/core/allocation.js';
 import { formatRupees } from '@qistwar/core/money.js';
 import { replayPlan } from '@qistwar/core/replay.js';
-import { findPlan } from '../accounts/loadAccount.js';
+import { findPlan, loadAccount } from '../accounts/loadAccount.js';
 import { saveAccount } from '../accounts/saveAccount.js';
 import { addPaymentEntry } from '../cash/cashLedger.js';
 import { insertRow } from '../database/rows.js';
@@ -48,10 +48,13 @@ export function createPayment(context) {
   return runWrite(context, {
     action: 'payment.create',
     lock: { planId },
+    fieldSet: 'replay',
     clientId,
     repeatActions: ['payment.create', 'plan.close'],
-    repeat: ({ db, account }) =>
-      describePayment(db, context, account, findRepeatedPayment(account, planId, body).id),
+    async repeat({ db }) {
+      const account = await loadAccount(db, context.businessId, { planId });
+      return describePayment(db, context, account, findRepeatedPayment(account, planId, body).id);
+    },
     apply({ db, account }) {
       addPayment(db, context, findPlan(account, planId), body);
       const plan = findPlan(saveAccount(db, context, account), planId);

@@ -1,5 +1,5 @@
 import { hasPermission } from '@qistwar/core/roles.js';
-import { PAYMENT_FIELDS } from '../accounts/accountQuery.js';
+import { PAYMENT_FIELDS } from '../accounts/accountFields.js';
 import { buildPage, decodeCursor } from '../database/paging.js';
 import { createParameters, queryRows } from '../database/query.js';
 import { selectFields } from '../database/rows.js';

@@ -5,7 +5,7 @@ import { hasPermission } from '@qistwar/core/roles.js';
 import { validateBuyer } from '@qistwar/core/saleEligibility.js';
 import { resolvePlanTerms } from '@qistwar/core/terms.js';
 import pick from 'lodash/pick.js';
-import { PRODUCT_FIELDS, TERM_FIELDS } from '../accounts/accountQuery.js';
+import { PRODUCT_FIELDS, TERM_FIELDS } from '../accounts/accountFields.js';
 import { buildInstallmentRows, buildPlanRow, getPlanFigures } from '../accounts/accountRows.js';
 import { findPlan } from '../accounts/loadAccount.js';
 import { saveAccount } from '../accounts/saveAccount.js';

@@ -1,5 +1,5 @@
 import { normalizeIdentifier } from '@qistwar/core/search.js';
-import { PLAN_FIELDS } from '../accounts/accountQuery.js';
+import { PLAN_FIELDS } from '../accounts/accountFields.js';
 import { buildPage, decodeCursor } from '../database/paging.js';
 import { createParameters, prepareStatement, queryRows } from '../database/query.js';
 import { selectFields } from '../database/rows.js';

@@ -5,7 +5,7 @@ import { hasPermission } from '@qistwar/core/roles.js';
 import isEqual from 'lodash/isEqual.js';
 import omit from 'lodash/omit.js';
 import pick from 'lodash/pick.js';
-import { PRODUCT_FIELDS, TERM_FIELDS } from '../accounts/accountQuery.js';
+import { PRODUCT_FIELDS, TERM_FIELDS } from '../accounts/accountFields.js';
 import { buildInstallmentRows, buildPlanRow, getPlanFigures } from '../accounts/accountRows.js';
 import { findPlan } from '../accounts/loadAccount.js';
 import { loadAccountDetails } from '../accounts/loadAccountDetails.js';

@@ -1,7 +1,9 @@
 import { getMonthRange } from '@qistwar/core/days.js';
 import { buildCalendarDay } from '@qistwar/core/rounds/calendar.js';
 import { sumOwedByDay } from '@qistwar/core/book/figures.js';
+import { SCHEDULE_FIELDS } from '../accounts/accountFields.js';
 import { createParameters, queryRows } from '../database/query.js';
+import { selectFields } from '../database/rows.js';
 import { buildOpenPlansSelect, buildUnpaidScan, selectsManyCustomers } from './recoveryFilter.js';
 
 const SELECT_SHOP_DAYS = `
@@ -25,7 +27,7 @@ async function sumPlanSchedules({ pool, businessId, today, query }, range) {
   const { values, bind } = createParameters(businessId);
   const plans = await queryRows(
     pool,
-    `SELECT advance, total_payable, months, installment_amount, first_due_date, due_day, paid_amount
+    `SELECT ${selectFields('p', SCHEDULE_FIELDS)}, p.paid_amount
      FROM (${buildOpenPlansSelect(query, { lastDueDate: range.to, bind })}) p`,
     values,
   );

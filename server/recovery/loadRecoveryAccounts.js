@@ -1,22 +1,11 @@
 import { describeRecoveryAccount } from '@qistwar/core/rounds/installmentRows.js';
+import { SCHEDULE_FIELDS } from '../accounts/accountFields.js';
 import { prepareStatement, queryRows } from '../database/query.js';
 import { selectArray, selectFields, selectObject } from '../database/rows.js';
 import { buildFollowUp, CUSTOMERS_WITH_ACCOUNTS, FOLLOW_UP_COLUMN } from './followUps.js';
 
-const SCHEDULE_FIELDS = [
-  'id',
-  'productName',
-  'advance',
-  'totalPayable',
-  'months',
-  'installmentAmount',
-  'firstDueDate',
-  'dueDay',
-  'paidAmount',
-];
-
 const OPEN_PLANS = `
-  SELECT ${selectFields('p', SCHEDULE_FIELDS)} FROM plans p
+  SELECT ${selectFields('p', ['id', 'productName', 'paidAmount', ...SCHEDULE_FIELDS])} FROM plans p
   WHERE p.business_id = $1 AND p.customer_id = c.id AND p.balance > 0 ORDER BY p.entry_number`;
 
 const GUARANTORS = `

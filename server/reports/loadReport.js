@@ -3,15 +3,14 @@ import { queryRow } from '../database/query.js';
 import { readSnapshot } from '../database/runTransaction.js';
 import { loadCollections } from './loadCollections.js';
 import { loadDueFigures, loadTopOverdue, loadUnpaidFigures } from './loadInstallmentFigures.js';
-import { loadPlanFigures } from './loadPlanFigures.js';
-
-// With the default 4 MB, the hash table of a large shop's plans spills to disk.
-const RAISE_WORK_MEMORY = "SET LOCAL work_mem = '32MB'";
+import { loadForgivenFigures, loadPlanFigures } from './loadPlanFigures.js';
 
 const SELECT_ADVANCES_AND_REFUNDS = `
-  SELECT (SELECT coalesce(sum(advance), 0) FROM plans
-          WHERE business_id = $1 AND sale_date BETWEEN $2 AND $3
-            AND ($4::uuid IS NULL OR created_by = $4)) AS advances,
+  SELECT (SELECT coalesce(sum(advance), 0) FROM (
+            SELECT business_id, sale_date, advance FROM plan_totals WHERE $4::uuid IS NULL
+            UNION ALL
+            SELECT business_id, sale_date, advance FROM plans WHERE created_by = $4
+          ) sales WHERE business_id = $1 AND sale_date BETWEEN $2 AND $3) AS advances,
          (SELECT coalesce(sum(refund), 0) FROM plan_events
           WHERE business_id = $1 AND refund > 0 AND date BETWEEN $2 AND $3
             AND ($4::uuid IS NULL OR created_by = $4)) AS refunds`;
@@ -32,6 +31,7 @@ const LOADERS_BY_SCOPE = {
     loadCollections,
     loadAdvancesAndRefunds,
     loadPlanFigures,
+    loadForgivenFigures,
     loadDueFigures,
     loadUnpaidFigures,
     loadTopOverdue,
@@ -43,9 +43,8 @@ export async function loadReport({ pool, businessId, member, today, query: { fro
   const collectorId = getCollectorId(member);
   const scope = collectorId ? 'own' : 'business';
   const selection = { businessId, from, to, today, collectorId };
-  const figures = await readSnapshot(pool, (db) => {
-    db.defer(db.query(RAISE_WORK_MEMORY));
-    return Promise.all(LOADERS_BY_SCOPE[scope].map((loadFigures) => loadFigures(db, selection)));
-  });
+  const figures = await readSnapshot(pool, (db) =>
+    Promise.all(LOADERS_BY_SCOPE[scope].map((loadFigures) => loadFigures(db, selection))),
+  );
   return Object.assign({ from, to, today, scope }, ...figures);
 }

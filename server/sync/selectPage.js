@@ -5,7 +5,7 @@ import { prepareStatement, queryRow, queryRows } from '../database/query.js';
 const MAX_ACCOUNTS_PER_PAGE = 1000;
 const MAX_ENTRIES_PER_PAGE = 1000;
 // Further behind than this, a device gets its book sooner by a rebuild.
-const MAX_ENTRIES_BEHIND = 20_000;
+export const MAX_ENTRIES_BEHIND = 20_000;
 const EMPTY_LOG_HEAD = { position: 0, nonce: 0 };
 const OWN_RANK = 0;
 const OTHER_RANK = 1;

@@ -23,6 +23,14 @@ export const TOTAL_TABLES = [
       WHERE y.business_id = $1 AND deleted_at IS NULL`,
   },
   {
+    table: 'plan_totals',
+    keys: ['sale_date', 'category', 'status'],
+    sums: ['count', 'open_count', 'total_payable', 'advance', 'balance'],
+    recount: `
+      SELECT sale_date, category, status, 1, (balance > 0)::integer, total_payable, advance, balance
+      FROM plans WHERE business_id = $1`,
+  },
+  {
     table: 'cash_days',
     keys: ['member_id', 'day'],
     sums: ['amount'],

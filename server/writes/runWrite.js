@@ -28,6 +28,7 @@ function findEarlierWrite(db, businessId, clientId) {
  * @param write.action The activity log's name for the write, such as `payment.create`.
  * @param write.lock Optional `{ customerId }`, `{ planId }` or `{ paymentId }`. That account is
  *   locked and loaded; an unknown id is a 404.
+ * @param write.fieldSet Optional. Which of that account's fields are loaded; see loadAccount.
  * @param write.clientId Optional. If an earlier write used it, `repeat` runs in place of `apply`.
  * @param write.repeat `({ db, account, action, recordId })` returns the earlier write's record.
  * @param write.repeatActions The earlier actions that count as a repeat; any other is a 409.
@@ -36,14 +37,14 @@ function findEarlierWrite(db, businessId, clientId) {
  *   `rebuildsBook`. Without a `summary`, nothing changed and nothing is logged.
  */
 export async function runWrite(context, write) {
-  const { action, lock, clientId, repeatActions = [action] } = write;
+  const { action, lock, fieldSet, clientId, repeatActions = [action] } = write;
   const { pool, businessId, changeFeed } = context;
   let isLogged = false;
 
   const outcome = await runTransaction(pool, async (db) => {
     const [earlierWrite, account] = await Promise.all([
       clientId && findEarlierWrite(db, businessId, clientId),
-      lock && lockAccount(db, businessId, lock),
+      lock && lockAccount(db, businessId, lock, fieldSet),
     ]);
     if (earlierWrite) {
       if (!repeatActions.includes(earlierWrite.action)) throw createClientIdConflictError();

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { queryRow } from '../../server/database/query.js';
+import { MAX_ENTRIES_BEHIND } from '../../server/sync/selectPage.js';
 import { appendEntry, readLogSnapshot } from '../../server/writes/activityLog.js';
 import { startTestServer } from '../support/testServer.js';
 import { createShop } from '../support/testShop.js';
@@ -9,6 +10,11 @@ import { waitUntil } from '../support/waitUntil.js';
 const SELECT_ADVISORY_LOCK = `
   SELECT FROM pg_locks WHERE locktype = 'advisory' AND granted = $1
     AND database = (SELECT oid FROM pg_database WHERE datname = current_database())`;
+
+const INSERT_ENTRIES = `
+  INSERT INTO activity (business_id, position, action, summary, customer_ids, rebuilds_book, created_at)
+  SELECT $1, nextval('activity_positions'), 'handover.create', 'Handed over', '{}', false, now()
+  FROM generate_series(1, $2)`;
 
 const server = await startTestServer();
 after(server.stop);
@@ -71,4 +77,17 @@ test('a write commits during a log snapshot, which does not see it', async () =>
   });
 
   assert.equal(visibleCustomer, undefined);
+});
+
+test("only a shop's own entries put its devices far enough behind for a rebuild", async () => {
+  const [busyShop, idleShop] = [await createShop(server), await createShop(server)];
+  const busyCursor = (await busyShop.owner.get('/sync/changes')).cursor;
+  const idleCursor = (await idleShop.owner.get('/sync/changes')).cursor;
+  await server.pool.query(INSERT_ENTRIES, [busyShop.business.id, MAX_ENTRIES_BEHIND + 1]);
+  await idleShop.addCustomer();
+
+  const busyPage = await busyShop.owner.get(`/sync/changes?since=${busyCursor}`);
+  const idlePage = await idleShop.owner.get(`/sync/changes?since=${idleCursor}`);
+
+  assert.deepEqual([busyPage.rebuild, idlePage.rebuild], [true, false]);
 });

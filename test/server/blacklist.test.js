@@ -32,6 +32,13 @@ describe('the blacklist', () => {
     assert.equal((await shop.addPayment(plan, 1000)).balanceAfter, 59_000);
   });
 
+  test("lists a customer's current name", async () => {
+    const { id } = await addBlacklistedCustomer();
+    await owner.patch(`/customers/${id}`, { name: 'Aabid Renamed' });
+    const { items } = await owner.get('/blacklist');
+    assert.equal(items.find(({ customerId }) => customerId === id).name, 'Aabid Renamed');
+  });
+
   test('outlives the customer', async () => {
     const { id, cnic } = await addBlacklistedCustomer();
     await owner.delete(`/customers/${id}`);

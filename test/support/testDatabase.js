@@ -33,7 +33,7 @@ async function dropDatabase(databaseName) {
 }
 
 /** Creates a migrated database of its own on the server that DATABASE_URL names. */
-export async function createTestDatabase() {
+export async function createTestDatabase(migrationCount) {
   const databaseName = `qistwar_test_${randomBytes(6).toString('hex')}`;
   await runAdminStatement(`CREATE DATABASE ${databaseName}`);
   // The data need not survive a crash, so a commit need not wait for the disk.
@@ -47,7 +47,7 @@ export async function createTestDatabase() {
   }
 
   try {
-    await migrateDatabase(pool);
+    await migrateDatabase(pool, migrationCount);
   } catch (error) {
     await drop();
     throw error;

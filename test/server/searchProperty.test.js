@@ -1,0 +1,72 @@
+import assert from 'node:assert/strict';
+import { after, before, test } from 'node:test';
+import { unpackAccount } from '@qistwar/core/book/accountFormat.js';
+import { listBookCustomers } from '@qistwar/core/book/customerList.js';
+import fc from 'fast-check';
+import { MAX_SORTED_CANDIDATES } from '../../server/people/searchPeople.js';
+import { buildLargeRegisterCsv, importRegister } from '../support/registers.js';
+import { startTestServer } from '../support/testServer.js';
+import { createShop } from '../support/testShop.js';
+
+const PAGE_SIZE = 3;
+
+const server = await startTestServer();
+after(server.stop);
+const shop = await createShop(server);
+const book = { accounts: new Map() };
+
+async function downloadAccounts(query) {
+  const page = await shop.owner.get(`/sync/changes?${new URLSearchParams(query)}`);
+  const laterAccounts = page.more ? await downloadAccounts({ since: page.cursor }) : [];
+  return [...page.accounts.map(unpackAccount), ...laterAccounts];
+}
+
+before(async () => {
+  await importRegister(shop, buildLargeRegisterCsv(MAX_SORTED_CANDIDATES + 20));
+  await shop.addCustomer({ name: 'Zubair Qazi', cnic: '6110100000011' });
+  await shop.addCustomer({ name: 'Qasim "Jr" 100%', cnic: '6110100000021' });
+  await shop.addCustomer({ name: 'سعدیہ بی بی', cnic: '6110100000032' });
+  for (const account of await downloadAccounts()) book.accounts.set(account.customer.id, account);
+});
+
+async function searchTwoPages(q) {
+  const path = `/customers?${new URLSearchParams({ q, limit: PAGE_SIZE })}`;
+  const { items, nextCursor } = await shop.owner.get(path);
+  if (!nextCursor) return items;
+  return [...items, ...(await shop.owner.get(`${path}&cursor=${nextCursor}`)).items];
+}
+
+const listNames = (customers) => customers.map(({ name }) => name);
+
+async function assertSameAsBook(q) {
+  const expected = listBookCustomers(book, { q, limit: 2 * PAGE_SIZE }, server.clock.getToday());
+  assert.deepEqual(listNames(await searchTwoPages(q)), listNames(expected.items));
+}
+
+for (const [description, q, expectedNames] of [
+  ['two rare letters', 'qa', ['Qasim "Jr" 100%', 'Zubair Qazi']],
+  ['two Urdu letters', 'دی', ['سعدیہ بی بی']],
+  ['letters on both sides of a space', 'rq', []],
+  ['a quotation mark', '"j', ['Qasim "Jr" 100%']],
+  ['a rare number', '0000777', ['Customer 777']],
+]) {
+  test(`a search for ${description} finds exactly its matches`, async () => {
+    assert.deepEqual(listNames(await searchTwoPages(q)), expectedNames);
+  });
+}
+
+for (const q of ['us', '3520']) {
+  test(`"${q}", with more candidates than are sorted, gives the offline book's order`, () =>
+    assertSameAsBook(q));
+}
+
+test('any part of a search text gives the same customers as the offline book', async () => {
+  const searchTexts = [...book.accounts.values()].map(({ searchText }) => searchText).sort();
+  const property = fc.asyncProperty(
+    fc.constantFrom(...searchTexts),
+    fc.nat(50),
+    fc.integer({ min: 1, max: 9 }),
+    (searchText, start, length) => assertSameAsBook(searchText.slice(start, start + length)),
+  );
+  await fc.assert(property, { seed: 1, numRuns: 60 });
+});

@@ -1,0 +1,73 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+import { after, before, test } from 'node:test';
+import { hashPassword } from '../../server/auth/passwords.js';
+import { queryRow } from '../../server/database/query.js';
+import { createApiClient } from '../support/apiClient.js';
+import { buildPaymentInput } from '../support/inputs.js';
+import { runVerifyBooks } from '../support/runVerifyBooks.js';
+import { startServerProcess } from '../support/serverProcess.js';
+import { createTestDatabase } from '../support/testDatabase.js';
+
+const RELEASE = {
+  migrationCount: 13,
+  dumpUrl: new URL('releases/1.0.0.sql', import.meta.url),
+  ownerSyncCursor:
+    'WyI1OWU0MWRmOS04Yjc3LTQ4N2YtODU2OS00MTE4ZDEwNzNiMTAiLCJvd25lciIsMTUsMTQ2MTczMTAzMl0',
+  importedPlanId: '840f8f11-75da-4728-9e19-81a5d027d18f',
+};
+const UNUSED_SMTP_URL = 'smtp://127.0.0.1:1';
+
+const SET_OWNER_PASSWORD = `
+  UPDATE users SET password_hash = $1 WHERE id = (SELECT user_id FROM members WHERE role = 'owner')
+  RETURNING email`;
+
+const { pool, databaseUrl, drop } = await createTestDatabase(RELEASE.migrationCount);
+let server;
+let owner;
+
+before(async () => {
+  await pool.query(await readFile(RELEASE.dumpUrl, 'utf8'));
+  const password = randomUUID();
+  const { email } = await queryRow(pool, SET_OWNER_PASSWORD, [await hashPassword(password)]);
+  server = await startServerProcess({ DATABASE_URL: databaseUrl, SMTP_URL: UNUSED_SMTP_URL });
+  const session = await createApiClient(server.apiUrl).post('/auth/signin', { email, password });
+  owner = createApiClient(server.apiUrl, session);
+});
+
+after(async () => {
+  await server?.stop();
+  await drop();
+});
+
+test('every stored figure matches its records', async () => {
+  const { exitCode, output } = await runVerifyBooks(databaseUrl);
+  assert.equal(exitCode, 0, output);
+});
+
+test('the report is the same', async () => {
+  const report = await owner.get('/reports?from=2025-01-01&to=2025-12-31');
+  assert.deepEqual(
+    [report.collections.total, report.advances, report.outstanding.total, report.newPlans.amount],
+    [10_000, 13_000, 59_000, 82_000],
+  );
+});
+
+test("the agent's cash in hand is the same", async () => {
+  assert.equal((await owner.get('/cash')).items[0].inHand, 6000);
+});
+
+test("the blacklist has a renamed customer's current name", async () => {
+  assert.equal((await owner.get('/blacklist')).items[0].name, 'Zahid Rana');
+});
+
+test('a device continues from its cursor without a rebuild', async () => {
+  const payment = { planId: RELEASE.importedPlanId, amount: 3000, date: '2025-04-12' };
+  await owner.post('/payments', buildPaymentInput(payment));
+
+  const page = await owner.get(`/sync/changes?since=${RELEASE.ownerSyncCursor}`);
+
+  assert.equal(page.rebuild, false);
+  assert.ok(page.accounts.some(({ customer }) => customer.name === 'Imran Yousaf'));
+});
