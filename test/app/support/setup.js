@@ -4,11 +4,6 @@ import { Platform, ReactNativeVersion } from 'react-native';
 
 configure({ asyncUtilTimeout: 30_000 });
 
-// React captures a stack for each element, and reads the clock for each render. Jest's limit of 100
-// frames and the preset's call-recording mock of the clock make both slow.
-Error.stackTraceLimit = 10;
-performance.now = () => Date.now();
-
 // The app runs on real timers, so it also updates between a test's steps, outside any `act` scope.
 beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
