@@ -1,4 +1,7 @@
 const { getDefaultConfig } = require('expo/metro-config');
 const { withStyles } = require('./plugins/withStyles.cjs');
 
-module.exports = withStyles(getDefaultConfig(__dirname));
+const config = getDefaultConfig(__dirname);
+config.transformer.minifierPath = require.resolve('./plugins/minifyFinalModule.cjs');
+
+module.exports = withStyles(config);
