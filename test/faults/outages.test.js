@@ -6,6 +6,7 @@ import times from 'lodash/times.js';
 import { queryRow, queryRows } from '../../server/database/query.js';
 import { createApiClient } from '../support/apiClient.js';
 import { assertRefusal } from '../support/assertRefusal.js';
+import { hasBlockedSession } from '../support/hasBlockedSession.js';
 import { inspectPdf } from '../support/pdf.js';
 import { runVerifyBooks } from '../support/runVerifyBooks.js';
 import { createShop } from '../support/testShop.js';
@@ -21,7 +22,6 @@ const PAYMENTS_PER_PHASE = 10;
 const SELECT_LAST_ENTRY = 'SELECT coalesce(max(entry_number), 0) AS entry_number FROM payments';
 const SELECT_PAYMENTS_AFTER =
   'SELECT id, client_id, plan_id, amount FROM payments WHERE entry_number > $1';
-const SELECT_BLOCKED_SESSION = "SELECT pid FROM pg_stat_activity WHERE wait_event_type = 'Lock'";
 
 let deployment, servers, shop, plans, agentClients;
 
@@ -69,7 +69,7 @@ async function interruptPayments(stream, injectFault) {
   const lockHolder = await pool.connect();
   try {
     await lockHolder.query('BEGIN; LOCK TABLE activity IN SHARE MODE');
-    await waitUntil(() => stream.isEverySenderWaiting() && queryRow(pool, SELECT_BLOCKED_SESSION));
+    await waitUntil(() => stream.isEverySenderWaiting() && hasBlockedSession(pool));
     await injectFault();
   } finally {
     // Destroying the connection releases the lock, whether or not PostgreSQL still runs.

@@ -3,13 +3,10 @@ import { after, test } from 'node:test';
 import { queryRow } from '../../server/database/query.js';
 import { MAX_ENTRIES_BEHIND } from '../../server/sync/selectPage.js';
 import { appendEntry, readLogSnapshot } from '../../server/writes/activityLog.js';
+import { hasBlockedSession } from '../support/hasBlockedSession.js';
 import { startTestServer } from '../support/testServer.js';
 import { createShop } from '../support/testShop.js';
 import { waitUntil } from '../support/waitUntil.js';
-
-const SELECT_ADVISORY_LOCK = `
-  SELECT FROM pg_locks WHERE locktype = 'advisory' AND granted = $1
-    AND database = (SELECT oid FROM pg_database WHERE datname = current_database())`;
 
 const INSERT_ENTRIES = `
   INSERT INTO activity (business_id, position, action, summary, customer_ids, rebuilds_book, created_at)
@@ -50,7 +47,7 @@ test('sync includes a write that commits after one with a higher position', asyn
   await shop.addCustomer({ name: 'Fast' });
 
   const pendingPage = shop.owner.get(`/sync/changes?since=${cursor}`);
-  await waitUntil(() => queryRow(server.pool, SELECT_ADVISORY_LOCK, [false]));
+  await waitUntil(() => hasBlockedSession(server.pool));
   await commitSlowWrite();
 
   const names = (await pendingPage).accounts.map((account) => account.customer.name);

@@ -1,12 +1,15 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, test } from 'node:test';
+import { runTransaction } from '../../server/database/runTransaction.js';
 import { purgeDueBusinesses } from '../../server/deletion/purgeDueBusinesses.js';
 import { addMilliseconds, DAY_MS } from '../../server/durations.js';
 import { assertRefusal } from '../support/assertRefusal.js';
 import { dumpBusiness, findTablesContaining } from '../support/businessRows.js';
+import { hasBlockedSession } from '../support/hasBlockedSession.js';
 import { listSentMail } from '../support/sentMail.js';
 import { startTestServer } from '../support/testServer.js';
 import { createShop } from '../support/testShop.js';
+import { waitUntil } from '../support/waitUntil.js';
 import { createStaffedShop } from './accessRules/callers.js';
 import { ACCESS_RULES, prepareRequest } from './accessRules/index.js';
 
@@ -69,6 +72,28 @@ describe("an owner's request", () => {
     await owner.delete(PATH);
     await purgeAfter(31 * DAY_MS);
     assert.deepEqual(await owner.get('/business'), business);
+  });
+
+  test('refuses its members while the records are being deleted', async () => {
+    const shop = await createShop(server);
+    const staff = await shop.addMember('staff');
+    await requestDeletion(shop.owner);
+    await server.pool.query('UPDATE businesses SET delete_at = $2 WHERE id = $1', [
+      shop.business.id,
+      server.clock.now(),
+    ]);
+    let purge;
+
+    // The lock stops the purge in mid-deletion until this transaction ends.
+    const response = await runTransaction(server.pool, async (db) => {
+      await db.query('LOCK TABLE plan_totals IN SHARE MODE');
+      purge = purgeAfter(0);
+      await waitUntil(() => hasBlockedSession(server.pool));
+      return staff.request('get', '/customers');
+    });
+    await purge;
+
+    assertRefusal(response, 403, 'no_business');
   });
 });
 

@@ -3,12 +3,12 @@ import { randomBytes } from 'node:crypto';
 import { buffer as readBuffer } from 'node:stream/consumers';
 import { after, beforeEach, test } from 'node:test';
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
-import { queryRow } from '../../server/database/query.js';
 import { createZipStream } from '../../server/exports/createZipStream.js';
 import { readCsvChunks } from '../../server/exports/readTable.js';
 import { PAYMENTS } from '../../server/exports/tables/money.js';
 import { saveFile } from '../../server/files/fileStore.js';
 import { extractZip, parseCsv } from '../support/downloads.js';
+import { hasBlockedSession } from '../support/hasBlockedSession.js';
 import { buildRegisterCsv, importRegister } from '../support/registers.js';
 import { startTestServer } from '../support/testServer.js';
 import { createShop } from '../support/testShop.js';
@@ -16,8 +16,6 @@ import { uploadPhoto } from '../support/uploads.js';
 import { waitUntil } from '../support/waitUntil.js';
 
 const MEGABYTE = 2 ** 20;
-const SELECT_BLOCKED_SESSION = `
-  SELECT pid FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`;
 
 const server = await startTestServer();
 after(server.stop);
@@ -96,7 +94,7 @@ test('the archive leaves out what is saved while it downloads', async () => {
   // This blocks the archive between payments.csv and activity.csv.
   await lockHolder.query('BEGIN; LOCK TABLE reminders');
   const download = fetchArchive();
-  await waitUntil(() => queryRow(server.pool, SELECT_BLOCKED_SESSION));
+  await waitUntil(() => hasBlockedSession(server.pool));
   await shop.addPayment(plan, 1234);
   lockHolder.release(true);
 

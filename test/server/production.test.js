@@ -9,9 +9,11 @@ import { after, before, describe, test } from 'node:test';
 import { startMailListener } from '../../dev/runner/startMailListener.js';
 import { createLogger, logError } from '../../server/createLogger.js';
 import { runTransaction } from '../../server/database/runTransaction.js';
+import { hasBlockedSession } from '../support/hasBlockedSession.js';
 import { spawnServer, startServerProcess } from '../support/serverProcess.js';
 import { createTestDatabase } from '../support/testDatabase.js';
 import { createShop } from '../support/testShop.js';
+import { waitUntil } from '../support/waitUntil.js';
 
 const database = await createTestDatabase();
 after(database.drop);
@@ -51,11 +53,7 @@ describe('on SIGTERM', () => {
   let server, shop, customer, payment, poll, exitCode;
 
   async function waitForBlockedQuery() {
-    const findBlockedQuery = () =>
-      database.pool.query(
-        "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
-      );
-    while ((await findBlockedQuery()).rowCount === 0);
+    await waitUntil(() => hasBlockedSession(database.pool));
   }
 
   before(async () => {

@@ -4,8 +4,16 @@ import { DueAccountCard } from '../../components/recovery/DueAccountCard.js';
 import { usePagedQuery } from '../../hooks/usePagedQuery.js';
 import { ListHeading } from './ListHeading.js';
 
+// Each row is over a kilobyte, and a phone shows three at a time.
+const PAGE_SIZE = 20;
+
 export function OverdueTab({ filter, emptyAction }) {
-  const query = usePagedQuery('/installments', { status: 'overdue', oldestOnly: true, ...filter });
+  const query = usePagedQuery('/installments', {
+    status: 'overdue',
+    oldestOnly: true,
+    limit: PAGE_SIZE,
+    ...filter,
+  });
   return (
     <PagedList
       query={query}
