@@ -4,6 +4,7 @@ import { TONES } from '../styles/tones.js';
 import { isolatePhrases } from './bidiText.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
+import { Touchable } from './Touchable.js';
 
 export const TONE_ICONS = {
   neutral: 'information-circle',
@@ -13,10 +14,13 @@ export const TONE_ICONS = {
   danger: 'alert-circle',
 };
 
-export function Notice({ tone = 'primary', icon, title, message, className, children }) {
+/** With `onPress`, the whole notice is a button. */
+export function Notice({ tone = 'primary', icon, title, message, onPress, className, children }) {
+  const Frame = onPress ? Touchable : View;
+  const role = tone === 'danger' ? 'alert' : 'status';
   return (
-    <View
-      role={tone === 'danger' ? 'alert' : 'status'}
+    <Frame
+      {...(onPress ? { onPress } : { role })}
       aria-live="polite"
       className={twMerge('gap-3 rounded-xl p-3', TONES[tone].tint, className)}
     >
@@ -34,8 +38,9 @@ export function Notice({ tone = 'primary', icon, title, message, className, chil
             </Text>
           ) : null}
         </View>
+        {onPress && <Icon name="chevron-forward" size={18} tone={tone} className="self-center" />}
       </View>
       {children}
-    </View>
+    </Frame>
   );
 }

@@ -63,6 +63,27 @@ describe('finding the plan', () => {
   });
 });
 
+describe("after a payment, the customer's other plan", () => {
+  const addOtherPlan = (firstDueDate) =>
+    shop.addPlan({ customerId: plan.customerId, productName: 'Fridge', months: 12, firstDueDate });
+
+  test('opens in one tap when it is due', async () => {
+    await addOtherPlan(today);
+    await openPayment({ planId: plan.id, amount: 10_000 });
+    await savePayment();
+    await pressButton(/^Also due: Fridge/);
+    expect(await findAmountField()).toHaveDisplayValue('5,000');
+  });
+
+  test('is not offered before its due date', async () => {
+    await addOtherPlan(today);
+    await addOtherPlan(addDays(today, 1));
+    await openPayment();
+    await savePayment();
+    expect(await screen.findAllByText(/^Also due/)).toHaveLength(1);
+  });
+});
+
 describe('the amount', () => {
   test('is filled in with everything that is due', async () => {
     const latePlan = await shop.addPlan({ firstDueDate: addDays(today, -40) });

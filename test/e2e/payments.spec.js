@@ -34,10 +34,14 @@ test('Acceptance check 4: Overpayment', { tag: '@responsive' }, async ({ page, s
 test('a payment is taken from the keyboard alone', { tag: '@desktop' }, async ({ page, shop }) => {
   await shop.addCustomer({ name: 'Adnan Sheikh' });
   const plan = await shop.addPlan({ khataNumber: 'K-42' });
+  await shop.addPlan({ customerId: plan.customerId, firstDueDate: '2027-03-15' });
   await signIn(page, shop.owner, '/payments/new');
 
   await expect(getField(page, 'Search customers')).toBeFocused();
   await page.keyboard.type('k42');
+  await page.keyboard.press('Enter');
+  await expect(page.getByText('Which plan is it for?')).toBeVisible();
+  await page.keyboard.press('Tab');
   await page.keyboard.press('Enter');
   await expect(getField(page, 'Amount')).toBeFocused();
   await expect(getField(page, 'Amount')).toHaveJSProperty('selectionStart', 0);

@@ -2,7 +2,6 @@ import { formatDay } from '@qistwar/core/days.js';
 import { formatRupees } from '@qistwar/core/money.js';
 import { buildReceipt } from '@qistwar/core/receipt.js';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { Avatar } from '../../components/Avatar.js';
 import { Button } from '../../components/Button.js';
@@ -14,7 +13,8 @@ import { Notice } from '../../components/Notice.js';
 import { MessageButton } from '../../components/recovery/MessageButton.js';
 import { Screen } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
-import { useIsWide } from '../../hooks/useIsWide.js';
+import { FocusStart } from './FocusStart.js';
+import { OtherDuePlans } from './OtherDuePlans.js';
 
 function DueSummary({ receipt: { overdue, nextDueDate, nextDueAmount } }) {
   if (!nextDueDate) return <Notice tone="success" icon="ribbon" title="This plan is paid off" />;
@@ -40,7 +40,7 @@ function ReceiptSummary({ receipt, isPending }) {
         <Notice
           tone="warning"
           icon="cloud-upload-outline"
-          message="Saved on this device. It is sent when you are online."
+          message="Saved on this device, not sent yet."
         />
       )}
       <DetailRow label="New balance" value={formatRupees(receipt.balance)} isTotal />
@@ -51,20 +51,13 @@ function ReceiptSummary({ receipt, isPending }) {
 
 export function PaymentSaved({ plan, payment }) {
   const navigation = useNavigation();
-  const isWide = useIsWide();
-  const summaryRef = useRef(null);
   const receipt = buildReceipt(plan, payment);
-
-  // The focused field is gone. From the summary, Tab reaches the receipt and a repeated Enter does nothing.
-  useEffect(() => {
-    if (isWide) summaryRef.current.focus();
-  }, [isWide]);
 
   return (
     <Screen title="Payment saved" subtitle={plan.customer.name} width="form">
-      <View ref={summaryRef} tabIndex={-1} className="web:outline-none">
+      <FocusStart>
         <ReceiptSummary receipt={receipt} isPending={payment.isPending} />
-      </View>
+      </FocusStart>
       <MessageButton
         kind="receipt"
         customer={plan.customer}
@@ -72,6 +65,7 @@ export function PaymentSaved({ plan, payment }) {
         title="Send receipt on WhatsApp"
         size="regular"
       />
+      <OtherDuePlans paidPlan={plan} />
       <View className="flex-row gap-3">
         <Button
           title="View receipt"

@@ -1,20 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
-import sortBy from 'lodash/sortBy.js';
 import { useEffect } from 'react';
 import { QueryView } from '../../components/QueryView.js';
 import { Screen } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
-import { useQuery } from '../../hooks/useQuery.js';
+import { FocusStart } from './FocusStart.js';
 import { NothingOwed } from './NothingOwed.js';
 import { OpenPlanCard } from './OpenPlanCard.js';
+import { useOpenPlans } from './useOpenPlans.js';
 
 /** Sets the route's `planId` to one of the customer's open plans, without asking if there is only one. */
 export function PlanChoice({ customerId }) {
   const navigation = useNavigation();
-  const query = useQuery(`/customers/${customerId}`, {}, { tracksStaleness: true });
-  const openPlans = sortBy(query.data?.plans, 'nextDueDate').filter((plan) => plan.balance > 0);
+  const { query, openPlans, isCurrent } = useOpenPlans(customerId);
   // A stale response may lack a newer plan, and the payment would go to the wrong one.
-  const isCurrent = !query.isStale || query.data?.isFromBook;
   const onlyPlanId = isCurrent && openPlans.length === 1 ? openPlans[0].id : null;
 
   useEffect(() => {
@@ -28,9 +26,11 @@ export function PlanChoice({ customerId }) {
           <>
             {openPlans.length === 0 && <NothingOwed message="This customer has no open plan." />}
             {openPlans.length > 1 && (
-              <Text role="heading" aria-level={2} variant="strong">
-                Which plan is it for?
-              </Text>
+              <FocusStart>
+                <Text role="heading" aria-level={2} variant="strong">
+                  Which plan is it for?
+                </Text>
+              </FocusStart>
             )}
             {openPlans.map((plan) => (
               <OpenPlanCard

@@ -1,0 +1,22 @@
+import { useEffect, useRef } from 'react';
+import { View } from 'react-native';
+import { useIsWide } from '../../hooks/useIsWide.js';
+
+/**
+ * In a wide window, takes the focus when it replaces a focused field. Tab continues from here, and
+ * a repeated Enter does nothing.
+ */
+export function FocusStart({ children }) {
+  const isWide = useIsWide();
+  const viewRef = useRef(null);
+
+  useEffect(() => {
+    if (isWide) viewRef.current.focus();
+  }, [isWide]);
+
+  return (
+    <View ref={viewRef} tabIndex={-1}>
+      {children}
+    </View>
+  );
+}
