@@ -185,7 +185,7 @@ describe('photos', () => {
 describe('native layout', () => {
   test.each([
     [1, 'text-xl'],
-    [1.3, 'text-sm'],
+    [1.3, 'text-base'],
   ])('at font scale %d, a six-digit figure uses %s', async (fontScale, expectedClass) => {
     await act(async () =>
       Dimensions.set({ window: { ...Dimensions.get('window'), width: 360, fontScale } }),
@@ -195,8 +195,7 @@ describe('native layout', () => {
         <FigureCard label="Overdue" value="Rs 125,000" />
       </FigureGrid>,
     );
-    const [figure] = screen.UNSAFE_getAllByProps({ children: 'Rs 125,000' });
-    expect(figure.props.className).toContain(expectedClass);
+    expect(screen.getByText('Rs 125,000').props.className).toContain(expectedClass);
   });
 
   test('a DoubleTapGuard is never flattened, which would blur a field inside it', async () => {

@@ -149,7 +149,7 @@ test('the owner applies part of a held payment', async () => {
   api.addHandler('post', '/held-payments/:id/resolve', () => heldPayment);
   await renderApp({ api, user: shop.owner });
 
-  await pressButton('Review held payments');
+  await pressButton(/^1 payment held for review/);
   await pressButton('Resolve');
   await fillFields({ 'Amount to apply': '6000' });
   expect(screen.getByText('Rs 4,000')).toBeOnTheScreen();

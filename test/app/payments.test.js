@@ -40,10 +40,12 @@ describe('finding the plan', () => {
   });
 
   test('a plan added since the customer was last loaded is offered too', async () => {
+    addSyncHandler(api);
     await openPayment({ customerId: plan.customerId });
     await savePayment();
-    await shop.addPlan({ customerId: plan.customerId, productName: 'Haier fridge' });
     await pressButton('Next payment');
+    await shop.addPlan({ customerId: plan.customerId, productName: 'Haier fridge' });
+    await screen.findByText('Rs 110,000');
     await pressButton(/Imran Yousaf/);
     expect(await screen.findByText('Which plan is it for?')).toBeOnTheScreen();
   });

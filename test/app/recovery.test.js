@@ -40,6 +40,11 @@ describe('Recovery', () => {
     });
   });
 
+  test('a month with no installments says so', async () => {
+    await renderRoute('Recovery', { date: addMonths(TODAY, -3) });
+    await expectText('Nothing due in this month');
+  });
+
   test('the area filter narrows the overdue list', async () => {
     await addAccount(shop, addDays(TODAY, -1), { name: 'Zahid', area: 'Township' });
     await renderRoute('Recovery', { tab: 'overdue' });

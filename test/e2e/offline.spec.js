@@ -75,7 +75,7 @@ test('A payment refused after the cash was taken is held, and the owner resolves
   await expectAccessible(page);
 
   await signIn(secondPage, shop.owner);
-  await getButton(secondPage, 'Review held payments').click();
+  await getButton(secondPage, /^1 payment held for review/).click();
   await getButton(secondPage, 'Resolve').click();
   await getButton(secondPage, 'Apply payment').click();
 

@@ -27,7 +27,6 @@ export function CashInHandCard({ isNested = false }) {
   const heldAmount = sumBy(balances, 'inHand') + (isOwn ? unsentAmount : 0);
   const row = (
     <ListRow
-      icon={isNested ? undefined : 'wallet-outline'}
       className={isNested && '-mb-3 border-t border-line'}
       title={isOwn ? 'Cash in hand' : 'Team cash'}
       subtitle={describeStatus({

@@ -14,13 +14,8 @@ function getEnterKeyProps(form, nextField) {
  * A TextBox bound to a form. Enter focuses `nextField`, or submits when there is none.
  * `normalizeText` rewrites the text when the field loses focus.
  */
-export function TextField({ form, name, nextField, normalizeText, onChangeText, ...boxProps }) {
+export function TextField({ form, name, nextField, normalizeText, ...boxProps }) {
   const { ref, value, error, onChange, onBlur } = useFormField(form, name);
-
-  function handleChangeText(text) {
-    onChange(text);
-    onChangeText?.(text);
-  }
 
   function handleBlur() {
     onBlur();
@@ -34,7 +29,7 @@ export function TextField({ form, name, nextField, normalizeText, onChangeText, 
       ref={ref}
       value={value}
       error={error}
-      onChangeText={handleChangeText}
+      onChangeText={onChange}
       onBlur={handleBlur}
       {...(!boxProps.multiline && getEnterKeyProps(form, nextField))}
       {...boxProps}

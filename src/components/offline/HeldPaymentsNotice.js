@@ -3,7 +3,6 @@ import { formatRupees } from '@qistwar/core/money.js';
 import { useNavigation } from '@react-navigation/native';
 import { usePermission } from '../../hooks/usePermission.js';
 import { useQuery } from '../../hooks/useQuery.js';
-import { Button } from '../Button.js';
 import { Notice } from '../Notice.js';
 
 /** Shows while held payments wait: all of them to the owner, and their own to other members. */
@@ -18,19 +17,8 @@ export function HeldPaymentsNotice() {
     <Notice
       tone="warning"
       title={`${formatCount(unresolved.count, 'payment')} held for review`}
-      message={
-        canResolve
-          ? `${amount} was taken offline and could not be recorded.`
-          : `${amount} that you took could not be recorded. The owner will decide where it goes.`
-      }
-    >
-      <Button
-        variant="inverse"
-        size="small"
-        title={canResolve ? 'Review held payments' : 'View held payments'}
-        className="self-start"
-        onPress={() => navigation.navigate('HeldPayments')}
-      />
-    </Notice>
+      message={`${amount} is waiting for ${canResolve ? 'you' : 'the owner'}.`}
+      onPress={() => navigation.navigate('HeldPayments')}
+    />
   );
 }

@@ -1,7 +1,7 @@
 import { formatRupees } from '@qistwar/core/money.js';
 import { Badge } from '../Badge.js';
 
-const BADGE_PROPS = { tone: 'warning', icon: 'cloud-upload-outline' };
+const BADGE_PROPS = { tone: 'warning', icon: 'cloud-upload' };
 
 /** Marks a record that is still in the Outbox. */
 export function UnsentBadge({ className }) {

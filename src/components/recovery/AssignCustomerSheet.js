@@ -6,7 +6,7 @@ import { ChoiceField } from '../form/ChoiceField.js';
 import { FormSheet } from '../form/FormSheet.js';
 import { TextField } from '../form/TextField.js';
 import { useSchemaForm } from '../form/useSchemaForm.js';
-import { PillFilter } from '../PillFilter.js';
+import { RadioGroup } from '../RadioGroup.js';
 import { showToast } from '../showToast.js';
 import { listAssigneeOptions } from './memberOptions.js';
 
@@ -35,7 +35,7 @@ export function AssignCustomerSheet({ customer, areas, members, onClose }) {
   const suggestions = listAreaSuggestions(areas, typedArea);
 
   return (
-    <FormSheet form={form} title="Area and collector" confirmLabel="Save" onClose={onClose}>
+    <FormSheet form={form} title="Assign customer" confirmLabel="Save" onClose={onClose}>
       <TextField
         form={form}
         name="area"
@@ -45,7 +45,9 @@ export function AssignCustomerSheet({ customer, areas, members, onClose }) {
         isOptional
       />
       {suggestions.length > 0 && (
-        <PillFilter
+        <RadioGroup
+          className="flex-wrap"
+          optionClassName="max-w-full"
           label="Suggestions"
           options={suggestions}
           value={typedArea}

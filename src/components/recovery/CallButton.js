@@ -1,7 +1,7 @@
 import { formatPhone } from '@qistwar/core/phone.js';
 import { startCall } from '../../services/messaging.js';
+import { ActionButton } from '../ActionButton.js';
 import { showToast } from '../showToast.js';
-import { ActionButton } from './ActionButton.js';
 
 export function CallButton({ mobile, name, ...buttonProps }) {
   async function openDialler() {

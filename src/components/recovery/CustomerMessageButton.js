@@ -2,8 +2,8 @@ import { buildReminder } from '@qistwar/core/messages/reminders.js';
 import { useQuery } from '../../hooks/useQuery.js';
 import { useToday } from '../../hooks/useToday.js';
 import { deliverMessage } from '../../services/messaging.js';
+import { ActionButton } from '../ActionButton.js';
 import { showToast } from '../showToast.js';
-import { ActionButton } from './ActionButton.js';
 import { MessageButton } from './MessageButton.js';
 
 /** Sends the reminder for the oldest unpaid installment, or opens an empty chat if nothing is owed. */

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ActionButton } from './ActionButton.js';
+import { ActionButton } from '../ActionButton.js';
 import { VisitSheet } from './VisitSheet.js';
 
 export function LogVisitButton({ customer, ...buttonProps }) {

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { REPORTS_LINK_FAILURE } from '../../services/messaging.js';
 import { useSessionStore } from '../../stores/sessionStore.js';
+import { ActionButton } from '../ActionButton.js';
 import { Button } from '../Button.js';
 import { Dialog } from '../Dialog.js';
-import { ActionButton } from './ActionButton.js';
 import { FallbackButtons } from './FallbackButtons.js';
 import { MessagePreview } from './MessagePreview.js';
 import { composeMessage, sendMessage } from './sendMessage.js';

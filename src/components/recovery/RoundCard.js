@@ -63,7 +63,9 @@ export const RoundCard = memoByValue(function RoundCard({ item, today }) {
         </NoteLine>
       )}
       {showsAmountDue && (
-        <NoteLine icon="wallet-outline">Total due: {formatRupees(customer.amountDue)}</NoteLine>
+        <NoteLine icon="wallet-outline">
+          {item.paidToday > 0 ? 'Still due' : 'Total due'}: {formatRupees(customer.amountDue)}
+        </NoteLine>
       )}
       <FollowUpNotes followUp={item} today={today} />
     </AccountCard>

@@ -42,7 +42,7 @@ export function RoundRow({ row: { group, ...item }, today }) {
 export function EmptyRound(actionProps) {
   return (
     <EmptyState
-      icon="checkmark-done"
+      icon="checkmark-done-outline"
       tone="success"
       title="Nobody to visit today"
       message="Accounts join the round when an installment or a promise falls due."

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { ActionButton } from './ActionButton.js';
+import { ActionButton } from '../ActionButton.js';
 
 export function RunSheetButton({ filter, ...buttonProps }) {
   const navigation = useNavigation();

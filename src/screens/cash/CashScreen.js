@@ -81,7 +81,7 @@ export function CashScreen({ navigation }) {
         canManage && (
           <Button
             size="small"
-            variant="tint"
+            variant="secondary"
             title="Day sheet"
             onPress={() => navigation.navigate('DaySheet')}
           />

@@ -25,7 +25,7 @@ export function DaySheetScreen({ navigation }) {
       right={
         <Button
           size="small"
-          variant="tint"
+          variant="secondary"
           icon="print-outline"
           title="Print"
           onPress={() => navigation.navigate('DaySheetPrint', { date })}

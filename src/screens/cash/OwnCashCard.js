@@ -17,7 +17,7 @@ export function OwnCashCard({ balance, unsentAmount, onHandOver }) {
       {unsentAmount > 0 && (
         <Notice
           tone="warning"
-          icon="cloud-upload-outline"
+          icon="cloud-upload"
           message={`${formatRupees(unsentAmount)} of this is not sent yet. You can hand it over once you are online.`}
         />
       )}

@@ -58,7 +58,7 @@ export function UnverifiedEntriesCard() {
           <UnverifiedEntryRow key={entry.id} entry={entry} />
         ))}
       </RowList>
-      {hasMore && <Button variant="secondary" title="Show more" onPress={loadMore} />}
+      {hasMore && <Button variant="secondary" size="small" title="Show more" onPress={loadMore} />}
     </Card>
   );
 }

@@ -23,7 +23,7 @@ export function BlacklistDialog({ customer, onClose }) {
       confirmLabel="Blacklist customer"
       onClose={onClose}
       tone="danger"
-      icon="ban"
+      icon="ban-outline"
       title={`Blacklist ${isolateText(customer.name)}?`}
       message="They cannot start a new plan. Their running plans still take payments."
     >

@@ -13,7 +13,7 @@ export function CustomerNotices({ customer }) {
       {customer.isPending && (
         <Notice
           tone="warning"
-          icon="cloud-upload-outline"
+          icon="cloud-upload"
           title="Saved only on this device"
           message="A sale can start once you are online."
         />

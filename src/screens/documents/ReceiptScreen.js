@@ -99,7 +99,7 @@ export function ReceiptScreen({ route }) {
               {payment.isPending && (
                 <Notice
                   tone="warning"
-                  icon="cloud-upload-outline"
+                  icon="cloud-upload"
                   message="This payment is not sent yet. Its receipt number will stay the same."
                 />
               )}

@@ -14,6 +14,7 @@ export function StatementScreen({ route }) {
       subtitle={query.data?.customerName}
       scroll={false}
       toolbar={
+        query.data &&
         pendingAmount > 0 && (
           <Notice
             tone="warning"

@@ -2,9 +2,9 @@ import { formatDay } from '@qistwar/core/days.js';
 import { useNavigation } from '@react-navigation/native';
 import { joinDetails } from '../../components/bidiText.js';
 import { CashInHandCard } from '../../components/cash/CashInHandCard.js';
+import { HeaderButton } from '../../components/HeaderButton.js';
 import { HeldPaymentsNotice } from '../../components/offline/HeldPaymentsNotice.js';
 import { QueryView } from '../../components/QueryView.js';
-import { ActionButton } from '../../components/recovery/ActionButton.js';
 import { RoundList } from '../../components/recovery/RoundList.js';
 import { RoundProgress } from '../../components/recovery/RoundProgress.js';
 import { RunSheetButton } from '../../components/recovery/RunSheetButton.js';
@@ -82,12 +82,10 @@ export function AgentHome({ member }) {
       right={
         <>
           <RunSheetButton filter={filter} variant="secondary" isCompact={isCompact} />
-          <ActionButton
-            title="Record payment"
+          <HeaderButton
+            label="Record payment"
             icon="cash-outline"
             variant="primary"
-            size="small"
-            isCompact={isCompact}
             onPress={() => navigation.navigate('RecordPayment')}
           />
         </>

@@ -53,7 +53,9 @@ export function EarlierImports() {
             {query.items.map((record) => (
               <ImportCard key={record.id} record={record} />
             ))}
-            {query.hasMore && <Button variant="ghost" title="Show more" onPress={query.loadMore} />}
+            {query.hasMore && (
+              <Button variant="secondary" size="small" title="Show more" onPress={query.loadMore} />
+            )}
           </>
         )
       }

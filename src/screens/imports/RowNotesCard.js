@@ -30,7 +30,7 @@ export function RowNotesCard({ title, description, tone, notes, totalCount, chil
       ))}
       {notes.length > shownCount && (
         <Button
-          variant="ghost"
+          variant="secondary"
           size="small"
           title="Show more"
           onPress={() => setShownCount(shownCount + PAGE_SIZE)}

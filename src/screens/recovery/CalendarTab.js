@@ -13,6 +13,9 @@ import { describeDayCount } from './DayCell.js';
 import { ListHeading } from './ListHeading.js';
 import { MonthGrid } from './MonthGrid.js';
 
+const describeDay = (totals) =>
+  totals ? `${describeDayCount(totals)} · ${formatRupees(totals.amount)}` : 'Nothing due';
+
 export function CalendarTab({ filter, emptyAction, today, selectedDay, onSelectDay }) {
   const isWide = useIsWide();
   const { data: calendar } = useQuery('/calendar', {
@@ -38,9 +41,7 @@ export function CalendarTab({ filter, emptyAction, today, selectedDay, onSelectD
           {!isWide && monthGrid}
           <ListHeading
             title={selectedDay === today ? 'Today' : formatDay(selectedDay)}
-            caption={
-              dayTotals && `${describeDayCount(dayTotals)} · ${formatRupees(dayTotals.amount)}`
-            }
+            caption={calendar && describeDay(dayTotals)}
             query={query}
           />
         </>
@@ -53,7 +54,7 @@ export function CalendarTab({ filter, emptyAction, today, selectedDay, onSelectD
           {...emptyAction}
         />
       }
-      renderItem={(installment) => <DueAccountCard installment={installment} isInPanel />}
+      renderItem={(installment) => <DueAccountCard installment={installment} isInPanel={isWide} />}
     />
   );
 

@@ -12,6 +12,7 @@ export function FilterButton({ filter, options: { areas, members }, onChange }) 
   const navigation = useNavigation();
   const canAssign = usePermission('assignCustomers');
   const [isOpen, setIsOpen] = useState(false);
+  const isFiltered = Boolean(filter.area || filter.memberId);
   const closeSheet = () => setIsOpen(false);
   const updateFilter = (changes) => onChange(pickBy({ ...filter, ...changes }));
 
@@ -36,8 +37,8 @@ export function FilterButton({ filter, options: { areas, members }, onChange }) 
     <>
       <Button
         title="Filter"
-        icon={filter.area || filter.memberId ? 'funnel' : 'funnel-outline'}
-        variant="tint"
+        icon={isFiltered ? 'funnel' : 'funnel-outline'}
+        variant={isFiltered ? 'tint' : 'secondary'}
         size="small"
         onPress={() => setIsOpen(true)}
       />

@@ -34,6 +34,19 @@ function MonthHeader({ today, selectedDay, onSelectDay }) {
   );
 }
 
+function MonthCounts({ days }) {
+  const dueCount = sumBy(days, 'due');
+  const overdueCount = sumBy(days, 'overdue');
+  if (dueCount + overdueCount === 0) return <Text variant="small">Nothing due in this month</Text>;
+  return (
+    <>
+      {dueCount > 0 && <CountChip label={`${formatAmount(dueCount)} due`} />}
+      {overdueCount > 0 && <CountChip label={`${formatAmount(overdueCount)} overdue`} isOverdue />}
+      <Text variant="small">in this month</Text>
+    </>
+  );
+}
+
 /** The month of `selectedDay`. `days` is the list of GET /calendar, and is absent while it loads. */
 export function MonthGrid({ days, today, selectedDay, onSelectDay }) {
   const isLarge = useWindowDimensions().width >= MIN_LARGE_GRID_WINDOW_WIDTH;
@@ -75,13 +88,7 @@ export function MonthGrid({ days, today, selectedDay, onSelectDay }) {
         </View>
       ))}
       <View className="min-h-8 flex-row items-center justify-center gap-2">
-        {days && (
-          <>
-            <CountChip label={`${formatAmount(sumBy(days, 'due'))} due`} />
-            <CountChip label={`${formatAmount(sumBy(days, 'overdue'))} overdue`} isOverdue />
-            <Text variant="small">in this month</Text>
-          </>
-        )}
+        {days && <MonthCounts days={days} />}
       </View>
     </Card>
   );

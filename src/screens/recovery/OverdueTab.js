@@ -25,7 +25,7 @@ export function OverdueTab({ filter, emptyAction }) {
       }
       empty={
         <EmptyState
-          icon="checkmark-done"
+          icon="checkmark-done-outline"
           tone="success"
           title="Nothing is overdue"
           message="An installment appears here the day after it was due."

@@ -104,7 +104,7 @@ export function RemindAllSheet({ query, onClose }) {
       {!message && !queue.isFinished && <Skeleton rowCount={2} />}
       {queue.isFinished && (
         <EmptyState
-          icon="checkmark-done"
+          icon="checkmark-done-outline"
           tone="success"
           title={
             queue.handledCount > 0

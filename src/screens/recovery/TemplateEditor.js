@@ -42,7 +42,7 @@ function confirmReplacement() {
     title: 'Replace your wording?',
     message: 'The ready message will take the place of what you wrote.',
     confirmLabel: 'Replace',
-    icon: 'swap-horizontal',
+    icon: 'swap-horizontal-outline',
   });
 }
 

@@ -40,7 +40,7 @@ export function ExportScreen() {
         </Text>
         <Notice
           tone="warning"
-          icon="lock-closed-outline"
+          icon="lock-closed"
           message="It holds your customers' CNIC photos. Keep it where only you can open it."
         />
         <DownloadButton

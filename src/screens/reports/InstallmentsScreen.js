@@ -23,7 +23,7 @@ export function InstallmentsScreen({ navigation, route: { params = {} } }) {
         query={query}
         empty={
           <EmptyState
-            icon="checkmark-done"
+            icon="checkmark-done-outline"
             tone="success"
             title="Nothing is owed"
             message="No unpaid installment falls on these days."

@@ -72,7 +72,7 @@ export function RangeFigures({ report }) {
       </FigureGrid>
       {isWholeBusiness && markup.unknownCollections > 0 && (
         <Notice
-          icon="information-circle-outline"
+          icon="information-circle"
           message={`The markup on ${formatRupees(markup.unknownCollections)} is unknown and not counted: it was paid on imported plans that have no cash price.`}
         />
       )}

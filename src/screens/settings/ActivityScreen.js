@@ -3,7 +3,7 @@ import { MAX_PAGE_SIZE } from '@qistwar/core/schemas/list.js';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Avatar } from '../../components/Avatar.js';
-import { joinDetails } from '../../components/bidiText.js';
+import { isolatePhrases, joinDetails } from '../../components/bidiText.js';
 import { Card } from '../../components/Card.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { Icon } from '../../components/Icon.js';
@@ -16,11 +16,14 @@ import { usePagedQuery } from '../../hooks/usePagedQuery.js';
 // An action is named `<record>.<verb>`.
 const ICON_BY_RECORD = {
   agreement: 'document-text-outline',
+  area: 'map-outline',
   blacklist: 'ban-outline',
   business: 'storefront-outline',
+  cash_entry: 'checkmark-outline',
   customer: 'person-outline',
   guarantor: 'shield-checkmark-outline',
   handover: 'wallet-outline',
+  held_payment: 'alert-circle-outline',
   import: 'enter-outline',
   invite: 'mail-outline',
   member: 'people-outline',
@@ -44,7 +47,7 @@ function ActivityCard({ entry, onOpenCustomer }) {
         size={36}
       />
       <View className="flex-1 gap-0.5">
-        <Text variant="label">{entry.summary}</Text>
+        <Text variant="label">{isolatePhrases(entry.summary)}</Text>
         <Text variant="small">
           {joinDetails([entry.memberName ?? 'Automatic', formatDateTime(entry.createdAt)])}
         </Text>

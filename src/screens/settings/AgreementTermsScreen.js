@@ -27,7 +27,7 @@ export function AgreementTermsScreen() {
       title: 'Use the standard terms?',
       message: 'They replace the text that is here now.',
       confirmLabel: 'Replace',
-      icon: 'refresh',
+      icon: 'refresh-outline',
     });
     if (!isConfirmed) return;
     form.setValue('agreementTerms', DEFAULT_AGREEMENT_TERMS, {
@@ -52,7 +52,7 @@ export function AgreementTermsScreen() {
           <Button
             variant="secondary"
             size="small"
-            icon="refresh"
+            icon="refresh-outline"
             title="Use the standard terms"
             onPress={restoreStandardTerms}
           />

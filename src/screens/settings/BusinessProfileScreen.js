@@ -29,7 +29,7 @@ export function BusinessProfileScreen() {
           kind="logo"
           formPath="/settings/business"
           isOptional
-          hint="Printed on agreements, receipts and statements."
+          hint="Printed on agreements, statements and letters."
         />
       </Card>
     </SettingsForm>

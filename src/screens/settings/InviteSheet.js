@@ -40,7 +40,6 @@ function buildEmailNotice({ email, emailStatus }) {
 /** An open invite's code, with the ways to pass it on. */
 export function InviteSheet({ invite, onClose }) {
   const businessName = useSessionStore((session) => session.business?.name);
-  // A notice, because a toast would be hidden behind the sheet.
   const [notice, setNotice] = useState(buildEmailNotice(invite));
   const message = {
     mobile: '',

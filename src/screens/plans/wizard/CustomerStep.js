@@ -90,7 +90,7 @@ export function CustomerStep({ form, values, customerQuery, goToStep }) {
       </QueryView>
       <Button
         variant="tint"
-        icon="swap-horizontal"
+        icon="swap-horizontal-outline"
         title="Choose another customer"
         onPress={() => form.setValue('customerId', '')}
       />

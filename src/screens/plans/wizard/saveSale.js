@@ -32,7 +32,7 @@ function confirmEdit({ agreementNumber, productName, totalPayable }) {
     confirmLabel: 'Apply my changes',
     cancelLabel: 'Keep it as saved',
     tone: 'warning',
-    icon: 'alert',
+    icon: 'alert-outline',
   });
 }
 

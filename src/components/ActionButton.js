@@ -1,5 +1,5 @@
-import { Button } from '../Button.js';
-import { IconButton } from '../IconButton.js';
+import { Button } from './Button.js';
+import { IconButton } from './IconButton.js';
 
 /** A button that shows only its icon when `isCompact`. `label` is its accessible name. */
 export function ActionButton({ title, label = title, isCompact = false, size, ...buttonProps }) {
