@@ -52,10 +52,6 @@ test('it serves HTTPS with TLS_CERT and TLS_KEY', async (t) => {
 describe('on SIGTERM', () => {
   let server, shop, customer, payment, poll, exitCode;
 
-  async function waitForBlockedQuery() {
-    await waitUntil(() => hasBlockedSession(database.pool));
-  }
-
   before(async () => {
     server = await startServerProcess(SETTINGS);
     shop = await createShop(server);
@@ -71,7 +67,7 @@ describe('on SIGTERM', () => {
     await runTransaction(database.pool, async (db) => {
       await db.query('SELECT FROM accounts WHERE customer_id = $1 FOR UPDATE', [plan.customerId]);
       payment = shop.addPayment(plan, 500);
-      await waitForBlockedQuery();
+      await waitUntil(() => hasBlockedSession(database.pool));
       server.stop();
       await server.waitForLog('Finishing open requests');
     });
