@@ -1,4 +1,5 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
+import { act, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 import { navigationRef } from '../../src/navigation/navigationRef.js';
 import { pressControl } from './support/actions.js';
@@ -47,12 +48,9 @@ describe('the tab bar', () => {
   });
 });
 
-test("a customer's follow-up is requested before the customer has loaded", async () => {
-  const customer = await shop.addCustomer();
-  api.addHandler('get', `/customers/${customer.id}`, () => new Promise(() => {}));
-  const params = { customerId: customer.id };
-  await renderApp({ api, user: shop.owner, route: 'CustomerDetail', params });
-  await waitFor(() =>
-    expect(api.listRequests('get', `/customers/${customer.id}/follow-up`)).toHaveLength(1),
-  );
+test("the request for a customer's follow-up does not depend on the customer's response", async () => {
+  const customerId = randomUUID();
+  await renderApp({ api, user: shop.owner, route: 'CustomerDetail', params: { customerId } });
+  await screen.findByText('Not found');
+  expect(api.listRequests('get', `/customers/${customerId}/follow-up`)).toHaveLength(1);
 });

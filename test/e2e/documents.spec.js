@@ -79,7 +79,7 @@ test('A receipt given offline has the reference of the payment saved later', asy
   await context.route('**/api/**', (route) => route.abort());
   await getButton(page, 'Save payment').click();
   await getButton(page, 'View receipt').click();
-  await expect(page.getByText('The receipt number will stay the same')).toBeVisible();
+  await expect(page.getByText('Its receipt number will stay the same')).toBeVisible();
   await expectAccessible(page);
 
   await getButton(page, 'Print').click();
