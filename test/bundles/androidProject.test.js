@@ -1,15 +1,17 @@
 import assert from 'node:assert/strict';
-import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { cpSync, readFileSync, symlinkSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { after, before, test } from 'node:test';
 import configPlugins from 'expo/config-plugins.js';
+import { createTemporaryDirectory, runCleanups } from '../support/cleanups.js';
 import { runExpo } from './runExpo.js';
 
 const PREBUILD_INPUTS = ['package.json', 'app.json', 'app.config.cjs', 'plugins', 'assets'];
 
 // `expo prebuild` edits package.json, so it runs on a copy.
-const projectDirectory = mkdtempSync(path.join(tmpdir(), 'qistwar-prebuild-'));
+const projectDirectory = await createTemporaryDirectory('qistwar-prebuild-');
+// It also leaves its unpacked template in the temporary directory.
+process.env.TMPDIR = await createTemporaryDirectory('qistwar-template-');
 const getAndroidPath = (fileName) => path.join(projectDirectory, 'android', fileName);
 let manifest;
 
@@ -25,7 +27,7 @@ before(async () => {
     await configPlugins.AndroidConfig.Manifest.readAndroidManifestAsync(manifestPath));
 });
 
-after(() => rmSync(projectDirectory, { recursive: true }));
+after(runCleanups);
 
 test('the manifest requests only the permissions that the app uses', () => {
   const permissions = manifest['uses-permission']

@@ -6,12 +6,12 @@ import times from 'lodash/times.js';
 import { queryRow, queryRows } from '../../server/database/query.js';
 import { createApiClient } from '../support/apiClient.js';
 import { assertRefusal } from '../support/assertRefusal.js';
+import { runCleanups } from '../support/cleanups.js';
 import { hasBlockedSession } from '../support/hasBlockedSession.js';
 import { inspectPdf } from '../support/pdf.js';
 import { runVerifyBooks } from '../support/runVerifyBooks.js';
 import { createShop } from '../support/testShop.js';
 import { waitUntil } from '../support/waitUntil.js';
-import { runCleanups } from './deployment/cleanups.js';
 import { startPaymentStream } from './deployment/paymentStream.js';
 import { startDeployment } from './deployment/startDeployment.js';
 

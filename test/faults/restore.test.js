@@ -3,12 +3,12 @@ import { readFile } from 'node:fs/promises';
 import { after, before, test } from 'node:test';
 import { summarizeAccount } from '@qistwar/core/book/figures.js';
 import { addMonths, getBusinessDay } from '@qistwar/core/days.js';
+import { runCleanups } from '../support/cleanups.js';
 import { buildPaymentInput } from '../support/inputs.js';
 import { runVerifyBooks } from '../support/runVerifyBooks.js';
 import { signInDevice } from '../support/testDevice.js';
 import { createShop } from '../support/testShop.js';
 import { uploadPhoto } from '../support/uploads.js';
-import { runCleanups } from './deployment/cleanups.js';
 import { startDeployment } from './deployment/startDeployment.js';
 
 const OPERATIONS_PAGE = new URL('../../docs/operations.md', import.meta.url);

@@ -1,14 +1,13 @@
 import { buildCustomerInput, buildPaymentInput } from '../support/inputs.js';
 import { signInDevice } from '../support/testDevice.js';
-import { createShop } from '../support/testShop.js';
+import { createShopOnStartDay } from '../support/testShop.js';
 import { createImage } from '../support/uploads.js';
 
 export const ACCESS_TOKEN_EXPIRY_MS = 16 * 60 * 1000;
 
 /** Creates a shop with one standard plan, and a synced device of a new member with `role`. */
 export async function createScenario(server, { role = 'staff', planFields, deviceOptions } = {}) {
-  server.clock.setDay('2027-01-15');
-  const shop = await createShop(server);
+  const shop = await createShopOnStartDay(server);
   const user = await shop.addMember(role);
   const plan = await shop.addPlan(planFields);
   const device = await signInDevice(server, user, deviceOptions);

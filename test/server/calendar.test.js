@@ -3,7 +3,7 @@ import { after, beforeEach, test } from 'node:test';
 import { assertRefusal } from '../support/assertRefusal.js';
 import { addAccount } from '../support/recoveryInputs.js';
 import { startTestServer } from '../support/testServer.js';
-import { createShop } from '../support/testShop.js';
+import { createShop, createShopOnStartDay } from '../support/testShop.js';
 
 process.env.TZ = 'America/Los_Angeles';
 
@@ -12,8 +12,7 @@ after(server.stop);
 
 let shop;
 beforeEach(async () => {
-  server.clock.setDay('2027-01-15');
-  shop = await createShop(server);
+  shop = await createShopOnStartDay(server);
 });
 
 const readDays = async (query) => (await shop.owner.get(`/calendar?${query}`)).days;

@@ -4,7 +4,7 @@ import { after, describe, test } from 'node:test';
 import { assertRefusal } from '../support/assertRefusal.js';
 import { buildPaymentInput } from '../support/inputs.js';
 import { startTestServer } from '../support/testServer.js';
-import { createShop } from '../support/testShop.js';
+import { createShopOnStartDay } from '../support/testShop.js';
 
 const server = await startTestServer();
 after(server.stop);
@@ -13,8 +13,7 @@ const buildHandover = (amount, fields) => ({ clientId: randomUUID(), amount, ...
 
 /** A shop whose agent took 5,000 in cash on 15 January. */
 async function createCashShop() {
-  server.clock.setDay('2027-01-15');
-  const shop = await createShop(server);
+  const shop = await createShopOnStartDay(server);
   const { owner } = shop;
   const agent = await shop.addMember('recovery', 'Waqas Ali');
   const plan = await shop.addPlan();

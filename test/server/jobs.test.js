@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { startJobs } from '../../server/jobs/startJobs.js';
 import { startTestServer } from '../support/testServer.js';
 import { createShop } from '../support/testShop.js';
+import { waitUntil } from '../support/waitUntil.js';
 
 test('three processes can start their jobs at once on a new database', async (t) => {
   const server = await startTestServer();
@@ -15,7 +16,7 @@ test('three processes can start their jobs at once on a new database', async (t)
   );
 });
 
-test('the overdue review runs at start-up', { timeout: 60_000 }, async (t) => {
+test('the overdue review runs at start-up', async (t) => {
   const server = await startTestServer();
   t.after(server.stop);
   const shop = await createShop(server);
@@ -25,8 +26,7 @@ test('the overdue review runs at start-up', { timeout: 60_000 }, async (t) => {
     server.pool.query("SELECT FROM activity WHERE action = 'overdue.review'");
 
   const jobs = await startJobs(server.dependencies);
-  while ((await findReview()).rowCount === 0 && !t.signal.aborted);
-  await jobs.stop();
+  await waitUntil(async () => (await findReview()).rowCount > 0).finally(jobs.stop);
   assert.deepEqual((await server.pool.query('SELECT status FROM plans')).rows, [
     { status: 'defaulted' },
   ]);

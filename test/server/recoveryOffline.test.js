@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, beforeEach, test } from 'node:test';
+import { MINUTE_MS } from '../../server/durations.js';
 import { buildPaymentInput } from '../support/inputs.js';
 import {
   addAccount,
@@ -9,9 +10,7 @@ import {
 } from '../support/recoveryInputs.js';
 import { signInDevice } from '../support/testDevice.js';
 import { startTestServer } from '../support/testServer.js';
-import { createShop } from '../support/testShop.js';
-
-const MINUTE_MS = 60_000;
+import { createShopOnStartDay } from '../support/testShop.js';
 
 const server = await startTestServer();
 after(server.stop);
@@ -20,8 +19,7 @@ const { clock } = server;
 let shop;
 let agent;
 beforeEach(async () => {
-  clock.setDay('2027-01-15');
-  shop = await createShop(server);
+  shop = await createShopOnStartDay(server);
   agent = await shop.addMember('recovery');
 });
 

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, beforeEach, test } from 'node:test';
+import { MINUTE_MS } from '../../server/durations.js';
 import { assertRefusal } from '../support/assertRefusal.js';
 import {
   addAccount,
@@ -8,9 +9,7 @@ import {
   buildVisitInput,
 } from '../support/recoveryInputs.js';
 import { startTestServer } from '../support/testServer.js';
-import { createShop } from '../support/testShop.js';
-
-const MINUTE_MS = 60_000;
+import { createShop, createShopOnStartDay } from '../support/testShop.js';
 
 const server = await startTestServer();
 after(server.stop);
@@ -19,8 +18,7 @@ const { clock } = server;
 let shop;
 let plan;
 beforeEach(async () => {
-  clock.setDay('2027-01-15');
-  shop = await createShop(server);
+  shop = await createShopOnStartDay(server);
   plan = await addAccount(shop, '2027-01-10', { name: 'Zahid', area: 'Township' });
 });
 

@@ -1,22 +1,34 @@
 import assert from 'node:assert/strict';
+import http from 'node:http';
 
+async function encodeBody(body) {
+  if (body === undefined) return {};
+  if (!(body instanceof FormData)) {
+    return { contentType: 'application/json', content: JSON.stringify(body) };
+  }
+  const encoded = new Response(body);
+  const content = Buffer.from(await encoded.arrayBuffer());
+  return { contentType: encoded.headers.get('content-type'), content };
+}
+
+/** Uses node:http, which takes much less CPU time than fetch. */
 async function sendHttpRequest(apiUrl, { method, path, body, accessToken }) {
-  const isJson = body !== undefined && !(body instanceof FormData);
-  const response = await fetch(apiUrl + path.replace(/^\/api\//, '/'), {
-    method: method.toUpperCase(),
+  const { contentType, content = '' } = await encodeBody(body);
+  const request = http.request(apiUrl + path.replace(/^\/api\//, '/'), {
+    method,
     headers: {
-      ...(isJson && { 'content-type': 'application/json' }),
+      'content-length': Buffer.byteLength(content),
+      ...(contentType && { 'content-type': contentType }),
       ...(accessToken && { authorization: `Bearer ${accessToken}` }),
     },
-    body: isJson ? JSON.stringify(body) : body,
   });
-  const { status, headers } = response;
+  const response = await new Promise((resolve, reject) => {
+    request.on('response', resolve).on('error', reject).end(content);
+  });
+  const headers = new Headers(response.headers);
+  const bytes = Buffer.concat(await response.toArray());
   const hasJsonBody = headers.get('content-type')?.includes('json');
-  return {
-    status,
-    headers,
-    body: hasJsonBody ? await response.json() : Buffer.from(await response.arrayBuffer()),
-  };
+  return { status: response.statusCode, headers, body: hasJsonBody ? JSON.parse(bytes) : bytes };
 }
 
 /**

@@ -1,7 +1,7 @@
 import { getBusinessDay } from '@qistwar/core/days.js';
 
 /** A clock that is frozen until a test moves it. `setDay` moves it to noon in Pakistan. */
-export function createTestClock(day = '2027-01-15') {
+export function createTestClock(startDay = '2027-01-15') {
   let instant;
   const clock = {
     now: () => new Date(instant),
@@ -11,7 +11,8 @@ export function createTestClock(day = '2027-01-15') {
     },
     setDay: (nextDay) => clock.setTime(`${nextDay}T12:00:00+05:00`),
     advance: (durationMs) => clock.setTime(instant + durationMs),
+    reset: () => clock.setDay(startDay),
   };
-  clock.setDay(day);
+  clock.reset();
   return clock;
 }

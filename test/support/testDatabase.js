@@ -3,6 +3,7 @@ import { existsSync, readFileSync } from 'node:fs';
 import { parseEnv } from 'node:util';
 import { createPool } from '../../server/database/createPool.js';
 import { migrateDatabase } from '../../server/database/migrateDatabase.js';
+import { addCleanup } from './cleanups.js';
 
 const fileSettings = existsSync('.env') ? parseEnv(readFileSync('.env', 'utf8')) : {};
 
@@ -14,36 +15,48 @@ export function buildDatabaseUrl(databaseName) {
   return url.href;
 }
 
-export async function runAdminStatement(statement) {
+/** Runs `statements` in order, each in a transaction of its own. */
+async function runAdminStatements(...statements) {
   const pool = createPool(buildDatabaseUrl('postgres'));
   try {
-    await pool.query(statement);
+    for (const statement of statements) await pool.query(statement);
   } finally {
     await pool.end();
   }
 }
 
+export const runAdminStatement = (statement) => runAdminStatements(statement);
+
+function createDatabase(databaseName) {
+  return runAdminStatements(
+    `CREATE DATABASE ${databaseName}`,
+    // The data need not survive a crash, so a commit need not wait for the disk.
+    `ALTER DATABASE ${databaseName} SET synchronous_commit = off`,
+  );
+}
+
 // WITH (FORCE) fails for a role that is not a superuser while autovacuum works in the database.
-async function dropDatabase(databaseName) {
-  await runAdminStatement(
+function dropDatabase(databaseName) {
+  return runAdminStatements(
+    `ALTER DATABASE ${databaseName} ALLOW_CONNECTIONS false`,
     `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
      WHERE datname = '${databaseName}' AND usename = current_user`,
+    `DROP DATABASE ${databaseName}`,
   );
-  await runAdminStatement(`DROP DATABASE ${databaseName}`);
 }
 
 /** Creates a migrated database of its own on the server that DATABASE_URL names. */
 export async function createTestDatabase(migrationCount) {
   const databaseName = `qistwar_test_${randomBytes(6).toString('hex')}`;
-  await runAdminStatement(`CREATE DATABASE ${databaseName}`);
-  // The data need not survive a crash, so a commit need not wait for the disk.
-  await runAdminStatement(`ALTER DATABASE ${databaseName} SET synchronous_commit = off`);
+  const creation = createDatabase(databaseName);
+  const runCleanup = addCleanup(() => creation.then(() => dropDatabase(databaseName)));
+  await creation;
   const databaseUrl = buildDatabaseUrl(databaseName);
   const pool = createPool(databaseUrl);
 
   async function drop() {
     await pool.end();
-    await dropDatabase(databaseName);
+    await runCleanup();
   }
 
   try {

@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import pino from 'pino';
 import { createServer } from '../../server/createServer.js';
+import { insertUser } from './insertUser.js';
 import { createTestClock } from './testClock.js';
 import { createTestDatabase } from './testDatabase.js';
 
@@ -40,6 +41,7 @@ export async function startTestServer({ clock = createTestClock(), mailer, confi
     clock,
     sentMail,
     dependencies: server.dependencies,
+    insertUser: (user) => insertUser(server.dependencies, user),
     stop,
   };
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { addMonths, getBusinessDay } from '@qistwar/core/days.js';
+import memoize from 'lodash/memoize.js';
 import { createServerClient } from './apiClient.js';
 import {
   buildCustomerInput,
@@ -8,13 +9,16 @@ import {
   buildPlanInput,
 } from './inputs.js';
 
+// Users of the same name share a password, so that a test server can reuse its hash.
+const getPassword = memoize((_name) => randomUUID());
+
 /** Signs up a user with no business. Returns their API client with `email` and `password`. */
 export async function signUpUser(server, name = 'Haji Rafiq') {
-  const credentials = { email: `${randomUUID()}@example.test`, password: randomUUID() };
-  const session = await createServerClient(server).post('/auth/signup', {
-    ...credentials,
-    name,
-  });
+  const credentials = { email: `${randomUUID()}@example.test`, password: getPassword(name) };
+  const user = { ...credentials, name };
+  const session = server.insertUser
+    ? await server.insertUser(user)
+    : await createServerClient(server).post('/auth/signup', user);
   return { ...createServerClient(server, session), ...credentials };
 }
 
@@ -68,4 +72,10 @@ export async function createShop(server, overrides) {
     addPlan,
     addPayment,
   };
+}
+
+/** createShop for tests that share a server and move its clock: it first resets the clock. */
+export function createShopOnStartDay(server) {
+  server.clock.reset();
+  return createShop(server);
 }

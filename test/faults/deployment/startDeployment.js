@@ -2,9 +2,9 @@ import { randomBytes } from 'node:crypto';
 import { startMailListener } from '../../../dev/runner/startMailListener.js';
 import { createPool } from '../../../server/database/createPool.js';
 import { createChromiumRecorder } from '../../support/chromiumRecorder.js';
+import { addCleanup, createTemporaryDirectory } from '../../support/cleanups.js';
 import { startServerProcess } from '../../support/serverProcess.js';
 import { startTcpProxy } from '../../support/tcpProxy.js';
-import { addCleanup, createTemporaryDirectory } from './cleanups.js';
 import { createPostgresCluster } from './postgresCluster.js';
 
 /** Returns a proxy for the loopback service at `targetUrl`, with the `url` that leads through it. */

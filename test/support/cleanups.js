@@ -5,8 +5,6 @@ import once from 'lodash/once.js';
 
 const cleanups = [];
 
-export const addCleanup = (cleanup) => cleanups.push(cleanup);
-
 /** Runs every cleanup, the newest first, even if some of them fail. */
 export const runCleanups = once(async () => {
   const errors = [];
@@ -21,14 +19,25 @@ export const runCleanups = once(async () => {
 });
 
 function exitAfterCleanups() {
-  // The test runner has exited, and a write to its pipe would end this process too early.
-  process.stdout.on('error', () => {});
+  // The test runner has exited, and a write to its pipes would end this process too early.
+  for (const stream of [process.stdout, process.stderr]) stream.on('error', () => {});
   runCleanups().finally(() => process.exit(1));
 }
 
 // An interrupted run calls no `after` hook.
-process.on('SIGINT', exitAfterCleanups).on('SIGTERM', exitAfterCleanups);
+const addSignalHandlers = once(() =>
+  process.on('SIGINT', exitAfterCleanups).on('SIGTERM', exitAfterCleanups),
+);
 
+/** Returns a function that runs `cleanup` once. runCleanups, SIGINT and SIGTERM also call it. */
+export function addCleanup(cleanup) {
+  addSignalHandlers();
+  const runCleanup = once(cleanup);
+  cleanups.push(runCleanup);
+  return runCleanup;
+}
+
+/** Returns the path of a new directory, which runCleanups removes. */
 export async function createTemporaryDirectory(prefix) {
   const directory = await mkdtemp(path.join(tmpdir(), prefix));
   addCleanup(() => rm(directory, { recursive: true, maxRetries: 10 }));
