@@ -1,4 +1,5 @@
 import { useContext } from 'react';
+import { useHasNarrowPanes } from '../hooks/useHasNarrowPanes.js';
 import { useIsCompact } from '../hooks/useIsCompact.js';
 import { Card } from './Card.js';
 import { LongestValueLengthContext } from './FigureGrid.js';
@@ -28,9 +29,10 @@ function renderLongValue(value) {
 
 export function FigureCard({ label, value, caption, tone, onPress }) {
   const length = Math.max(value.length, useContext(LongestValueLengthContext));
-  const isLong = length > MAX_SHORT_LENGTH;
+  const isCompact = useIsCompact();
+  const isLong = (useHasNarrowPanes() || isCompact) && length > MAX_SHORT_LENGTH;
   const wideSizeClass = isLong ? 'text-xl' : 'text-2xl';
-  const sizeClass = useIsCompact() ? getNarrowSizeClass(length) : wideSizeClass;
+  const sizeClass = isCompact ? getNarrowSizeClass(length) : wideSizeClass;
   return (
     <Card onPress={onPress} className="grow" bodyClassName="gap-1">
       <Text variant="caption">{label}</Text>

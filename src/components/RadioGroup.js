@@ -49,7 +49,14 @@ function RadioOption({ option, variant, isSelected, onPress, className }) {
           {option.caption}
         </Text>
       )}
-      <Text variant="label" className={twMerge('my-auto shrink text-center', state.text)}>
+      <Text
+        variant="label"
+        className={twMerge(
+          'my-auto shrink text-center',
+          option.caption && 'font-semibold',
+          state.text,
+        )}
+      >
         {option.label}
       </Text>
     </Touchable>

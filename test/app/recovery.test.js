@@ -1,7 +1,8 @@
 import { addDays, addMonths, formatDay, getBusinessDay } from '@qistwar/core/days.js';
 import { RuleError } from '@qistwar/core/errors.js';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { printAsync } from 'expo-print';
+import { Dimensions } from 'react-native';
 import { addAccount, buildPromiseInput } from '../support/recoveryInputs.js';
 import { fillFields, pressButton, pressControl } from './support/actions.js';
 import {
@@ -38,6 +39,20 @@ describe('Recovery', () => {
       name: 'RecordPayment',
       params: { planId, amount: 10_000 },
     });
+  });
+
+  test("at 1024 wide, a card's secondary buttons show only their icons", async () => {
+    const { width, ...otherDimensions } = Dimensions.get('window');
+    const setWidth = (nextWidth) =>
+      act(async () => Dimensions.set({ window: { ...otherDimensions, width: nextWidth } }));
+    await renderRoute('Recovery', { tab: 'overdue' });
+    await setWidth(1280);
+    await expectText('Log visit');
+
+    await setWidth(1024);
+    const labelCount = screen.queryAllByText('Log visit').length;
+    await setWidth(width);
+    expect(labelCount).toBe(0);
   });
 
   test('a month with no installments says so', async () => {

@@ -169,7 +169,7 @@ describe('deletion', () => {
     await renderApp({ api, user, route: 'DeleteAccount' });
     await fillFields({ 'Your password': user.password });
     await pressButton(actionLabel);
-    await pressButton('Yes, continue');
+    await pressButton(`Yes, ${actionLabel.toLowerCase()}`);
   }
 
   test("an owner's request shows the countdown", async () => {

@@ -63,7 +63,7 @@ test('an owner asks for deletion from the public page, and withdraws it', async 
   await submitSignIn(page, shop.owner);
   await getField(page, 'Your password').fill(shop.owner.password);
   await getButton(page, 'Delete business').click();
-  await getButton(page, 'Yes, continue').click();
+  await getButton(page, 'Yes, delete business').click();
   await expect(page.getByRole('alert')).toContainText('will be deleted in 30 days');
 
   await getButton(page, 'Back').click();

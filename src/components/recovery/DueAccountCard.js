@@ -1,6 +1,5 @@
 import { formatCount } from '@qistwar/core/labels.js';
 import { formatRupees } from '@qistwar/core/money.js';
-import { useIsCompact } from '../../hooks/useIsCompact.js';
 import { useToday } from '../../hooks/useToday.js';
 import { joinDetails } from '../bidiText.js';
 import { memoByValue } from '../memoByValue.js';
@@ -20,7 +19,6 @@ export const DueAccountCard = memoByValue(function DueAccountCard({
   isInPanel = false,
 }) {
   const today = useToday();
-  const isCompact = useIsCompact() || isInPanel;
   const { customer, plan } = installment;
   const amount = showsArrears ? plan.arrears : installment.outstanding;
   const scope = showsArrears
@@ -36,7 +34,7 @@ export const DueAccountCard = memoByValue(function DueAccountCard({
       caption={joinDetails([plan.productName, scope, customer.area])}
       footer={
         <>
-          <AccountActions {...{ customer, installment, amount, today, isCompact }} />
+          <AccountActions {...{ customer, installment, amount, today, isInPanel }} />
           {showsArrears && <GuarantorContacts installment={installment} today={today} />}
         </>
       }

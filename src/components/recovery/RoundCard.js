@@ -1,6 +1,5 @@
 import { formatRupees } from '@qistwar/core/money.js';
 import { VISIT_OUTCOME_LABELS } from '@qistwar/core/rounds/visits.js';
-import { useIsCompact } from '../../hooks/useIsCompact.js';
 import { joinDetails } from '../bidiText.js';
 import { memoByValue } from '../memoByValue.js';
 import { AccountActions } from './AccountActions.js';
@@ -25,7 +24,6 @@ function describeProgress(item, today) {
 
 /** One account of GET /round. */
 export const RoundCard = memoByValue(function RoundCard({ item, today }) {
-  const isCompact = useIsCompact();
   const { customer, oldestUnpaid } = item;
   const progress = describeProgress(item, today);
   const isOwing = customer.amountDue > 0 || item.amountToCollect > 0;
@@ -49,7 +47,6 @@ export const RoundCard = memoByValue(function RoundCard({ item, today }) {
             installment={oldestUnpaid}
             amount={item.paymentAmount}
             today={today}
-            isCompact={isCompact}
           />
         )
       }

@@ -38,7 +38,7 @@ export function DaySheetScreen({ navigation }) {
       <QueryView query={query} hasFigures>
         {({ members, isTruncated }) => (
           <>
-            <FigureGrid>
+            <FigureGrid wideColumnCount={2}>
               {listSheetTotals(members).map(({ label, amount, isTotal }) => (
                 <FigureCard
                   key={label}

@@ -37,7 +37,7 @@ function ReceiptSummary({ receipt, isPending }) {
         </Text>
       </View>
       {isPending && (
-        <Notice tone="warning" icon="cloud-upload" message="Saved on this device, not sent yet." />
+        <Notice tone="warning" icon="cloud-upload" message="Saved on this device while offline." />
       )}
       <DetailRow label="New balance" value={formatRupees(receipt.balance)} isTotal />
       <DueSummary receipt={receipt} />

@@ -3,16 +3,16 @@ import { formatAmount } from '@qistwar/core/money.js';
 import { formatMonth, getMonthOfDay, listMonthWeeks } from '@qistwar/core/rounds/calendar.js';
 import keyBy from 'lodash/keyBy.js';
 import sumBy from 'lodash/sumBy.js';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { IconButton } from '../../components/IconButton.js';
 import { Text } from '../../components/Text.js';
+import { useHasNarrowPanes } from '../../hooks/useHasNarrowPanes.js';
+import { useIsWide } from '../../hooks/useIsWide.js';
 import { CountChip, DayCell } from './DayCell.js';
 
 const WEEKDAY_NAMES = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
-// In a narrower window, a day's amount does not fit on one line of its cell.
-const MIN_LARGE_GRID_WINDOW_WIDTH = 1280;
 
 function MonthHeader({ today, selectedDay, onSelectDay }) {
   function moveMonth(monthCount) {
@@ -49,7 +49,9 @@ function MonthCounts({ days }) {
 
 /** The month of `selectedDay`. `days` is the list of GET /calendar, and is absent while it loads. */
 export function MonthGrid({ days, today, selectedDay, onSelectDay }) {
-  const isLarge = useWindowDimensions().width >= MIN_LARGE_GRID_WINDOW_WIDTH;
+  const hasNarrowPanes = useHasNarrowPanes();
+  // In a narrower pane, a day's amount does not fit on one line of its cell.
+  const isLarge = useIsWide() && !hasNarrowPanes;
   const totalsByDay = keyBy(days, 'date');
 
   function renderDay(day, weekdayIndex) {

@@ -40,7 +40,7 @@ export function DeleteAccountScreen({ navigation }) {
     const isConfirmed = await confirmAction({
       title: `${actionLabel}?`,
       message: confirmation,
-      confirmLabel: 'Yes, continue',
+      confirmLabel: `Yes, ${actionLabel.toLowerCase()}`,
       tone: 'danger',
       icon: 'trash-outline',
     });
