@@ -8,7 +8,7 @@ import { dumpBusiness, findTablesContaining } from '../support/businessRows.js';
 import { hasBlockedSession } from '../support/hasBlockedSession.js';
 import { listSentMail } from '../support/sentMail.js';
 import { startTestServer } from '../support/testServer.js';
-import { createShop } from '../support/testShop.js';
+import { createShop, signUpUser } from '../support/testShop.js';
 import { waitUntil } from '../support/waitUntil.js';
 import { createStaffedShop } from './accessRules/callers.js';
 import { ACCESS_RULES, prepareRequest } from './accessRules/index.js';
@@ -73,27 +73,74 @@ describe("an owner's request", () => {
     await purgeAfter(31 * DAY_MS);
     assert.deepEqual(await owner.get('/business'), business);
   });
+});
 
-  test('refuses its members while the records are being deleted', async () => {
+describe('a running purge', () => {
+  const CANCEL_BLOCKED_STATEMENTS = `
+    SELECT pg_cancel_backend(pid) FROM pg_stat_activity
+    WHERE datname = current_database() AND wait_event_type = 'Lock'`;
+
+  async function purgeShop({ business }) {
+    const statement = 'UPDATE businesses SET delete_at = $2 WHERE id = $1';
+    await server.pool.query(statement, [business.id, server.clock.now()]);
+    await purgeAfter(0);
+  }
+
+  /** Blocks every write to `tableName` until `work()` has finished, and returns its result. */
+  function runWithTableLocked(tableName, work) {
+    return runTransaction(server.pool, async (db) => {
+      await db.query(`LOCK TABLE ${tableName} IN SHARE MODE`);
+      return work();
+    });
+  }
+
+  test("refuses the business's members", async () => {
     const shop = await createShop(server);
     const staff = await shop.addMember('staff');
-    await requestDeletion(shop.owner);
-    await server.pool.query('UPDATE businesses SET delete_at = $2 WHERE id = $1', [
-      shop.business.id,
-      server.clock.now(),
-    ]);
     let purge;
 
-    // The lock stops the purge in mid-deletion until this transaction ends.
-    const response = await runTransaction(server.pool, async (db) => {
-      await db.query('LOCK TABLE plan_totals IN SHARE MODE');
-      purge = purgeAfter(0);
+    const response = await runWithTableLocked('plan_totals', async () => {
+      purge = purgeShop(shop);
       await waitUntil(() => hasBlockedSession(server.pool));
       return staff.request('get', '/customers');
     });
     await purge;
 
     assertRefusal(response, 403, 'no_business');
+  });
+
+  for (const tableName of ['payments', 'activity']) {
+    test(`waits without a deadlock for a payment that is about to write ${tableName}`, async () => {
+      const shop = await createShop(server);
+      const plan = await shop.addPlan();
+      const operations = [];
+
+      await runWithTableLocked(tableName, async () => {
+        operations.push(shop.addPayment(plan, 1000));
+        await waitUntil(() => hasBlockedSession(server.pool));
+        operations.push(purgeShop(shop));
+        await waitUntil(() => hasBlockedSession(server.pool, 2));
+      });
+      await Promise.all(operations);
+
+      assert.deepEqual(await findTablesContaining(server.pool, shop.business.id), []);
+    });
+  }
+
+  test('leaves no usable invite if it is interrupted', async () => {
+    const shop = await createShop(server);
+    const { code } = await shop.owner.post('/invites', { role: 'owner' });
+    const invitee = await signUpUser(server);
+
+    await runWithTableLocked('plan_totals', async () => {
+      const failedPurge = assert.rejects(purgeShop(shop), /canceling statement/);
+      await waitUntil(() => hasBlockedSession(server.pool));
+      await server.pool.query(CANCEL_BLOCKED_STATEMENTS);
+      await failedPurge;
+    });
+
+    const response = await invitee.request('post', '/invites/accept', { code });
+    assertRefusal(response, 422, 'invalid_code', 'code');
   });
 });
 
