@@ -3,6 +3,8 @@
 -- writes/activityLog.js explains why a sync cursor cannot skip a position. The sequence must not
 -- cache values, or a later write could get a lower one.
 CREATE SEQUENCE activity_positions CACHE 1;
+-- Waits for the last writes of a 1.0.0 process.
+LOCK TABLE activity_counters;
 SELECT setval('activity_positions', max(position)) FROM activity_counters;
 DROP TABLE activity_counters CASCADE;
 ALTER TABLE activity ADD FOREIGN KEY (business_id) REFERENCES businesses ON DELETE CASCADE;

@@ -3,12 +3,16 @@ import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { after, before, test } from 'node:test';
 import { hashPassword } from '../../server/auth/passwords.js';
+import { migrateDatabase } from '../../server/database/migrateDatabase.js';
 import { queryRow } from '../../server/database/query.js';
+import { runTransaction } from '../../server/database/runTransaction.js';
 import { createApiClient } from '../support/apiClient.js';
+import { hasBlockedSession } from '../support/hasBlockedSession.js';
 import { buildPaymentInput } from '../support/inputs.js';
 import { runVerifyBooks } from '../support/runVerifyBooks.js';
 import { startServerProcess } from '../support/serverProcess.js';
 import { createTestDatabase } from '../support/testDatabase.js';
+import { waitUntil } from '../support/waitUntil.js';
 
 const RELEASE = {
   migrationCount: 13,
@@ -23,12 +27,17 @@ const SET_OWNER_PASSWORD = `
   UPDATE users SET password_hash = $1 WHERE id = (SELECT user_id FROM members WHERE role = 'owner')
   RETURNING email`;
 
-const { pool, databaseUrl, drop } = await createTestDatabase(RELEASE.migrationCount);
+async function createReleaseDatabase() {
+  const database = await createTestDatabase({ migrationCount: RELEASE.migrationCount });
+  await database.pool.query(await readFile(RELEASE.dumpUrl, 'utf8'));
+  return database;
+}
+
+const { pool, databaseUrl, drop } = await createReleaseDatabase();
 let server;
 let owner;
 
 before(async () => {
-  await pool.query(await readFile(RELEASE.dumpUrl, 'utf8'));
   const password = randomUUID();
   const { email } = await queryRow(pool, SET_OWNER_PASSWORD, [await hashPassword(password)]);
   server = await startServerProcess({ DATABASE_URL: databaseUrl, SMTP_URL: UNUSED_SMTP_URL });
@@ -70,4 +79,20 @@ test('a device continues from its cursor without a rebuild', async () => {
 
   assert.equal(page.rebuild, false);
   assert.ok(page.accounts.some(({ customer }) => customer.name === 'Imran Yousaf'));
+});
+
+test('new positions follow that of a write which commits during the migration', async (t) => {
+  const database = await createReleaseDatabase();
+  t.after(database.drop);
+  let migration;
+
+  await runTransaction(database.pool, async (db) => {
+    await db.query('UPDATE activity_counters SET position = 100');
+    migration = migrateDatabase(database.pool);
+    await waitUntil(() => hasBlockedSession(database.pool));
+  });
+  await migration;
+
+  const { nextval } = await queryRow(database.pool, "SELECT nextval('activity_positions')");
+  assert.equal(nextval, 101);
 });

@@ -27,9 +27,10 @@ async function runAdminStatements(...statements) {
 
 export const runAdminStatement = (statement) => runAdminStatements(statement);
 
-function createDatabase(databaseName) {
+function createDatabase(databaseName, encoding) {
+  const options = encoding ? `TEMPLATE template0 LOCALE 'C' ENCODING '${encoding}'` : '';
   return runAdminStatements(
-    `CREATE DATABASE ${databaseName}`,
+    `CREATE DATABASE ${databaseName} ${options}`,
     // The data need not survive a crash, so a commit need not wait for the disk.
     `ALTER DATABASE ${databaseName} SET synchronous_commit = off`,
   );
@@ -46,9 +47,9 @@ function dropDatabase(databaseName) {
 }
 
 /** Creates a migrated database of its own on the server that DATABASE_URL names. */
-export async function createTestDatabase(migrationCount) {
+export async function createTestDatabase({ migrationCount, encoding } = {}) {
   const databaseName = `qistwar_test_${randomBytes(6).toString('hex')}`;
-  const creation = createDatabase(databaseName);
+  const creation = createDatabase(databaseName, encoding);
   const runCleanup = addCleanup(() => creation.then(() => dropDatabase(databaseName)));
   await creation;
   const databaseUrl = buildDatabaseUrl(databaseName);
