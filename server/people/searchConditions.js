@@ -20,7 +20,9 @@ export function buildTermCondition(term, bind) {
 export function buildCandidateCondition(terms, bind) {
   if (terms.length === 0) return null;
   if (terms.every((term) => SHORT_TERM.test(term))) {
-    return `list_short_terms(search_text) COLLATE "C" @> ${bind(terms)}`;
+    // In a database with the SQL_ASCII encoding, an indexed term has two bytes, not two letters.
+    const indexedTerms = terms.map((term) => `left(${bind(term)}, 2)`);
+    return `list_short_terms(search_text) COLLATE "C" @> ARRAY[${indexedTerms}]`;
   }
   const numberTerm = terms.find((term) => NUMBER_TERM.test(term));
   return numberTerm ? buildTermCondition(numberTerm, bind) : null;

@@ -3,8 +3,11 @@ import { after, before, test } from 'node:test';
 import { unpackAccount } from '@qistwar/core/book/accountFormat.js';
 import { listBookCustomers } from '@qistwar/core/book/customerList.js';
 import fc from 'fast-check';
+import { createParameters, queryRow } from '../../server/database/query.js';
+import { buildCandidateCondition } from '../../server/people/searchConditions.js';
 import { MAX_SORTED_CANDIDATES } from '../../server/people/searchPeople.js';
 import { buildLargeRegisterCsv, importRegister } from '../support/registers.js';
+import { createTestDatabase } from '../support/testDatabase.js';
 import { startTestServer } from '../support/testServer.js';
 import { createShop } from '../support/testShop.js';
 
@@ -69,4 +72,15 @@ test('any part of a search text gives the same customers as the offline book', a
     (searchText, start, length) => assertSameAsBook(searchText.slice(start, start + length)),
   );
   await fc.assert(property, { seed: 1, numRuns: 60 });
+});
+
+test('two Urdu letters match in a database with the SQL_ASCII encoding', async (t) => {
+  const { pool, drop } = await createTestDatabase({ encoding: 'SQL_ASCII' });
+  t.after(drop);
+  const { values, bind } = createParameters('سعدیہ بی بی');
+  const condition = buildCandidateCondition(['دی'], bind);
+
+  const statement = `SELECT ${condition} AS is_candidate FROM (VALUES ($1)) person (search_text)`;
+
+  assert.deepEqual(await queryRow(pool, statement, values), { isCandidate: true });
 });
