@@ -4,6 +4,7 @@ import { prepareStatement, queryRows } from '../database/query.js';
 
 const MAX_BATCH_SIZE = 100;
 
+// The subquery hides the array's length, or PostgreSQL would plan the statement on every call.
 const SELECT_IDENTITIES = prepareStatement(`
   SELECT s.id AS session_id, u.id, u.email, u.name, m.id AS member_id, m.business_id, m.role
   FROM sessions s

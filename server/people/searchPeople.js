@@ -7,7 +7,6 @@ import { buildCandidateCondition, buildTermCondition } from './searchConditions.
 // Up to this many candidates are sorted. More are frequent enough to fill a page in name order.
 export const MAX_SORTED_CANDIDATES = 1000;
 const HAS_FEW_CANDIDATES = `(SELECT count(*) <= ${MAX_SORTED_CANDIDATES} FROM candidates)`;
-const LAST_RANK = 2;
 
 /**
  * Returns `{ rank, conditions }` for each rank from the cursor on. A person has the first rank that
@@ -24,8 +23,10 @@ function listRanks({ q, cursor }, firstIds, bind) {
     namePrefix && `starts_with(sort_name, ${bind(namePrefix)})`,
     'true',
   ];
+  // The result always has the last rank, even for a forged cursor beyond it.
+  const firstRank = Math.min(cursorRank, ownConditions.length - 1);
   return ownConditions.flatMap((ownCondition, rank) => {
-    if (!ownCondition || rank < Math.min(cursorRank, LAST_RANK)) return [];
+    if (!ownCondition || rank < firstRank) return [];
     const earlierConditions = ownConditions.slice(0, rank).filter(Boolean);
     const conditions = [ownCondition, ...earlierConditions.map((condition) => `NOT ${condition}`)];
     if (cursor && rank === cursorRank) {

@@ -18,7 +18,8 @@ const selectLastVisit = (fields, condition) => `
   WHERE v.business_id = $1 AND v.customer_id = c.id AND ${condition}
   ORDER BY v.visited_at DESC, v.entry_number DESC LIMIT 1`;
 
-const FIRST_PAYMENT_DAY = `least($3::date, (promise."visitedAt" AT TIME ZONE 'Asia/Karachi')::date)`;
+// The day on which the latest promise was made or, without one, today.
+const RECENT_FROM_DAY = `least($3::date, (promise."visitedAt" AT TIME ZONE 'Asia/Karachi')::date)`;
 
 const RECENT_PAYMENTS = `
   SELECT json_agg(payment) FROM plans p, LATERAL (
@@ -28,7 +29,7 @@ const RECENT_PAYMENTS = `
     OFFSET 0
   ) payment
   WHERE p.business_id = $1 AND p.customer_id = c.id AND p.paid_amount > 0
-    AND payment.date >= ${FIRST_PAYMENT_DAY} AND a.last_paid_on >= ${FIRST_PAYMENT_DAY}`;
+    AND payment.date >= ${RECENT_FROM_DAY} AND a.last_paid_on >= ${RECENT_FROM_DAY}`;
 
 /** The customers $2 of business $1 as `c`, with their accounts as `a`. LIMIT keeps it a key lookup. */
 export const CUSTOMERS_WITH_ACCOUNTS = `

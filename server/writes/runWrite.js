@@ -17,7 +17,7 @@ export class WriteOutcome {
 
 /** Waits for any other request with this clientId, so that a retry sees the first one's result. */
 function findEarlierWrite(db, businessId, clientId) {
-  db.defer(db.query({ ...LOCK_CLIENT_ID, values: [clientId] }));
+  db.defer(db.query(LOCK_CLIENT_ID, [clientId]));
   return findEntryByClientId(db, businessId, clientId);
 }
 

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { queryRow } from '../../server/database/query.js';
+import { runTransaction } from '../../server/database/runTransaction.js';
 import { MAX_ENTRIES_BEHIND } from '../../server/sync/selectPage.js';
 import { appendEntry, readLogSnapshot } from '../../server/writes/activityLog.js';
 import { hasBlockedSession } from '../support/hasBlockedSession.js';
@@ -12,6 +13,10 @@ const INSERT_ENTRIES = `
   INSERT INTO activity (business_id, position, action, summary, customer_ids, rebuilds_book, created_at)
   SELECT $1, nextval('activity_positions'), 'handover.create', 'Handed over', '{}', false, now()
   FROM generate_series(1, $2)`;
+
+const COUNT_ADVISORY_LOCKS = `
+  SELECT count(*) FROM pg_locks JOIN pg_database d ON d.oid = database
+  WHERE locktype = 'advisory' AND datname = current_database()`;
 
 const server = await startTestServer();
 after(server.stop);
@@ -74,6 +79,17 @@ test('a write commits during a log snapshot, which does not see it', async () =>
   });
 
   assert.equal(visibleCustomer, undefined);
+});
+
+test('a session lock is released if a later opening statement fails', async () => {
+  const openingStatements = ['SELECT pg_advisory_lock(1)', 'BEGIN', 'SELECT 1 / 0'];
+
+  await assert.rejects(
+    runTransaction(server.pool, () => {}, openingStatements),
+    /division by zero/,
+  );
+
+  assert.deepEqual(await queryRow(server.pool, COUNT_ADVISORY_LOCKS), { count: 0 });
 });
 
 test("only a shop's own entries put its devices far enough behind for a rebuild", async () => {

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, describe, test } from 'node:test';
+import { decodeJwt } from 'jose';
 import { describeDevice } from '../../server/auth/describeDevice.js';
 import { purgeExpiredCredentials } from '../../server/auth/purgeExpiredCredentials.js';
 import { DAY_MS, MINUTE_MS } from '../../server/durations.js';
@@ -44,6 +45,19 @@ describe('an access token', () => {
     const [, payload] = (await startSession()).accessToken.split('.');
     const header = Buffer.from('{"alg":"none"}').toString('base64url');
     assert.equal(await getAccessStatus({ accessToken: `${header}.${payload}.` }), 401);
+  });
+
+  test('gives its own user, or none after a sign-out, when lookups share a query', async () => {
+    const users = [await signUpUser(server), await signUpUser(server), await signUpUser(server)];
+    await anonymous.post('/auth/signout', { refreshToken: users[1].session.refreshToken });
+    const sessionIds = [2, 1, 0, 2].map((index) => decodeJwt(users[index].session.accessToken).sid);
+
+    const identities = await Promise.all(sessionIds.map(server.dependencies.loadIdentity));
+
+    assert.deepEqual(
+      identities.map((identity) => identity?.user.email),
+      [users[2].email, undefined, users[0].email, users[2].email],
+    );
   });
 
   test('stops working at sign-out', async () => {
