@@ -1,13 +1,10 @@
-import noop from 'lodash/noop.js';
-import { useEffect, useMemo, useState } from 'react';
-import { Platform } from 'react-native';
-import { loadSlideAnimation } from '../components/SlideIn.js';
+import { useMemo, useState } from 'react';
 import { createMemberLinking } from './linking.js';
 import { MemberLayout } from './MemberLayout.js';
 import { getRoleRoutes } from './routes/index.js';
-import { prefetchScreens } from './screenCache.js';
 import { Stack, StackContainer } from './StackContainer.js';
 import { TabNavigator } from './TabNavigator.js';
+import { usePrefetch } from './usePrefetch';
 
 /** The tabs and pushed screens that `role` may open, starting at the URL path `initialPath`. */
 export function MemberNavigation({ role, initialPath, onReady }) {
@@ -16,11 +13,7 @@ export function MemberNavigation({ role, initialPath, onReady }) {
   const [initialState] = useState(() => linking.getStateFromPath(initialPath));
   const { tabRoutes, stackRoutes } = routes;
 
-  useEffect(() => {
-    // A browser tab must hold every screen before it goes offline. The Android bundle already does.
-    if (Platform.OS === 'web') prefetchScreens([...tabRoutes, ...stackRoutes]);
-    loadSlideAnimation().catch(noop);
-  }, [tabRoutes, stackRoutes]);
+  usePrefetch(routes);
 
   return (
     <StackContainer

@@ -11,8 +11,3 @@ export async function fetchScreen({ name, loadScreen }) {
   screensByName.set(name, screen);
   return screen;
 }
-
-/** A screen that fails to load here is fetched again when it is opened. */
-export function prefetchScreens(routes) {
-  return Promise.allSettled(routes.map(fetchScreen));
-}

@@ -1,5 +1,6 @@
 import { expectAccessible, getButton, getField, openTab, signIn } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
+import { goOffline } from './support/offline.js';
 import { fillProfile } from './support/profiles.js';
 
 const getBanner = (page) => page.getByRole('button', { name: /changes? (pending|not accepted)/ });
@@ -11,7 +12,7 @@ async function signInAndGoOffline(page, user, path) {
   const longPoll = page.waitForRequest(/\/sync\/changes\?.*wait=25/, { timeout: 0 });
   await signIn(page, user, path);
   await longPoll;
-  await page.context().setOffline(true);
+  await goOffline(page);
   await expect(getBanner(page)).toContainText('Offline');
 }
 
@@ -116,4 +117,37 @@ test('A customer queued offline outlives signing out and a reload, and is correc
     .poll(async () => (await shop.owner.get('/customers?q=Zubair')).items)
     .toMatchObject([{ cnic: '4210100000002' }]);
   await expect(getBanner(page)).toBeHidden();
+});
+
+test('A receipt with an Urdu name is saved as a picture offline', async ({ page, shop }) => {
+  const customer = await shop.addCustomer({ name: 'عمران یوسف' });
+  await shop.addPlan({ customerId: customer.id, firstDueDate: '2027-01-15' });
+  await signInAndGoOffline(page, shop.owner, '/settings');
+  await openTab(page, 'Home');
+  await getButton(page.getByRole('group', { name: customer.name }), /^Record payment/).click();
+  await getButton(page, 'Save payment').click();
+  await getButton(page, 'View receipt').click();
+
+  const download = page.waitForEvent('download');
+  await getButton(page, 'Picture').click();
+
+  expect((await download).suggestedFilename()).toMatch(/\.png$/);
+});
+
+test.describe("after a screen's download has failed", () => {
+  const failingAssetPattern = /\/OutboxScreen-/;
+  test.use({ failingAssetPattern });
+
+  test('the screen is downloaded when the connection returns', async ({ page, shop }) => {
+    await page.route(failingAssetPattern, (route) => route.abort(), { times: 1 });
+    await signInAndGoOffline(page, shop.owner);
+    const secondRequest = page.waitForRequest(failingAssetPattern);
+    await page.context().setOffline(false);
+    await secondRequest;
+
+    await goOffline(page);
+    await getBanner(page).click();
+
+    await expect(page.getByText(/^0 accounts$/)).toBeVisible();
+  });
 });

@@ -1,6 +1,7 @@
 import { addAccount } from '../support/recoveryInputs.js';
 import { expectAccessible, getButton, getField, openTab, signIn } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
+import { goOffline } from './support/offline.js';
 
 const getCard = (page, name) => page.getByRole('group', { name, exact: true });
 
@@ -112,7 +113,7 @@ test('a round is worked offline and its cash balances', async ({
     ratio: 1,
   });
   await bookDownloaded;
-  await page.context().setOffline(true);
+  await goOffline(page);
 
   for (const name of ['Asif', 'Bilal']) {
     await getButton(page.getByRole('group', { name }), 'Record payment').click();

@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { expectAccessible, getButton, getField, signIn } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
+import { goOffline } from './support/offline.js';
 import {
   doubleTap,
   enterStandardSale,
@@ -79,7 +80,7 @@ test('a double tap on the last Next does not confirm the sale', async ({ page, s
 
 test('a sale waits for the connection and is then confirmed', async ({ page, context, shop }) => {
   await openReview(page, shop);
-  await context.setOffline(true);
+  await goOffline(page);
   await expect(page.getByText(/^A sale needs a connection/)).toBeVisible();
   await expect(getButton(page, 'Confirm sale')).toBeDisabled();
 

@@ -6,9 +6,14 @@ import { insertUser } from './insertUser.js';
 import { createTestClock } from './testClock.js';
 import { createTestDatabase } from './testDatabase.js';
 
-/** Starts the real server on a loopback port with its own database. Mail collects in `sentMail`. */
-export async function startTestServer({ clock = createTestClock(), mailer, config } = {}) {
-  const { pool, databaseUrl, drop } = await createTestDatabase();
+/** Starts the real server on a loopback port, by default on a new database. Mail goes to `sentMail`. */
+export async function startTestServer({
+  clock = createTestClock(),
+  mailer,
+  config,
+  database,
+} = {}) {
+  const { pool, databaseUrl, drop } = database ?? (await createTestDatabase());
   const sentMail = [];
   const server = createServer({
     pool,

@@ -2,21 +2,20 @@
 const HANDLED_REQUEST_FAILURE = /^Failed to load resource: (net::|.* status of 4\d\d)/;
 // Playwright injects its clock script into every frame, and a document's sandbox refuses it.
 const BLOCKED_CLOCK_SCRIPT = /^Blocked script execution in 'about:(srcdoc|blank)'/;
-// Any asset request that a journey's offline period overlaps is logged like this.
-const OFFLINE_REQUEST_FAILURE = 'Failed to load resource: net::ERR_INTERNET_DISCONNECTED';
 // Chromium requests the favicon again on each navigation.
 const HANDLED_URL = /\/api\/|\/favicon\.ico$/;
 
-function isHandledFailure(message) {
-  if (message.text() === OFFLINE_REQUEST_FAILURE) return true;
-  return HANDLED_URL.test(message.location().url) && HANDLED_REQUEST_FAILURE.test(message.text());
+function isExpectedError({ text, url }, failingAssetPattern) {
+  const mayFail = HANDLED_URL.test(url) || failingAssetPattern?.test(url);
+  return BLOCKED_CLOCK_SCRIPT.test(text) || (mayFail && HANDLED_REQUEST_FAILURE.test(text));
 }
 
 /** Appends the console errors and uncaught exceptions of `context`'s pages to `errors`. */
-export function collectConsoleErrors(context, errors) {
+export function collectConsoleErrors(context, errors, failingAssetPattern) {
   context.on('console', (message) => {
-    if (message.type() !== 'error' || isHandledFailure(message)) return;
-    if (!BLOCKED_CLOCK_SCRIPT.test(message.text())) errors.push(message.text());
+    if (message.type() !== 'error') return;
+    const error = { text: message.text(), url: message.location().url };
+    if (!isExpectedError(error, failingAssetPattern)) errors.push(error);
   });
   context.on('weberror', (webError) => errors.push(webError.error().stack));
 }
