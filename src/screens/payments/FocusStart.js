@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useLayoutEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { useIsWide } from '../../hooks/useIsWide.js';
 
@@ -10,7 +10,8 @@ export function FocusStart({ children }) {
   const isWide = useIsWide();
   const viewRef = useRef(null);
 
-  useEffect(() => {
+  // An effect that runs after the paint would take the focus back from an early Tab.
+  useLayoutEffect(() => {
     if (isWide) viewRef.current.focus();
   }, [isWide]);
 
