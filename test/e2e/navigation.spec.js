@@ -6,6 +6,8 @@ import { expect, test } from './support/fixtures.js';
 const MAX_FIRST_SCREEN_SCRIPT_BYTES = 500_000;
 
 test('the first screen needs under 500 kB of gzipped JavaScript', async ({ page }) => {
+  // This journey alone accepts compressed responses, as a user's browser does.
+  await page.context().setExtraHTTPHeaders({});
   const scripts = [];
   page.on('response', (response) => {
     if (response.request().resourceType() === 'script') scripts.push(response.body());
