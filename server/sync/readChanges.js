@@ -6,7 +6,8 @@ import { getCollectorId, SELECT_COLLECTED_AMOUNT } from '../dashboard/collection
 import { prepareStatement, queryRow, queryRows } from '../database/query.js';
 import { readLogSnapshot } from '../writes/activityLog.js';
 import { loadBookAccounts } from './loadBookAccounts.js';
-import { loadLogHead, selectPage } from './selectPage.js';
+import { loadCheckpoint } from './logCheckpoints.js';
+import { selectPage } from './selectPage.js';
 import { decodeSyncCursor, encodeSyncCursor } from './syncCursor.js';
 
 const SELECT_RECORDED_CLIENT_IDS = prepareStatement(`
@@ -39,7 +40,7 @@ async function loadOwnCashBalance(db, { businessId, member }) {
 export function readChanges(context) {
   const { pool, clock, businessId, member, query } = context;
   return readLogSnapshot(pool, businessId, async (db) => {
-    const head = await loadLogHead(db, businessId);
+    const head = await loadCheckpoint(db, businessId);
     const since = query.since ? decodeSyncCursor(member, query.since) : null;
     const { customerIds, cursor, ...flags } = await selectPage(db, context, since, head);
     const [accounts, collected, cashBalance, recordedClientIds, members] = await Promise.all([

@@ -1,27 +1,17 @@
-import { prepareStatement, queryRow, queryRows } from '../database/query.js';
+import { prepareStatement, queryRows } from '../database/query.js';
+import { isCheckpointUsable, loadCheckpoint } from './logCheckpoints.js';
 
 // A page is `{ customerIds, cursor, rebuild?, truncated?, profileChanged? }`.
 
 const MAX_ACCOUNTS_PER_PAGE = 1000;
 const MAX_ENTRIES_PER_PAGE = 1000;
-// Further behind than this, a device gets its book sooner by a rebuild.
-export const MAX_ENTRIES_BEHIND = 20_000;
-const EMPTY_LOG_HEAD = { position: 0, nonce: 0 };
 const OWN_RANK = 0;
 const OTHER_RANK = 1;
 const LOWEST_KEYS = ['2000-01-01', '00000000-0000-0000-0000-000000000000'];
 const INITIAL_PROGRESS = [0, OWN_RANK, ...LOWEST_KEYS];
 
-const SELECT_HEAD = prepareStatement(`
-  SELECT position, nonce FROM activity WHERE business_id = $1 ORDER BY position DESC LIMIT 1`);
-
-const SELECT_RECENT_NONCE = prepareStatement(`
-  SELECT nonce FROM activity WHERE business_id = $1 AND position = $2 AND NOT EXISTS (
-    SELECT FROM activity WHERE business_id = $1 AND position > $2
-    ORDER BY position OFFSET ${MAX_ENTRIES_BEHIND})`);
-
 const SELECT_ENTRIES = prepareStatement(`
-  SELECT position, nonce, action, customer_ids, rebuilds_book FROM activity
+  SELECT position, action, customer_ids, rebuilds_book FROM activity
   WHERE business_id = $1 AND position > $2 ORDER BY position LIMIT ${MAX_ENTRIES_PER_PAGE}`);
 
 // As in the index accounts_by_due_date.
@@ -38,16 +28,6 @@ const selectRankedAccounts = (rank, memberOperator) => `
 // is harmless: that write is in the activity log, which the device reads after the last page.
 const SELECT_OWN_ACCOUNTS = selectRankedAccounts(OWN_RANK, '=');
 const SELECT_OTHER_ACCOUNTS = selectRankedAccounts(OTHER_RANK, 'IS DISTINCT FROM');
-
-/** Returns `{ position, nonce }` of the business's latest activity entry. */
-export async function loadLogHead(db, businessId) {
-  return (await queryRow(db, SELECT_HEAD, [businessId])) ?? EMPTY_LOG_HEAD;
-}
-
-async function isCursorUsable(db, businessId, { position, nonce }, head) {
-  if (position === head.position) return nonce === head.nonce;
-  return (await queryRow(db, SELECT_RECENT_NONCE, [businessId, position]))?.nonce === nonce;
-}
 
 async function selectAccountsAfter(db, { businessId, member }, [rank, ...keys], limit) {
   const select = (statement, afterKeys, rowCount) =>
@@ -85,13 +65,13 @@ async function startRebuild(db, context, head) {
 
 const changesProfile = ({ action }) => /^(business|member)\./.test(action);
 
-function buildUpdatePage(entries, cursor) {
-  const page = { cursor, profileChanged: false };
+function buildUpdatePage(entries, startPosition) {
+  const page = { endPosition: startPosition, profileChanged: false };
   const customerIds = new Set();
   for (const entry of entries) {
     if (customerIds.size + entry.customerIds.length > MAX_ACCOUNTS_PER_PAGE) break;
     for (const customerId of entry.customerIds) customerIds.add(customerId);
-    page.cursor = { position: entry.position, nonce: entry.nonce };
+    page.endPosition = entry.position;
     page.profileChanged ||= changesProfile(entry);
   }
   return { ...page, customerIds: [...customerIds] };
@@ -100,11 +80,13 @@ function buildUpdatePage(entries, cursor) {
 /** Decides which accounts the device at `cursor` (null for none) gets next. */
 export async function selectPage(db, context, cursor, head) {
   const { businessId } = context;
-  if (!cursor || !(await isCursorUsable(db, businessId, cursor, head))) {
+  if (!cursor || !(await isCheckpointUsable(db, businessId, cursor, head))) {
     return startRebuild(db, context, head);
   }
   if (cursor.progress) return selectRebuildPage(db, context, cursor);
   const entries = await queryRows(db, SELECT_ENTRIES, [businessId, cursor.position]);
   if (entries.some((entry) => entry.rebuildsBook)) return startRebuild(db, context, head);
-  return buildUpdatePage(entries, cursor);
+  const { endPosition, ...page } = buildUpdatePage(entries, cursor.position);
+  const isAtHead = endPosition === head.position;
+  return { cursor: isAtHead ? head : await loadCheckpoint(db, businessId, endPosition), ...page };
 }

@@ -1,13 +1,13 @@
 import { decodeCursor, encodeCursor } from '../database/paging.js';
 
-// A cursor is `{ position, nonce, progress? }`: the activity entry that the device's book is as new
-// as and, during a rebuild, `[accountCount, ...sortKeys]` of the accounts sent so far.
+// A cursor is `{ position, checksum, progress? }`: the checkpoint that the device's book has
+// reached and, during a rebuild, `[accountCount, ...sortKeys]` of the accounts sent so far.
 
 const ENTRY_KEY_TYPES = ['uuid', 'text', 'integer', 'integer'];
 const PROGRESS_KEY_TYPES = ['integer', 'integer', 'day', 'uuid'];
 
-export function encodeSyncCursor(member, { position, nonce, progress }) {
-  const parts = [[member.id, member.role, position, nonce], progress];
+export function encodeSyncCursor(member, { position, checksum, progress }) {
+  const parts = [[member.id, member.role, position, checksum], progress];
   return parts.filter(Boolean).map(encodeCursor).join('.');
 }
 
@@ -15,10 +15,10 @@ export function encodeSyncCursor(member, { position, nonce, progress }) {
 export function decodeSyncCursor(member, text) {
   try {
     const [entryText, progressText] = text.split('.');
-    const [memberId, role, position, nonce] = decodeCursor(entryText, ENTRY_KEY_TYPES);
+    const [memberId, role, position, checksum] = decodeCursor(entryText, ENTRY_KEY_TYPES);
     if (memberId !== member.id || role !== member.role) return null;
     const progress = progressText ? decodeCursor(progressText, PROGRESS_KEY_TYPES) : undefined;
-    return { position, nonce, progress };
+    return { position, checksum, progress };
   } catch {
     return null;
   }

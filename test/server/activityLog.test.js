@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { queryRow } from '../../server/database/query.js';
 import { runTransaction } from '../../server/database/runTransaction.js';
-import { MAX_ENTRIES_BEHIND } from '../../server/sync/selectPage.js';
+import { MAX_ENTRIES_BEHIND } from '../../server/sync/logCheckpoints.js';
 import { appendEntry, readLogSnapshot } from '../../server/writes/activityLog.js';
 import { hasBlockedSession } from '../support/hasBlockedSession.js';
 import { startTestServer } from '../support/testServer.js';
@@ -103,4 +103,19 @@ test("only a shop's own entries put its devices far enough behind for a rebuild"
   const idlePage = await idleShop.owner.get(`/sync/changes?since=${idleCursor}`);
 
   assert.deepEqual([busyPage.rebuild, idlePage.rebuild], [true, false]);
+});
+
+test('a device that is more than a page behind continues without a rebuild', async () => {
+  const shop = await createShop(server);
+  const { cursor } = await shop.owner.get('/sync/changes');
+  await server.pool.query(INSERT_ENTRIES, [shop.business.id, 1000]);
+  await shop.addCustomer();
+
+  const firstPage = await shop.owner.get(`/sync/changes?since=${cursor}`);
+  const secondPage = await shop.owner.get(`/sync/changes?since=${firstPage.cursor}`);
+
+  assert.deepEqual(
+    [firstPage.more, secondPage.rebuild, secondPage.accounts.length],
+    [true, false, 1],
+  );
 });

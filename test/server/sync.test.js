@@ -117,6 +117,16 @@ test('a cursor from before a restored dump rebuilds the book, also once its posi
   }
 });
 
+test("a restored dump that has a cursor's entry but lacks an earlier one rebuilds the book", async () => {
+  const shop = await createShop(server);
+  const lostCustomer = await shop.addCustomer({ name: 'Committed after the dump' });
+  await shop.addCustomer({ name: 'Committed before the dump' });
+  const { cursor } = await getChanges(shop.owner);
+  await server.pool.query('DELETE FROM activity WHERE record_id = $1', [lostCustomer.id]);
+
+  assert.equal((await getChanges(shop.owner, { since: cursor })).rebuild, true);
+});
+
 test('a large import arrives in pages, followed by what changed between them', async () => {
   const shop = await createShop(server);
   const { cursor } = await getChanges(shop.owner);
