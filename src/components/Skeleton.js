@@ -3,6 +3,7 @@ import times from 'lodash/times.js';
 import { View } from 'react-native';
 import { createShimmerPlaceholder } from 'react-native-shimmer-placeholder';
 import { twMerge } from 'tailwind-merge';
+import { useIsScreenFocused } from '../hooks/useIsScreenFocused.js';
 import { colors } from '../styles/theme.js';
 import { Card } from './Card.js';
 import { FigureGrid } from './FigureGrid.js';
@@ -10,9 +11,14 @@ import { FigureGrid } from './FigureGrid.js';
 const ShimmerPlaceholder = createShimmerPlaceholder(LinearGradient);
 const SHIMMER_COLORS = [colors.fill, colors.line, colors.fill];
 
+/** A hidden screen renders no response, so its shimmers would otherwise animate until it returns. */
 function Shimmer({ width, height }) {
+  const isFocused = useIsScreenFocused();
   return (
     <ShimmerPlaceholder
+      // A stopped animation loop does not start again, so the placeholder is mounted anew.
+      key={isFocused}
+      stopAutoRun={!isFocused}
       width={width}
       height={height}
       shimmerColors={SHIMMER_COLORS}

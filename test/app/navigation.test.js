@@ -1,9 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { act, screen } from '@testing-library/react-native';
+import { EventEmitter, once } from 'node:events';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 import { navigationRef } from '../../src/navigation/navigationRef.js';
 import { pressControl } from './support/actions.js';
-import { createFakeShop, getCurrentRoute, renderApp } from './support/renderApp.js';
+import {
+  createFakeShop,
+  EMPTY_DASHBOARD,
+  getCurrentRoute,
+  openRoute,
+  renderApp,
+} from './support/renderApp.js';
 
 const KEYBOARD_EVENT = { endCoordinates: { screenX: 0, screenY: 400, width: 360, height: 240 } };
 
@@ -53,4 +60,18 @@ test("the request for a customer's follow-up does not depend on the customer's r
   await renderApp({ api, user: shop.owner, route: 'CustomerDetail', params: { customerId } });
   await screen.findByText('Not found');
   expect(api.listRequests('get', `/customers/${customerId}/follow-up`)).toHaveLength(1);
+});
+
+test('a screen that is left while it loads stops its shimmers', async () => {
+  const countShimmers = (stopAutoRun) => screen.UNSAFE_queryAllByProps({ stopAutoRun }).length;
+  const responses = new EventEmitter();
+  api.addHandler('get', '/dashboard', () => once(responses, 'send').then(() => EMPTY_DASHBOARD));
+  await renderApp({ api, user: shop.owner });
+  await waitFor(() => expect(countShimmers(false)).toBeGreaterThan(0));
+
+  await openRoute('Settings');
+
+  await waitFor(() => expect(countShimmers(false)).toBe(0));
+  expect(countShimmers(true)).toBeGreaterThan(0);
+  responses.emit('send');
 });
