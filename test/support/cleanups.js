@@ -24,10 +24,12 @@ function exitAfterCleanups() {
   runCleanups().finally(() => process.exit(1));
 }
 
-// An interrupted run calls no `after` hook.
-const addSignalHandlers = once(() =>
-  process.on('SIGINT', exitAfterCleanups).on('SIGTERM', exitAfterCleanups),
-);
+// An interrupted node:test run calls no `after` hook.
+const addSignalHandlers = once(() => {
+  // A Playwright worker has its own handler, and tears its fixtures down.
+  if (process.listenerCount('SIGINT') > 0) return;
+  process.on('SIGINT', exitAfterCleanups).on('SIGTERM', exitAfterCleanups);
+});
 
 /** Returns a function that runs `cleanup` once. runCleanups, SIGINT and SIGTERM also call it. */
 export function addCleanup(cleanup) {

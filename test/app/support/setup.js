@@ -4,6 +4,28 @@ import { Platform, ReactNativeVersion } from 'react-native';
 
 configure({ asyncUtilTimeout: 30_000 });
 
+// Only the date is fake, so that no test depends on the day of the month or runs across midnight.
+jest.useFakeTimers({
+  now: new Date('2027-01-15T12:00:00+05:00'),
+  advanceTimers: true,
+  doNotFake: [
+    'cancelAnimationFrame',
+    'cancelIdleCallback',
+    'clearImmediate',
+    'clearInterval',
+    'clearTimeout',
+    'hrtime',
+    'nextTick',
+    'performance',
+    'queueMicrotask',
+    'requestAnimationFrame',
+    'requestIdleCallback',
+    'setImmediate',
+    'setInterval',
+    'setTimeout',
+  ],
+});
+
 // The app runs on real timers, so it also updates between a test's steps, outside any `act` scope.
 beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
