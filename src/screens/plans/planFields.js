@@ -4,7 +4,7 @@ import { formatRupees } from '@qistwar/core/money.js';
 
 /** How each field of a plan is named and formatted in summaries and in the plan's history. */
 export const PLAN_FIELDS = {
-  productName: { label: 'Product', format: String },
+  productName: { label: 'Product name', format: String },
   category: { label: 'Category', format: (category) => CATEGORY_LABELS[category] },
   serial: { label: 'Serial or IMEI', format: String },
   engineNumber: { label: 'Engine number', format: String },
