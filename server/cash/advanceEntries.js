@@ -1,5 +1,4 @@
 import { hasPermission } from '@qistwar/core/roles.js';
-import sortBy from 'lodash/sortBy.js';
 import { queryRows } from '../database/query.js';
 import { addCashEntry, describeHolder } from './cashLedger.js';
 
@@ -67,8 +66,7 @@ export async function addAdvanceCorrections(db, context, plan, editedPlan) {
   if (changesMethod || getTakenAdvance(editedPlan) === 0)
     db.defer(db.query(CLEAR_VERIFICATION, values));
 
-  // In member order, so that two edits cannot lock the same members' days in opposite orders.
-  for (const { amount, editedAmount, ...holder } of sortBy(shares, 'memberId')) {
+  for (const { amount, editedAmount, ...holder } of shares) {
     const addCorrection = (terms, correction) =>
       addAdvanceShare(db, context, 'advance_changed', terms, { ...holder, amount: correction });
     if (changesMethod) {
