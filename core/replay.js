@@ -20,6 +20,20 @@ function findClosure(events) {
   return closure;
 }
 
+function sumPaidAmount({ payments, openingAmount }) {
+  return payments.reduce(
+    (sum, { amount, deletedAt }) => (deletedAt ? sum : sum + amount),
+    openingAmount,
+  );
+}
+
+/** Returns the part of replayPlan's result that validatePayment needs, without the schedule. */
+export function describeOwedBalance(plan) {
+  const closure = findClosure(plan.events);
+  const balance = closure ? 0 : getInstallmentTotal(plan) - sumPaidAmount(plan);
+  return { saleDate: plan.saleDate, closure, balance };
+}
+
 /**
  * Copies the payments and adds `balanceAfter`. It follows entry order, not date order, so that the
  * receipt for a back-dated payment states what the customer really still owes.
@@ -75,7 +89,7 @@ export function replayPlan(plan, today) {
   const closure = findClosure(plan.events);
   const payments = addBalances(plan);
   const countedPayments = payments.filter((payment) => !payment.deletedAt);
-  const paidAmount = countedPayments.reduce((sum, { amount }) => sum + amount, plan.openingAmount);
+  const paidAmount = sumPaidAmount(plan);
   const state = Object.assign({}, plan, { closure, payments, paidAmount });
 
   state.installments = describeInstallments(state, closure?.date ?? today);

@@ -42,12 +42,17 @@ function getInstallmentStatus({ amount, paid, dueDate }, today) {
 }
 
 /**
- * Returns a plan's installment at `index` on `today`. Payments fill the oldest installment first, so
- * the terms and `plan.paidAmount` (opening amount plus undeleted payments) determine it.
+ * Returns how much of an installment is paid. Payments fill the oldest installment first, so the
+ * terms and `plan.paidAmount` (opening amount plus undeleted payments) determine it.
  */
+export function getPaidPart(plan, seq, amount) {
+  return Math.min(amount, Math.max(0, plan.paidAmount - plan.installmentAmount * (seq - 1)));
+}
+
+/** Returns a plan's installment at `index` on `today`. */
 export function describeInstallment(plan, index, today) {
   const { seq, dueDate, amount } = buildInstallment(plan, index);
-  const paid = Math.min(amount, Math.max(0, plan.paidAmount - plan.installmentAmount * index));
+  const paid = getPaidPart(plan, seq, amount);
   const status = getInstallmentStatus({ amount, paid, dueDate }, today);
   return {
     id: buildInstallmentId(plan.id, seq),

@@ -1,5 +1,5 @@
 import { replayAccount } from '@qistwar/core/account.js';
-import { describeInstallments } from '@qistwar/core/schedule.js';
+import { getPaidPart } from '@qistwar/core/schedule.js';
 import { prepareStatement } from '../database/query.js';
 import { getAccountFigures, getInstallmentFigures, getPlanFigures } from './accountRows.js';
 
@@ -20,12 +20,13 @@ const UPDATE_INSTALLMENT = prepareStatement(`
 const hasChanged = (stored, figures) =>
   Object.keys(figures).some((key) => stored[key] !== figures[key]);
 
-function listChangedInstallments(plan, today) {
-  const storedPlan = Object.assign({}, plan, plan.stored);
-  const storedInstallments = describeInstallments(storedPlan, today);
-  return plan.installments.filter((installment, index) => {
-    const stored = storedInstallments[index];
-    if (storedPlan.closureKind) stored.outstanding = 0;
+function listChangedInstallments(plan) {
+  const { installmentAmount, openingAmount } = plan;
+  const storedPlan = { installmentAmount, openingAmount, ...plan.stored };
+  return plan.installments.filter((installment) => {
+    const { seq, amount } = installment;
+    const paid = getPaidPart(storedPlan, seq, amount);
+    const stored = { seq, amount, paid, outstanding: storedPlan.closureKind ? 0 : amount - paid };
     return hasChanged(
       getInstallmentFigures(storedPlan, stored),
       getInstallmentFigures(plan, installment),
@@ -33,11 +34,11 @@ function listChangedInstallments(plan, today) {
   });
 }
 
-function savePlanFigures(db, { businessId, today }, plan) {
+function savePlanFigures(db, businessId, plan) {
   const figures = getPlanFigures(plan);
   if (!hasChanged(plan.stored, figures)) return;
   db.defer(db.query(UPDATE_PLAN, [businessId, plan.id, ...Object.values(figures)]));
-  for (const installment of listChangedInstallments(plan, today)) {
+  for (const installment of listChangedInstallments(plan)) {
     const columns = Object.values(getInstallmentFigures(plan, installment));
     const values = [businessId, plan.id, installment.seq, ...columns];
     db.defer(db.query(UPDATE_INSTALLMENT, values));
@@ -51,7 +52,7 @@ function savePlanFigures(db, { businessId, today }, plan) {
 export function saveAccount(db, context, account) {
   const state = replayAccount(account, context.today);
   for (const [index, plan] of state.plans.entries()) {
-    savePlanFigures(db, context, plan);
+    savePlanFigures(db, context.businessId, plan);
     account.plans[index].stored = getPlanFigures(plan);
   }
   const figures = getAccountFigures(state);

@@ -4,6 +4,8 @@ import { BatchingSocket } from './BatchingSocket.js';
 
 const MAX_CONNECTIONS = 20;
 const CONNECTION_TIMEOUT_MS = 10_000;
+// A new connection has to plan every statement again.
+const IDLE_TIMEOUT_MS = 10 * 60_000;
 const KEEPALIVE_DELAY_MS = 10_000;
 
 const SESSION_SETTINGS = [
@@ -33,6 +35,8 @@ export function createPool(databaseUrl, onError = () => {}) {
     connectionString: databaseUrl,
     max: MAX_CONNECTIONS,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
+    allowExitOnIdle: true,
     // Statements that are issued together share one round trip.
     pipeline: true,
     stream: () => new BatchingSocket(),

@@ -18,19 +18,3 @@ ALTER TABLE cash_days
 ALTER TABLE cash_days ALTER is_delta SET DEFAULT true;
 CREATE INDEX cash_days_by_member ON cash_days (business_id, member_id, day) INCLUDE (amount);
 CREATE INDEX cash_days_deltas ON cash_days (business_id) WHERE is_delta;
-
--- A payment updates installments one at a time, so one row trigger replaces two statement triggers.
-CREATE FUNCTION append_due_change() RETURNS trigger LANGUAGE plpgsql AS $$
-BEGIN
-  INSERT INTO due_totals (business_id, due_date, unpaid_count, outstanding, collected, forgiven)
-  VALUES (OLD.business_id, OLD.due_date, -(OLD.outstanding > 0)::integer,
-          -OLD.outstanding, -OLD.collected, -OLD.forgiven),
-         (NEW.business_id, NEW.due_date, (NEW.outstanding > 0)::integer,
-          NEW.outstanding, NEW.collected, NEW.forgiven);
-  RETURN NULL;
-END $$;
-
-DROP TRIGGER add_updated ON installments;
-DROP TRIGGER subtract_updated ON installments;
-CREATE TRIGGER replace_updated AFTER UPDATE ON installments
-  FOR EACH ROW EXECUTE FUNCTION append_due_change();

@@ -16,6 +16,15 @@ CREATE INDEX plan_totals_deltas ON plan_totals (business_id) WHERE is_delta;
 
 CREATE FUNCTION append_plan_change() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
+  -- Most updates keep the key, and one delta is cheaper than two.
+  IF (OLD.sale_date, OLD.category, OLD.status) = (NEW.sale_date, NEW.category, NEW.status) THEN
+    INSERT INTO plan_totals
+    VALUES (NEW.business_id, NEW.sale_date, NEW.category, NEW.status, 0,
+            (NEW.balance > 0)::integer - (OLD.balance > 0)::integer,
+            NEW.total_payable - OLD.total_payable, NEW.advance - OLD.advance,
+            NEW.balance - OLD.balance);
+    RETURN NULL;
+  END IF;
   INSERT INTO plan_totals SELECT * FROM (VALUES
     (OLD.business_id, OLD.sale_date, OLD.category, OLD.status, -1, -(OLD.balance > 0)::integer,
      -OLD.total_payable, -OLD.advance, -OLD.balance),

@@ -1,7 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import { validatePayment } from '@qistwar/core/allocation.js';
 import { formatRupees } from '@qistwar/core/money.js';
-import { replayPlan } from '@qistwar/core/replay.js';
+import { describeOwedBalance } from '@qistwar/core/replay.js';
+import { v7 as createOrderedUuid } from 'uuid';
 import { findPlan, loadAccount } from '../accounts/loadAccount.js';
 import { saveAccount } from '../accounts/saveAccount.js';
 import { addPaymentEntry } from '../cash/cashLedger.js';
@@ -16,9 +16,10 @@ import { describePayment } from './readPayment.js';
  * lock and calls saveAccount afterwards. `input.receivedBy` defaults to the acting member.
  */
 export function addPayment(db, { businessId, member, now, today }, plan, input) {
-  validatePayment(replayPlan(plan, today), input, today);
+  validatePayment(describeOwedBalance(plan), input, today);
   const payment = {
-    id: randomUUID(),
+    // A random id would change another page of the largest table's key index each time.
+    id: createOrderedUuid(),
     clientId: input.clientId,
     planId: plan.id,
     amount: input.amount,
