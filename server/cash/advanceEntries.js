@@ -1,6 +1,7 @@
 import { hasPermission } from '@qistwar/core/roles.js';
 import { queryRows } from '../database/query.js';
 import { addCashEntry, describeHolder } from './cashLedger.js';
+import { UNVERIFIED_AMOUNT } from './readCashEntries.js';
 
 const ADVANCE_ENTRIES = `business_id = $1 AND plan_id = $2 AND kind IN ('advance', 'advance_changed')`;
 
@@ -8,7 +9,10 @@ const SELECT_SHARES = `
   SELECT member_id, is_owed, sum(amount) AS amount FROM cash_entries WHERE ${ADVANCE_ENTRIES}
   GROUP BY member_id, is_owed ORDER BY min(entry_number)`;
 
-const CLEAR_VERIFICATION = `UPDATE cash_entries SET awaits_verification = false WHERE ${ADVANCE_ENTRIES}`;
+// An entry that is reversed in full leaves nothing to look for in the bank account.
+const CLEAR_REVERSED_VERIFICATION = `
+  UPDATE cash_entries e SET awaits_verification = false
+  WHERE ${ADVANCE_ENTRIES} AND awaits_verification AND ${UNVERIFIED_AMOUNT} = 0`;
 
 /** The advance of an imported or already running sale was taken earlier and is nobody's cash. */
 const getTakenAdvance = (plan) => (plan.importId || plan.openingAmount > 0 ? 0 : plan.advance);
@@ -63,9 +67,6 @@ export async function addAdvanceCorrections(db, context, plan, editedPlan) {
     change,
     context.member,
   );
-  if (changesMethod || getTakenAdvance(editedPlan) === 0)
-    db.defer(db.query(CLEAR_VERIFICATION, values));
-
   for (const { amount, editedAmount, ...holder } of shares) {
     const addCorrection = (terms, correction) =>
       addAdvanceShare(db, context, 'advance_changed', terms, { ...holder, amount: correction });
@@ -76,4 +77,5 @@ export async function addAdvanceCorrections(db, context, plan, editedPlan) {
       addCorrection(editedPlan, editedAmount - amount);
     }
   }
+  db.defer(db.query(CLEAR_REVERSED_VERIFICATION, values));
 }

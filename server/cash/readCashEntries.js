@@ -14,7 +14,7 @@ export const ENTRY_TABLES = `
 
 // What is left of an unverified entry after a part was returned or its advance was lowered. A cut
 // starts with the latest raise, so an advance entry keeps the lowest running sum from itself on.
-export const UNVERIFIED_AMOUNT_COLUMN = `
+export const UNVERIFIED_AMOUNT = `
   CASE
     WHEN NOT e.awaits_verification THEN 0
     WHEN e.kind = 'held' THEN e.amount - (
@@ -25,7 +25,9 @@ export const UNVERIFIED_AMOUNT_COLUMN = `
         WHERE business_id = $1 AND plan_id = e.plan_id AND kind IN ('advance', 'advance_changed')
           AND member_id = e.member_id AND is_owed AND entry_number >= e.entry_number) later_entries)
     ELSE e.amount
-  END AS unverified_amount`;
+  END`;
+
+export const UNVERIFIED_AMOUNT_COLUMN = `${UNVERIFIED_AMOUNT} AS unverified_amount`;
 
 /** Lists one day's entries or, with `unverified`, those of any day. Newest first. */
 export async function listCashEntries({ pool, businessId, member, today, query }) {

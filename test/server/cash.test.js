@@ -206,7 +206,15 @@ describe('the amount to verify', () => {
     const { id } = await addPlan({ advance: 10_000, advanceMethod: 'bank_transfer' }, staff);
     await staff.patch(`/plans/${id}`, { advance: 12_000 });
     await owner.patch(`/plans/${id}`, { advance: 9000 });
-    assert.deepEqual(await listUnverifiedAmounts(owner), [0, 9000]);
+    assert.deepEqual(await listUnverifiedAmounts(owner), [9000]);
+  });
+
+  test('is listed once after the method of an advance changes', async () => {
+    const { owner, addMember, addPlan } = await createCashShop();
+    const staff = await addMember('staff');
+    const { id } = await addPlan({ advance: 10_000, advanceMethod: 'bank_transfer' }, staff);
+    await owner.patch(`/plans/${id}`, { advance: 8000, advanceMethod: 'mobile_wallet' });
+    assert.deepEqual(await listUnverifiedAmounts(owner), [8000]);
   });
 });
 
