@@ -1,3 +1,4 @@
+import { bindAmounts, isLoneAmount } from '../bindAmounts.js';
 import { formatPhone } from '../phone.js';
 import { css, html, joinParts, renderUserText } from './html.js';
 import { A4_STYLES, BASE_STYLES } from './pageStyles.js';
@@ -5,6 +6,10 @@ import { PART_STYLES } from './partStyles.js';
 
 const CONTENT_SECURITY_POLICY =
   "default-src 'none'; style-src 'unsafe-inline'; img-src data:; font-src 'self' data:";
+
+// An amount that overflows a cell of its own must break after "Rs", not between its digits.
+const bindAmountsInSentences = (markup) =>
+  markup.replace(/[^<>]+/g, (text) => (isLoneAmount(text.trim()) ? text : bindAmounts(text)));
 
 /** Returns a whole HTML document as text. embedAssets adds its fonts and logo when it is shown. */
 export function renderDocument({ title, styles, body }) {
@@ -23,7 +28,7 @@ export function renderDocument({ title, styles, body }) {
         <article class="sheet">${body}</article>
       </body>
     </html>`;
-  return document.toString();
+  return bindAmountsInSentences(document.toString());
 }
 
 function renderLetterhead({ business, title, details }) {

@@ -1,9 +1,9 @@
+import { bindAmounts, isLoneAmount } from '@qistwar/core/bindAmounts.js';
 import { Children, createContext, useContext } from 'react';
 import { Text as NativeText } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { TONES } from '../styles/tones.js';
 import { isolateText } from './bidiText.js';
-import { bindAmounts, isLoneAmount } from './bindAmounts.js';
 
 export const MAX_FONT_SCALE = 1.6;
 const BASE_CLASSES = 'text-left font-normal text-base text-ink';

@@ -63,6 +63,11 @@ const renderAgreementText = (overrides) => extractText(renderAgreement(buildCont
 const renderLetterText = (terms) => extractText(renderClearanceLetter(buildContent({ terms })));
 
 describe('every document', () => {
+  test('keeps "Rs" with its number inside a sentence', () => {
+    const html = renderAgreement(buildContent({ terms: { openingAmount: 20_000 } }));
+    assert.match(html, /Of these installments, Rs\u00a020,000 is already paid/);
+  });
+
   test("escapes markup in each of the users' fields", () => {
     const fillFields = (names) =>
       Object.fromEntries(names.map((name) => [name, '"</style></title><b onclick=x>']));
