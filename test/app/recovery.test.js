@@ -1,10 +1,14 @@
 import { addDays, addMonths, formatDay, getBusinessDay } from '@qistwar/core/days.js';
 import { RuleError } from '@qistwar/core/errors.js';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import {
+  measureFirstChildLayout,
+  measureParentSize,
+} from '@shopify/flash-list/dist/recyclerview/utils/measureLayout';
+import { screen, waitFor } from '@testing-library/react-native';
 import { printAsync } from 'expo-print';
-import { Dimensions } from 'react-native';
+import { Dimensions, ScrollView } from 'react-native';
 import { addAccount, buildPromiseInput } from '../support/recoveryInputs.js';
-import { fillFields, pressButton, pressControl } from './support/actions.js';
+import { fillFields, pressButton, pressControl, setWindowWidth } from './support/actions.js';
 import {
   createFakeShop,
   EMPTY_DASHBOARD,
@@ -41,17 +45,43 @@ describe('Recovery', () => {
     });
   });
 
+  describe('when the month fills the window', () => {
+    const { scrollTo } = ScrollView.prototype;
+    const defaultLayout = measureParentSize();
+    const setListLayouts = (listLayout, firstRowLayout) => {
+      measureParentSize.mockReturnValue({ ...defaultLayout, ...listLayout });
+      measureFirstChildLayout.mockReturnValue({ ...defaultLayout, ...firstRowLayout });
+    };
+
+    beforeEach(async () => {
+      setListLayouts({ height: 450 }, { y: 440 });
+      await addAccount(shop, '2026-12-10');
+      await renderRoute('Recovery', { date: '2026-12-01' });
+      await screen.findByRole('button', { name: '10/12/2026, 1 overdue' });
+      scrollTo.mockClear();
+    });
+    afterEach(() => setListLayouts());
+
+    test('a pressed day scrolls its first card into view', async () => {
+      await pressButton('10/12/2026, 1 overdue');
+      expect(scrollTo).toHaveBeenCalledWith(expect.objectContaining({ y: 210 }));
+    });
+
+    test('a pressed day with nothing due leaves the month in view', async () => {
+      await pressButton(/^11\/12\/2026/);
+      expect(scrollTo).not.toHaveBeenCalled();
+    });
+  });
+
   test("at 1024 wide, a card's secondary buttons show only their icons", async () => {
-    const { width, ...otherDimensions } = Dimensions.get('window');
-    const setWidth = (nextWidth) =>
-      act(async () => Dimensions.set({ window: { ...otherDimensions, width: nextWidth } }));
+    const { width } = Dimensions.get('window');
     await renderRoute('Recovery', { tab: 'overdue' });
-    await setWidth(1280);
+    await setWindowWidth(1280);
     await expectText('Log visit');
 
-    await setWidth(1024);
+    await setWindowWidth(1024);
     const labelCount = screen.queryAllByText('Log visit').length;
-    await setWidth(width);
+    await setWindowWidth(width);
     expect(labelCount).toBe(0);
   });
 

@@ -1,6 +1,7 @@
 import { formatDay } from '@qistwar/core/days.js';
 import { formatRupees } from '@qistwar/core/money.js';
 import { getMonthOfDay } from '@qistwar/core/rounds/calendar.js';
+import { useCallback, useRef } from 'react';
 import { EmptyState } from '../../components/EmptyState.js';
 import { PagedList } from '../../components/PagedList.js';
 import { DueAccountCard } from '../../components/recovery/DueAccountCard.js';
@@ -13,6 +14,15 @@ import { describeDayCount } from './DayCell.js';
 import { ListHeading } from './ListHeading.js';
 import { MonthGrid } from './MonthGrid.js';
 
+// A typical card, down to its buttons.
+const FIRST_CARD_HEIGHT = 220;
+
+/** Scrolls the FlashList `list` past as little of the month above it as shows its first card. */
+function revealFirstCard(list) {
+  const offset = list.getFirstItemOffset() + FIRST_CARD_HEIGHT - list.getWindowSize().height;
+  if (offset > 0) list.scrollToOffset({ offset, animated: true });
+}
+
 const describeDay = (totals) =>
   totals ? `${describeDayCount(totals)} · ${formatRupees(totals.amount)}` : 'Nothing due';
 
@@ -24,6 +34,14 @@ export function CalendarTab({ filter, emptyAction, today, selectedDay, onSelectD
   });
   const query = usePagedQuery('/installments', { dueDate: selectedDay, ...filter });
   const dayTotals = calendar?.days.find(({ date }) => date === selectedDay);
+  const listRef = useRef(null);
+  const openDay = useCallback(
+    (day) => {
+      onSelectDay(day);
+      revealFirstCard(listRef.current);
+    },
+    [onSelectDay],
+  );
 
   const monthGrid = (
     <MonthGrid
@@ -31,10 +49,12 @@ export function CalendarTab({ filter, emptyAction, today, selectedDay, onSelectD
       today={today}
       selectedDay={selectedDay}
       onSelectDay={onSelectDay}
+      onOpenDay={openDay}
     />
   );
   const dayList = (
     <PagedList
+      ref={listRef}
       query={query}
       header={
         <>

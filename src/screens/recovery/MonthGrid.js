@@ -47,8 +47,11 @@ function MonthCounts({ days }) {
   );
 }
 
-/** The month of `selectedDay`. `days` is the list of GET /calendar, and is absent while it loads. */
-export function MonthGrid({ days, today, selectedDay, onSelectDay }) {
+/**
+ * The month of `selectedDay`. `days` is the list of GET /calendar, and is absent while it loads.
+ * A pressed day that has installments calls `onOpenDay` instead of `onSelectDay`.
+ */
+export function MonthGrid({ days, today, selectedDay, onSelectDay, onOpenDay }) {
   const hasNarrowPanes = useHasNarrowPanes();
   // In a narrower pane, a day's amount does not fit on one line of its cell.
   const isLarge = useIsWide() && !hasNarrowPanes;
@@ -64,7 +67,7 @@ export function MonthGrid({ days, today, selectedDay, onSelectDay }) {
             isToday={day === today}
             isSelected={day === selectedDay}
             isLarge={isLarge}
-            onSelect={onSelectDay}
+            onSelect={totalsByDay[day] ? onOpenDay : onSelectDay}
           />
         )}
       </View>

@@ -1,4 +1,5 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 export async function pressControl(role, name) {
   await fireEventAsync.press(await screen.findByRole(role, { name }));
@@ -13,4 +14,8 @@ export async function fillFields(textsByLabel) {
   for (const [label, text] of Object.entries(textsByLabel)) {
     await fireEventAsync.changeText(await screen.findByLabelText(label), text);
   }
+}
+
+export function setWindowWidth(width) {
+  return act(async () => Dimensions.set({ window: { ...Dimensions.get('window'), width } }));
 }

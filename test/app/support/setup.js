@@ -104,8 +104,8 @@ jest.mock('expo-image-manipulator', () => {
 // FlashList's jestSetup.js, whose first half names an export that version 2.0.2 does not have.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-  measureParentSize: () => ({ x: 0, y: 0, width: 360, height: 2000 }),
-  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 360, height: 2000 }),
+  measureParentSize: jest.fn(() => ({ x: 0, y: 0, width: 360, height: 2000 })),
+  measureFirstChildLayout: jest.fn(() => ({ x: 0, y: 0, width: 360, height: 2000 })),
   measureItemLayout: () => ({ x: 0, y: 0, width: 360, height: 100 }),
 }));
 
