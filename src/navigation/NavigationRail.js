@@ -42,9 +42,16 @@ function MemberSummary() {
   );
 }
 
+/** A screen opened by its URL came from no tab, so it selects the tab that starts its path, if any. */
+function getSelectedTabName(tabRoutes, { routes: [tabsRoute, firstPushedRoute] }) {
+  if (!firstPushedRoute?.path) return getFocusedRouteNameFromRoute(tabsRoute) ?? 'Home';
+  const [, firstSegment] = firstPushedRoute.path.split(/[/?]/);
+  return tabRoutes.find(({ path }) => path === firstSegment)?.name;
+}
+
 /** The tabs of the wide layout. `stackState` and `navigation` belong to the member's stack. */
 export function NavigationRail({ routes, stackState, navigation }) {
-  const selectedName = getFocusedRouteNameFromRoute(stackState.routes[0]) ?? 'Home';
+  const selectedName = getSelectedTabName(routes, stackState);
   const requestedTab = stackState.routes[0].params?.requestedTab;
   const openTab = (name) => navigation.popTo('Tabs', { requestedTab: name });
   const isCustomersTabShown = selectedName === 'Customers' && stackState.routes.length === 1;

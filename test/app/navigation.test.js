@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { EventEmitter, once } from 'node:events';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { DeviceEventEmitter } from 'react-native';
+import { DeviceEventEmitter, Dimensions } from 'react-native';
+import { createMemberLinking } from '../../src/navigation/linking.js';
 import { navigationRef } from '../../src/navigation/navigationRef.js';
-import { pressControl } from './support/actions.js';
+import { getRoleRoutes } from '../../src/navigation/routes/index.js';
+import { pressControl, setWindowWidth } from './support/actions.js';
 import {
   createFakeShop,
   EMPTY_DASHBOARD,
@@ -52,6 +54,25 @@ describe('the tab bar', () => {
     expect(screen.queryAllByRole('tab').length).toBe(0);
     await emitKeyboardEvent('keyboardDidHide');
     expect(screen.getByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+  });
+});
+
+describe('the rail', () => {
+  const { width } = Dimensions.get('window');
+  beforeEach(() => setWindowWidth(1440));
+  afterEach(() => setWindowWidth(width));
+
+  test.each([
+    ['/settings/profile', ['Settings']],
+    ['/outbox', []],
+  ])('under the URL %s selects %j', async (path, expectedLabels) => {
+    await renderApp({ api, user: shop.owner });
+    const state = createMemberLinking(getRoleRoutes('owner')).getStateFromPath(path);
+    await act(async () => navigationRef.resetRoot(state));
+    await screen.findByRole('button', { name: 'Back' });
+
+    const selectedTabs = screen.queryAllByRole('tab', { selected: true });
+    expect(selectedTabs.map(({ props }) => props.accessibilityLabel)).toEqual(expectedLabels);
   });
 });
 
