@@ -160,3 +160,12 @@ test('sends the chosen date order', async () => {
   await pressControl('radio', 'Month first');
   expect(getLastOptions(api, '/imports/preview')).toEqual({ dateOrder: 'month_first' });
 });
+
+test('with no account ready, asks for the open answer before it calls the file empty', async () => {
+  const api = await renderImportScreen();
+  api.addHandler('post', '/imports/preview', () => ({ ...REPORT, accounts: 0 }));
+  await openPreview();
+  expect(screen.getByRole('heading', { name: 'A question first' })).toBeOnTheScreen();
+  await pressControl('checkbox', /no advance/);
+  expect(await screen.findByRole('heading', { name: 'No accounts to import' })).toBeOnTheScreen();
+});

@@ -7,6 +7,25 @@ import { RowNotesCard } from './RowNotesCard.js';
 import { SampleAccountsCard } from './SampleAccountsCard.js';
 import { StepPage } from './StepPage.js';
 
+// A row that raises one of these is left out until it is answered.
+const BLOCKING_QUESTIONS = ['dateOrder', 'hasNoAdvance'];
+
+function describePreview({ accounts, questions }, options) {
+  if (accounts > 0) {
+    return {
+      title: 'Check the totals',
+      description: 'Compare the total balance with your register.',
+    };
+  }
+  if (questions.some((name) => BLOCKING_QUESTIONS.includes(name) && !options[name])) {
+    return { title: 'A question first', description: 'Your accounts are read once you answer it.' };
+  }
+  return {
+    title: 'No accounts to import',
+    description: 'This file has no new account that is ready.',
+  };
+}
+
 export function PreviewStep({ flow }) {
   const { report, upload, isReading } = flow;
   const hasAccounts = report.accounts > 0;
@@ -29,12 +48,7 @@ export function PreviewStep({ flow }) {
     <StepPage
       flow={flow}
       icon="calculator-outline"
-      title={hasAccounts ? 'Check the totals' : 'No accounts to import'}
-      description={
-        hasAccounts
-          ? 'Compare the total balance with your register.'
-          : 'This file has no new account that is ready.'
-      }
+      {...describePreview(report, upload.options)}
       footer={footer}
     >
       <QuestionsCard report={report} options={upload.options} onChange={flow.applyOptions} />
