@@ -1,7 +1,9 @@
+import { EventEmitter, once } from 'node:events';
 import { addDays, getBusinessDay } from '@qistwar/core/days.js';
 import { RuleError } from '@qistwar/core/errors.js';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { DoubleTapGuard } from '../../src/components/DoubleTapGuard.js';
 import { addSyncHandler } from '../fake/addSyncHandler.js';
 import { fillFields, pressButton, pressControl } from './support/actions.js';
 import { createFakeShop, getCurrentRoute, openRoute, renderApp } from './support/renderApp.js';
@@ -75,6 +77,25 @@ describe("after a payment, the customer's other plan", () => {
     await savePayment();
     await pressButton(/^Also due: Fridge/);
     expect(await findAmountField()).toHaveDisplayValue('5,000');
+  });
+
+  test("stays listed while a colleague's change refreshes the customer", async () => {
+    addSyncHandler(api);
+    const otherPlan = await addOtherPlan(today);
+    await openPayment();
+    await savePayment();
+    await shop.addPayment(otherPlan, 1_000);
+    await screen.findByText('Rs 4,000 due today');
+
+    const customer = await shop.owner.get(`/customers/${plan.customerId}`);
+    const responses = new EventEmitter();
+    const sendLateResponse = jest.fn(() => once(responses, 'send').then(() => customer));
+    api.addHandler('get', '/customers/:id', sendLateResponse);
+    await shop.addPayment(otherPlan, 1_000);
+    await waitFor(() => expect(sendLateResponse).toHaveBeenCalled());
+    const noticeCount = screen.queryAllByText(/^Also due/).length;
+    responses.emit('send');
+    expect(noticeCount).toBe(1);
   });
 
   test('is not offered before its due date', async () => {
@@ -178,6 +199,15 @@ describe('saving', () => {
     });
     await screen.findByText('Payment saved');
     expect(api.listRequests('post', '/payments')).toHaveLength(1);
+  });
+
+  test('guards every button of the receipt against a double tap', async () => {
+    await openPayment();
+    await savePayment();
+    const guard = within(screen.UNSAFE_getByType(DoubleTapGuard));
+    for (const name of ['Send receipt on WhatsApp', 'View receipt', 'Next payment', 'Done']) {
+      expect(guard.getByRole('button', { name })).toBeOnTheScreen();
+    }
   });
 
   test('holds Back until the reply, so that a refusal is seen', async () => {

@@ -54,31 +54,31 @@ export function PaymentSaved({ plan, payment }) {
       <FocusStart>
         <ReceiptSummary receipt={receipt} isPending={payment.isPending} />
       </FocusStart>
-      <MessageButton
-        kind="receipt"
-        customer={plan.customer}
-        values={receipt}
-        title="Send receipt on WhatsApp"
-        size="regular"
-      />
-      <OtherDuePlans paidPlan={plan} />
-      <View className="flex-row gap-3">
-        <Button
-          title="View receipt"
-          variant="tint"
-          onPress={() =>
-            navigation.navigate('Receipt', { planId: plan.id, clientId: payment.clientId })
-          }
-          className="flex-1 px-2"
+      <DoubleTapGuard className="gap-3">
+        <MessageButton
+          kind="receipt"
+          customer={plan.customer}
+          values={receipt}
+          title="Send receipt on WhatsApp"
+          size="regular"
         />
-        <Button
-          title="Next payment"
-          variant="tint"
-          onPress={() => navigation.replaceParams({})}
-          className="flex-1 px-2"
-        />
-      </View>
-      <DoubleTapGuard>
+        <OtherDuePlans paidPlan={plan} />
+        <View className="flex-row gap-3">
+          <Button
+            title="View receipt"
+            variant="tint"
+            onPress={() =>
+              navigation.navigate('Receipt', { planId: plan.id, clientId: payment.clientId })
+            }
+            className="flex-1 px-2"
+          />
+          <Button
+            title="Next payment"
+            variant="tint"
+            onPress={() => navigation.replaceParams({})}
+            className="flex-1 px-2"
+          />
+        </View>
         <Button title="Done" onPress={navigation.goBack} />
       </DoubleTapGuard>
     </Screen>
