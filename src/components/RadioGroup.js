@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { colors } from '../styles/theme.js';
@@ -64,7 +65,7 @@ function RadioOption({ option, variant, isSelected, onPress, className }) {
 }
 
 /** A row of `options`, each `{ value, label, icon?, caption?, accessibleName? }`, as pills or tiles. */
-export function RadioGroup({
+export const RadioGroup = memo(function RadioGroup({
   label,
   options,
   value,
@@ -87,4 +88,4 @@ export function RadioGroup({
       ))}
     </View>
   );
-}
+});

@@ -1,7 +1,9 @@
 import { formatRupees, parseAmount } from '@qistwar/core/money.js';
 import { describeInstallments } from '@qistwar/core/schedule.js';
 import sumBy from 'lodash/sumBy.js';
+import { memo } from 'react';
 import { useWatch } from 'react-hook-form';
+import { AfterFirstPaint } from '../../components/AfterFirstPaint.js';
 import { Card } from '../../components/Card.js';
 import { DoubleTapGuard } from '../../components/DoubleTapGuard.js';
 import { DateField } from '../../components/form/DateField.js';
@@ -38,10 +40,9 @@ function ScheduleAfterPane({ plan, amount, today }) {
   );
 }
 
-export function PaymentForm({ plan, suggestedAmount, onSave }) {
+// Memoized, because react-hook-form renders its caller a second time before the first paint.
+const PaymentPanes = memo(function PaymentPanes({ form, plan }) {
   const today = useToday();
-  const form = usePaymentForm({ plan, suggestedAmount, onSave });
-  useDiscardGuard(form);
   const amount = parseAmount(useWatch({ control: form.control, name: 'amount' })) ?? 0;
 
   const footer = (
@@ -54,11 +55,13 @@ export function PaymentForm({ plan, suggestedAmount, onSave }) {
       <OpenPlanCard plan={plan} />
       <PaidTodayNotice payments={plan.payments} today={today} />
       <AmountCard form={form} plan={plan} amount={amount} />
-      <Card>
-        <PaymentMethodFields form={form} />
-        <DateField form={form} name="date" label="Date" minDay={plan.saleDate} maxDay={today} />
-        <TextField form={form} name="note" label="Note" isOptional autoComplete="off" />
-      </Card>
+      <AfterFirstPaint>
+        <Card>
+          <PaymentMethodFields form={form} />
+          <DateField form={form} name="date" label="Date" minDay={plan.saleDate} maxDay={today} />
+          <TextField form={form} name="note" label="Note" isOptional autoComplete="off" />
+        </Card>
+      </AfterFirstPaint>
     </Screen>
   );
   return (
@@ -67,4 +70,10 @@ export function PaymentForm({ plan, suggestedAmount, onSave }) {
       secondary={<ScheduleAfterPane plan={plan} amount={amount} today={today} />}
     />
   );
+});
+
+export function PaymentForm({ plan, suggestedAmount, onSave }) {
+  const form = usePaymentForm({ plan, suggestedAmount, onSave });
+  useDiscardGuard(form);
+  return <PaymentPanes form={form} plan={plan} />;
 }
