@@ -21,6 +21,10 @@ module.exports = {
     scrollSnapType: false,
     touchAction: false,
     transform: false,
+    // With these, every colour is computed from a CSS variable. `bg-ink/50` works without them.
+    backgroundOpacity: false,
+    borderOpacity: false,
+    textOpacity: false,
   },
   theme: {
     colors,

@@ -20,10 +20,12 @@ const VARIANT_CLASSES = {
 
 const IsNestedContext = createContext(false);
 
-function formatChildren(children) {
+function formatString(text) {
   // A lone amount that overflows must break after "Rs", not between its digits.
-  if (typeof children === 'string')
-    return isLoneAmount(children) ? children : bindAmounts(children);
+  return isLoneAmount(text) ? text : bindAmounts(text);
+}
+
+function formatChildren(children) {
   if (!Array.isArray(children)) return children;
   return Children.map(children, (child) =>
     typeof child === 'string' ? isolateText(bindAmounts(child)) : child,
@@ -34,19 +36,21 @@ function formatChildren(children) {
 export function Text({ variant, tone, className, children, ...textProps }) {
   const isNested = useContext(IsNestedContext);
   return (
-    <IsNestedContext value>
-      <NativeText
-        className={twMerge(
-          !isNested && BASE_CLASSES,
-          VARIANT_CLASSES[variant],
-          TONES[tone]?.text,
-          className,
-        )}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-        {...textProps}
-      >
-        {formatChildren(children)}
-      </NativeText>
-    </IsNestedContext>
+    <NativeText
+      className={twMerge(
+        !isNested && BASE_CLASSES,
+        VARIANT_CLASSES[variant],
+        TONES[tone]?.text,
+        className,
+      )}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      {...textProps}
+    >
+      {typeof children === 'string' ? (
+        formatString(children)
+      ) : (
+        <IsNestedContext value>{formatChildren(children)}</IsNestedContext>
+      )}
+    </NativeText>
   );
 }
