@@ -2,6 +2,7 @@ import { addDays, formatDay, getBusinessDay } from '@qistwar/core/days.js';
 import { resolveRange } from '@qistwar/core/reports/ranges.js';
 import { screen, waitFor } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
+import times from 'lodash/times.js';
 import { pressButton, pressControl } from './support/actions.js';
 import { mockDownloads } from './support/mockDownloads.js';
 import { createFakeShop, getCurrentRoute, renderApp } from './support/renderApp.js';
@@ -26,6 +27,19 @@ async function waitForSharedDownload() {
   const [url] = createDownloadTask.mock.lastCall;
   const [, { mimeType }] = shareAsync.mock.lastCall;
   return { path: url.split('/api')[1], mimeType };
+}
+
+async function openReportOfTeam(memberCount) {
+  const report = await shop.owner.get(`/reports?from=${today}&to=${today}`);
+  const byUser = times(memberCount, (index) => ({
+    memberId: `member-${index}`,
+    name: `Member ${index + 1}`,
+    count: 1,
+    amount: 1000,
+  }));
+  const collections = { ...report.collections, byUser };
+  api.addHandler('get', '/reports', () => ({ ...report, collections }));
+  await openTodaysReport();
 }
 
 describe('Reports', () => {
@@ -82,6 +96,18 @@ describe('Reports', () => {
     expect(await screen.findByText('You collected')).toBeOnTheScreen();
     expect(screen.queryByText('Outstanding')).toBeNull();
     expect(screen.queryByRole('button', { name: 'Export CSV' })).toBeNull();
+  });
+
+  test('lists only the first eight members', async () => {
+    await openReportOfTeam(9);
+    expect(await screen.findAllByText(/^Member \d$/)).toHaveLength(8);
+    expect(screen.queryByText('Member 9')).toBeNull();
+  });
+
+  test('"Show all" lists every member who collected', async () => {
+    await openReportOfTeam(9);
+    await pressButton('Show all 9 members');
+    expect(screen.getAllByText(/^Member \d$/)).toHaveLength(9);
   });
 
   test('shares one table as CSV', async () => {

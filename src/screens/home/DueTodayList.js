@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { EmptyState } from '../../components/EmptyState.js';
+import { PaintNearViewport } from '../../components/PaintNearViewport';
 import { QueryView } from '../../components/QueryView.js';
 import { DueAccountCard } from '../../components/recovery/DueAccountCard.js';
 import { Text } from '../../components/Text.js';
@@ -33,7 +34,9 @@ export function DueTodayList() {
     return (
       <>
         {items.map((installment) => (
-          <DueAccountCard key={installment.id} installment={installment} />
+          <PaintNearViewport key={installment.id} estimatedHeight={200}>
+            <DueAccountCard installment={installment} />
+          </PaintNearViewport>
         ))}
         {nextCursor ? (
           <Button

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Card } from '../../components/Card.js';
 import { ListRow } from '../../components/ListRow.js';
 import { Money } from '../../components/Money.js';
+import { PaintNearViewport } from '../../components/PaintNearViewport';
 import { QueryView } from '../../components/QueryView.js';
 import { RowList } from '../../components/RowList.js';
 import { Text } from '../../components/Text.js';
@@ -41,13 +42,13 @@ export function LongestOverdueList() {
   }
 
   return (
-    <>
+    <PaintNearViewport estimatedHeight={380}>
       <Text role="heading" aria-level={2} variant="heading">
         Longest overdue
       </Text>
       <QueryView query={query} skeletonRowCount={2}>
         {renderList}
       </QueryView>
-    </>
+    </PaintNearViewport>
   );
 }

@@ -4,6 +4,7 @@ import { formatMonth } from '@qistwar/core/rounds/calendar.js';
 import { useNavigation } from '@react-navigation/native';
 import orderBy from 'lodash/orderBy.js';
 import { Card } from '../../components/Card.js';
+import { PaintNearViewport } from '../../components/PaintNearViewport';
 import { Text } from '../../components/Text.js';
 import { colors } from '../../styles/theme.js';
 import { BarChart } from './BarChart.js';
@@ -94,14 +95,18 @@ function TopOverdueCard({ customers }) {
 export function BalanceBreakdowns({ report }) {
   return (
     <>
-      <UpcomingCard upcoming={report.upcoming} />
-      <CardRow>
-        <>
-          <CategoriesCard outstanding={report.outstanding} />
-          <ArrearsCard arrears={report.arrears} />
-        </>
-        <TopOverdueCard customers={report.topOverdue} />
-      </CardRow>
+      <PaintNearViewport estimatedHeight={300}>
+        <UpcomingCard upcoming={report.upcoming} />
+      </PaintNearViewport>
+      <PaintNearViewport estimatedHeight={1300}>
+        <CardRow>
+          <>
+            <CategoriesCard outstanding={report.outstanding} />
+            <ArrearsCard arrears={report.arrears} />
+          </>
+          <TopOverdueCard customers={report.topOverdue} />
+        </CardRow>
+      </PaintNearViewport>
     </>
   );
 }

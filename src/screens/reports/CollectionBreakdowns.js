@@ -1,9 +1,13 @@
 import { formatCount, PAYMENT_METHOD_LABELS } from '@qistwar/core/labels.js';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { Text } from '../../components/Text.js';
 import { BreakdownRow } from './BreakdownRow.js';
 import { CardRow } from './CardRow.js';
+
+const COLLAPSED_MEMBER_COUNT = 8;
 
 function CollectionRow({ report: { from, to, collections }, label, item, filter }) {
   const navigation = useNavigation();
@@ -19,24 +23,39 @@ function CollectionRow({ report: { from, to, collections }, label, item, filter 
   );
 }
 
+function MemberCollectionsCard({ report }) {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const { byUser } = report.collections;
+  const shownMembers = isExpanded ? byUser : byUser.slice(0, COLLAPSED_MEMBER_COUNT);
+  return (
+    <Card title="By team member" className="grow">
+      {shownMembers.map(({ memberId, name, ...item }) => (
+        <CollectionRow
+          key={memberId}
+          report={report}
+          label={name}
+          item={item}
+          filter={{ memberId }}
+        />
+      ))}
+      {byUser.length === 0 && <Text variant="caption">Nobody collected on these days.</Text>}
+      {byUser.length > COLLAPSED_MEMBER_COUNT && (
+        <Button
+          variant="secondary"
+          size="small"
+          title={isExpanded ? 'Show fewer' : `Show all ${byUser.length} members`}
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
+      )}
+    </Card>
+  );
+}
+
 export function CollectionBreakdowns({ report }) {
-  const { byUser, byMethod } = report.collections;
+  const { byMethod } = report.collections;
   return (
     <CardRow>
-      {report.scope === 'business' && (
-        <Card title="By team member" className="grow">
-          {byUser.map(({ memberId, name, ...item }) => (
-            <CollectionRow
-              key={memberId}
-              report={report}
-              label={name}
-              item={item}
-              filter={{ memberId }}
-            />
-          ))}
-          {byUser.length === 0 && <Text variant="caption">Nobody collected on these days.</Text>}
-        </Card>
-      )}
+      {report.scope === 'business' && <MemberCollectionsCard report={report} />}
       <Card title="By payment method" className="grow">
         {byMethod.map(({ method, ...item }) => (
           <CollectionRow

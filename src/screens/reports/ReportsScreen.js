@@ -3,6 +3,7 @@ import { formatRange, resolveRange } from '@qistwar/core/reports/ranges.js';
 import { View } from 'react-native';
 import { AfterFirstPaint } from '../../components/AfterFirstPaint.js';
 import { Notice } from '../../components/Notice.js';
+import { PaintNearViewport } from '../../components/PaintNearViewport';
 import { QueryView } from '../../components/QueryView.js';
 import { Screen } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
@@ -25,17 +26,21 @@ import { RangePresets } from './RangePresets.js';
 function BusinessSections({ report }) {
   return (
     <>
-      <CardRow>
-        <DueCard report={report} />
-        <ForgivenCard report={report} />
-      </CardRow>
+      <PaintNearViewport estimatedHeight={450}>
+        <CardRow>
+          <DueCard report={report} />
+          <ForgivenCard report={report} />
+        </CardRow>
+      </PaintNearViewport>
       <View className="pt-4">
         <Text role="heading" aria-level={2} variant="heading">
           What you are owed
         </Text>
         <Text variant="caption">As of {formatDay(report.today)}</Text>
       </View>
-      <BalanceFigures report={report} />
+      <PaintNearViewport estimatedHeight={230}>
+        <BalanceFigures report={report} />
+      </PaintNearViewport>
       <BalanceBreakdowns report={report} />
     </>
   );
@@ -55,7 +60,9 @@ function Report({ report }) {
       <RangeFigures report={report} />
       <CollectionsChart report={report} />
       <AfterFirstPaint>
-        <CollectionBreakdowns report={report} />
+        <PaintNearViewport estimatedHeight={700}>
+          <CollectionBreakdowns report={report} />
+        </PaintNearViewport>
         {report.scope === 'business' && <BusinessSections report={report} />}
       </AfterFirstPaint>
     </>
