@@ -1,8 +1,8 @@
 import { formatCount, PAYMENT_METHOD_LABELS } from '@qistwar/core/labels.js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
+import { ShowAllButton } from '../../components/ShowAllButton.js';
 import { Text } from '../../components/Text.js';
 import { BreakdownRow } from './BreakdownRow.js';
 import { CardRow } from './CardRow.js';
@@ -40,11 +40,11 @@ function MemberCollectionsCard({ report }) {
       ))}
       {byUser.length === 0 && <Text variant="caption">Nobody collected on these days.</Text>}
       {byUser.length > COLLAPSED_MEMBER_COUNT && (
-        <Button
-          variant="secondary"
-          size="small"
-          title={isExpanded ? 'Show fewer' : `Show all ${byUser.length} members`}
-          onPress={() => setIsExpanded(!isExpanded)}
+        <ShowAllButton
+          totalCount={byUser.length}
+          pluralName="members"
+          isExpanded={isExpanded}
+          onChange={setIsExpanded}
         />
       )}
     </Card>

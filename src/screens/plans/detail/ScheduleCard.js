@@ -1,8 +1,8 @@
 import clamp from 'lodash/clamp.js';
 import { useState } from 'react';
-import { Button } from '../../../components/Button.js';
 import { Card } from '../../../components/Card.js';
 import { InstallmentList } from '../../../components/plans/InstallmentList.js';
+import { ShowAllButton } from '../../../components/ShowAllButton.js';
 import { Text } from '../../../components/Text.js';
 import { useIsWide } from '../../../hooks/useIsWide.js';
 
@@ -30,11 +30,11 @@ export function ScheduleCard({ installments }) {
     >
       <InstallmentList installments={rows} />
       {hiddenCount > 0 && (
-        <Button
-          variant="secondary"
-          size="small"
-          title={isExpanded ? 'Show fewer' : `Show all ${installments.length} installments`}
-          onPress={() => setIsExpanded(!isExpanded)}
+        <ShowAllButton
+          totalCount={installments.length}
+          pluralName="installments"
+          isExpanded={isExpanded}
+          onChange={setIsExpanded}
         />
       )}
     </Card>
