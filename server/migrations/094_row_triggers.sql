@@ -1,5 +1,5 @@
 -- Payments are inserted, and installments updated, one at a time. For one row, a row trigger costs
--- half as much as the statement triggers of 080_totals.sql.
+-- less than the statement triggers of 080_totals.sql.
 
 CREATE FUNCTION append_payment_delta() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN

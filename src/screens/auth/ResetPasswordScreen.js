@@ -22,13 +22,7 @@ export function ResetPasswordScreen({ navigation, route }) {
     >
       <EmailField form={form} name="email" label="Email" autoComplete="username" nextField="code" />
       <CodeField form={form} label="Reset code" nextField="password" />
-      <PasswordField
-        form={form}
-        name="password"
-        label="New password"
-
-        isNew
-      />
+      <PasswordField form={form} name="password" label="New password" isNew />
       <SubmitButton form={form} title="Set new password" className="mt-2" />
       <Button
         variant="ghost"
