@@ -7,13 +7,19 @@ const MAX_CONCURRENT_RENDERS = 2;
 const MAX_QUEUED_RENDERS = 50;
 const RENDER_TIMEOUT_MS = 20_000;
 
-async function printPage({ context, idlePages }, html) {
+async function openRestrictedPage(browser) {
+  const page = await browser.newPage();
+  await Promise.all([page.setJavaScriptEnabled(false), page.setOfflineMode(true)]);
+  return page;
+}
+
+async function printPage({ browser, idlePages }, html) {
   // A page is reused because starting its process takes longer than a render.
-  const page = idlePages.pop() ?? (await context.newPage());
+  const page = idlePages.pop() ?? (await openRestrictedPage(browser));
   await page.setContent(html);
-  const pdf = await page.pdf({ preferCSSPageSize: true });
+  const pdf = await page.pdf({ preferCSSPageSize: true, tagged: false });
   idlePages.push(page);
-  return pdf;
+  return Buffer.from(pdf);
 }
 
 /**
@@ -26,10 +32,8 @@ export function createPdfRenderer({ chromiumPath, logger, timeoutMs = RENDER_TIM
   let session = null;
 
   async function ensureSession() {
-    if (session?.browser.isConnected()) return session;
-    const browser = await launchChromium(chromiumPath);
-    const context = await browser.newContext({ javaScriptEnabled: false, offline: true });
-    session = { browser, context, idlePages: [] };
+    if (session?.browser.connected) return session;
+    session = { browser: await launchChromium(chromiumPath), idlePages: [] };
     return session;
   }
 
