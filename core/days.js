@@ -14,6 +14,7 @@ const MIN_DAYS_PER_MONTH = 28;
 const padTwoDigits = (number) => String(number).padStart(2, '0');
 const getYear = (day) => Number(day.slice(0, 4));
 const getMonthIndex = (day) => Number(day.slice(5, 7)) - 1;
+const getTotalMonths = (day) => getYear(day) * MONTHS_PER_YEAR + getMonthIndex(day);
 
 export const getDayOfMonth = (day) => Number(day.slice(8, 10));
 
@@ -69,7 +70,7 @@ export function addDays(day, dayCount) {
 
 /** Returns `dayOfMonth` of the month `monthCount` after `day`, or a shorter month's last day. */
 export function addMonths(day, monthCount, dayOfMonth = getDayOfMonth(day)) {
-  const totalMonths = getYear(day) * MONTHS_PER_YEAR + getMonthIndex(day) + monthCount;
+  const totalMonths = getTotalMonths(day) + monthCount;
   const year = Math.floor(totalMonths / MONTHS_PER_YEAR);
   const monthIndex = totalMonths % MONTHS_PER_YEAR;
   // A phone runs this for every installment in its book, so a Date is made only when it matters.
@@ -84,6 +85,10 @@ export function addMonths(day, monthCount, dayOfMonth = getDayOfMonth(day)) {
 export function countDaysBetween(fromDay, toDay) {
   return (Date.parse(toDay) - Date.parse(fromDay)) / DAY_MS;
 }
+
+/** Counts calendar months: 31 January to 1 February is one. */
+export const countMonthsBetween = (fromDay, toDay) =>
+  getTotalMonths(toDay) - getTotalMonths(fromDay);
 
 /** Returns the first and last day of a `yyyy-MM` month. */
 export function getMonthRange(month) {

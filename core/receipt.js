@@ -2,7 +2,12 @@ import { allocatePayment } from './allocation.js';
 import { formatDay } from './days.js';
 import { PAYMENT_METHOD_LABELS } from './labels.js';
 import { formatRupees } from './money.js';
-import { describeInstallments, getInstallmentTotal, summarizeInstallments } from './schedule.js';
+import {
+  describeInstallments,
+  getInstallmentTotal,
+  NOTHING_OWED,
+  summarizePlan,
+} from './schedule.js';
 
 /**
  * Returns a receipt's reference, such as `R-3F2A-9C41-B7D0`: the first 48 bits of the payment's
@@ -41,14 +46,12 @@ function isSettlementPayment({ closure, payments }, payment) {
  */
 export function buildReceipt(plan, payment) {
   const paidAmount = getInstallmentTotal(plan) - payment.balanceAfter;
-  const installments = describeInstallments({ ...plan, paidAmount }, payment.date);
+  const planAfterPayment = { ...plan, paidAmount };
+  const installments = describeInstallments(planAfterPayment, payment.date);
   const discount = isSettlementPayment(plan, payment) ? payment.balanceAfter : 0;
   const balance = payment.balanceAfter - discount;
-  const owedInstallments = balance > 0 ? installments : [];
-  const { arrears, nextDueDate, nextDueAmount } = summarizeInstallments(
-    owedInstallments,
-    payment.date,
-  );
+  const { arrears, nextDueDate, nextDueAmount } =
+    balance > 0 ? summarizePlan(planAfterPayment, payment.date) : NOTHING_OWED;
   return {
     reference: formatReceiptReference(payment.clientId),
     date: payment.date,

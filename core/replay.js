@@ -1,5 +1,10 @@
 import { allocatePayment } from './allocation.js';
-import { describeInstallments, getInstallmentTotal, summarizeInstallments } from './schedule.js';
+import {
+  describeInstallments,
+  getInstallmentTotal,
+  NOTHING_OWED,
+  summarizePlan,
+} from './schedule.js';
 
 const OVERDUE_COUNT_FOR_DEFAULT = 3;
 
@@ -99,7 +104,7 @@ export function replayPlan(plan, today) {
   }
   allocateInDateOrder(countedPayments, state.installments, plan.openingAmount);
 
-  Object.assign(state, summarizeInstallments(state.installments, today));
+  Object.assign(state, closure ? NOTHING_OWED : summarizePlan(state, today));
   state.forgivenAmount = closure ? getInstallmentTotal(plan) - paidAmount : 0;
   state.status = getPlanStatus(state, today);
   return state;

@@ -1,4 +1,4 @@
-import { addMonths, countDaysBetween } from './days.js';
+import { addMonths, countDaysBetween, countMonthsBetween } from './days.js';
 
 /** The sum of a plan's installments. */
 export const getInstallmentTotal = (terms) => terms.totalPayable - terms.advance;
@@ -16,13 +16,15 @@ export function parseInstallmentId(id) {
   return match ? { planId: match[1], seq: Number(match[2]) } : null;
 }
 
+const getDueDate = ({ firstDueDate, dueDay }, index) =>
+  index === 0 ? firstDueDate : addMonths(firstDueDate, index, dueDay);
+
 function buildInstallment(terms, index) {
-  const { months, installmentAmount, firstDueDate, dueDay } = terms;
-  const isLast = index === months - 1;
+  const isLast = index === terms.months - 1;
   return {
     seq: index + 1,
-    dueDate: index === 0 ? firstDueDate : addMonths(firstDueDate, index, dueDay),
-    amount: isLast ? getLastInstallmentAmount(terms) : installmentAmount,
+    dueDate: getDueDate(terms, index),
+    amount: isLast ? getLastInstallmentAmount(terms) : terms.installmentAmount,
   };
 }
 
@@ -73,21 +75,52 @@ export function describeInstallments(plan, today) {
   );
 }
 
+/** Each month has one installment, so only the one in the month of `day` needs its date compared. */
+export function countInstallmentsDueBefore(terms, day) {
+  const index = countMonthsBetween(terms.firstDueDate, day);
+  if (index < 0) return 0;
+  if (index >= terms.months) return terms.months;
+  return getDueDate(terms, index) < day ? index + 1 : index;
+}
+
+/** Counts the installments that are due on or before `day`. */
+export function countInstallmentsDueBy(terms, day) {
+  const count = countInstallmentsDueBefore(terms, day);
+  return count < terms.months && getDueDate(terms, count) === day ? count + 1 : count;
+}
+
+/** Returns what an open plan still owes on its first `count` installments. */
+function sumOutstanding(plan, count) {
+  const amount = count === plan.months ? getInstallmentTotal(plan) : plan.installmentAmount * count;
+  return Math.max(0, amount - plan.paidAmount);
+}
+
+export function countPaidInstallments(plan) {
+  if (sumOutstanding(plan, plan.months) === 0) return plan.months;
+  return Math.min(plan.months - 1, Math.floor(plan.paidAmount / plan.installmentAmount));
+}
+
+/** The summary of a plan that is paid up or closed. */
+export const NOTHING_OWED = {
+  balance: 0,
+  arrears: 0,
+  amountDue: 0,
+  nextDueDate: null,
+  nextDueAmount: 0,
+};
+
 /**
- * Totals a plan's installments. `arrears` is overdue, `amountDue` adds what falls due today, and
- * `nextDueDate` and `nextDueAmount` describe the oldest installment that is still owed.
+ * Totals an open plan from its terms and `paidAmount`. `arrears` is overdue, `amountDue` adds what
+ * falls due today, and `nextDueDate` and `nextDueAmount` describe the oldest installment still owed.
  */
-export function summarizeInstallments(installments, today) {
-  const summary = { balance: 0, arrears: 0, amountDue: 0, nextDueDate: null, nextDueAmount: 0 };
-  for (const { outstanding, dueDate } of installments) {
-    if (outstanding === 0) continue;
-    summary.balance += outstanding;
-    if (dueDate < today) summary.arrears += outstanding;
-    if (dueDate <= today) summary.amountDue += outstanding;
-    if (summary.nextDueDate === null) {
-      summary.nextDueDate = dueDate;
-      summary.nextDueAmount = outstanding;
-    }
-  }
-  return summary;
+export function summarizePlan(plan, today) {
+  const paidCount = countPaidInstallments(plan);
+  if (paidCount === plan.months) return NOTHING_OWED;
+  return {
+    balance: sumOutstanding(plan, plan.months),
+    arrears: sumOutstanding(plan, countInstallmentsDueBefore(plan, today)),
+    amountDue: sumOutstanding(plan, countInstallmentsDueBy(plan, today)),
+    nextDueDate: getDueDate(plan, paidCount),
+    nextDueAmount: sumOutstanding(plan, paidCount + 1),
+  };
 }

@@ -1,5 +1,5 @@
 import sumBy from 'lodash/sumBy.js';
-import { summarizePlan } from './figures.js';
+import { summarizePlan } from '../schedule.js';
 
 /** GET /dashboard. `localPayments` are this device's payments that `book.collected` lacks. */
 export function readBookDashboard(book, localPayments, today) {

@@ -1,6 +1,6 @@
 import unionBy from 'lodash/unionBy.js';
 import uniqBy from 'lodash/uniqBy.js';
-import { describeInstallments, summarizeInstallments } from '../schedule.js';
+import { describeInstallments, summarizePlan } from '../schedule.js';
 import { presentBookCustomer } from './customerList.js';
 
 // `cached` is the server's last response for the same record, if the device has one. It supplies
@@ -18,7 +18,7 @@ export function findAccountOfPlan(book, planId) {
 /** Returns an open plan with the figures that follow from its terms and `paidAmount`. */
 export function describeBookPlan({ localPayments = [], ...plan }, today, cached) {
   const installments = describeInstallments(plan, today);
-  const summary = summarizeInstallments(installments, today);
+  const summary = summarizePlan(plan, today);
   return {
     ...OMITTED_PLAN_FIELDS,
     ...cached,

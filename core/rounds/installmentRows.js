@@ -1,8 +1,8 @@
 import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
-import { getPlanBalance, listOwedInstallments, summarizeAccount } from '../book/figures.js';
+import { listOwedInstallments, summarizeAccount } from '../book/figures.js';
 import { getRiskBand } from '../risk.js';
-import { summarizeInstallments } from '../schedule.js';
+import { countInstallmentsDueBefore, countPaidInstallments, summarizePlan } from '../schedule.js';
 import { describeFollowUp } from './followUp.js';
 
 /**
@@ -27,19 +27,22 @@ const CLOSED_PLAN_FIGURES = { balance: 0, arrears: 0, amountDue: 0, overdueCount
 
 function calculatePlanFigures(plan, today) {
   if (plan.closure) return CLOSED_PLAN_FIGURES;
-  const dueInstallments = listOwedInstallments(plan, today, today);
-  const { arrears, amountDue } = summarizeInstallments(dueInstallments, today);
-  const overdueCount = dueInstallments.filter(({ daysLate }) => daysLate > 0).length;
-  return { balance: getPlanBalance(plan), arrears, amountDue, overdueCount };
+  const { balance, arrears, amountDue } = summarizePlan(plan, today);
+  const overdueCount = Math.max(
+    0,
+    countInstallmentsDueBefore(plan, today) - countPaidInstallments(plan),
+  );
+  return { balance, arrears, amountDue, overdueCount };
 }
 
 const getGuarantorContact = ({ id, name, mobile, relation }) => ({ id, name, mobile, relation });
 
 /** Returns a row of GET /installments. `dayTotal` is what all the account's plans owe for that day. */
 export function buildInstallmentRow({ account, plan, installment }, today) {
-  const sameDayInstallments = account.plans
-    .flatMap((openPlan) => listOwedInstallments(openPlan, today, installment.dueDate))
-    .filter(({ dueDate }) => dueDate === installment.dueDate);
+  const { dueDate } = installment;
+  const sameDayInstallments = account.plans.flatMap((openPlan) =>
+    listOwedInstallments(openPlan, today, dueDate, dueDate),
+  );
   const { customer, lastRemindedAt, lastVisit, promise } = account;
   const { productName, months } = plan;
   return {

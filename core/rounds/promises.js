@@ -13,8 +13,7 @@ export const PROMISE_STATUS_LABELS = {
  * order. Another member's payment can arrive while the promise waits in an Outbox, so it is
  * compared with the time of the visit.
  */
-function isPaidAfterVisit(payment, promise) {
-  const visitDay = getBusinessDay(promise.visitedAt);
+function isPaidAfterVisit(payment, promise, visitDay) {
   if (payment.date !== visitDay) return payment.date > visitDay;
   const isByVisitor = payment.receivedBy === promise.visitedBy;
   const promisedAt = isByVisitor ? promise.createdAt : promise.visitedAt;
@@ -27,8 +26,9 @@ function isPaidAfterVisit(payment, promise) {
  */
 export function describePromise(promise, payments, today) {
   const { promisedDate, promisedAmount } = promise;
+  const visitDay = getBusinessDay(promise.visitedAt);
   const counted = payments.filter(
-    (payment) => !payment.deletedAt && isPaidAfterVisit(payment, promise),
+    (payment) => !payment.deletedAt && isPaidAfterVisit(payment, promise, visitDay),
   );
   const paidInTime = sumBy(counted, ({ date, amount }) => (date <= promisedDate ? amount : 0));
   const unkeptStatus = promisedDate < today ? 'broken' : 'open';

@@ -1,7 +1,6 @@
 import { replayPlan } from '@qistwar/core/replay.js';
 import { buildInstallmentRow } from '@qistwar/core/rounds/installmentRows.js';
 import { describeInstallment, parseInstallmentId } from '@qistwar/core/schedule.js';
-import keyBy from 'lodash/keyBy.js';
 import sortBy from 'lodash/sortBy.js';
 import uniq from 'lodash/uniq.js';
 import { findPlan, loadAccount } from '../accounts/loadAccount.js';
@@ -48,9 +47,9 @@ async function selectUnpaidKeys(db, context) {
 async function listUnpaidInstallments(db, context) {
   const keys = await selectUnpaidKeys(db, context);
   const accounts = await loadRecoveryAccounts(db, context, uniq(keys.map((key) => key.customerId)));
-  const accountsByCustomerId = keyBy(accounts, 'customer.id');
+  const accountsByCustomerId = new Map(accounts.map((account) => [account.customer.id, account]));
   return buildPage(keys, context.query.limit, getSortKeys, ({ customerId, planId, seq }) => {
-    const account = accountsByCustomerId[customerId];
+    const account = accountsByCustomerId.get(customerId);
     const plan = findPlan(account, planId);
     const installment = describeInstallment(plan, seq - 1, context.today);
     return buildInstallmentRow({ account, plan, installment }, context.today);

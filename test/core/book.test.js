@@ -2,13 +2,14 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { packAccount, unpackAccount } from '@qistwar/core/book/accountFormat.js';
 import { decodeColumns, encodeColumns } from '@qistwar/core/book/columns.js';
-import { listOwedInstallments, summarizePlan } from '@qistwar/core/book/figures.js';
+import { listOwedInstallments } from '@qistwar/core/book/figures.js';
 import { addLocalPayment } from '@qistwar/core/book/localChanges.js';
 import { addDays } from '@qistwar/core/days.js';
 import { replayPlan } from '@qistwar/core/replay.js';
-import { getInstallmentTotal } from '@qistwar/core/schedule.js';
+import { getInstallmentTotal, summarizePlan } from '@qistwar/core/schedule.js';
 import * as fc from 'fast-check';
 import pick from 'lodash/pick.js';
+import sumBy from 'lodash/sumBy.js';
 import { buildPlan, PROPERTY_OPTIONS } from '../support/planFixtures.js';
 
 const VERSION_1_ACCOUNT = JSON.parse(`{
@@ -29,6 +30,7 @@ const planStateArbitrary = fc
     cashPrice: fc.integer({ min: 20_000, max: 900_000 }),
     months: fc.integer({ min: 1, max: 24 }),
     firstDueDate: fc.constantFrom('2027-01-31', '2027-02-10', '2027-02-28'),
+    dueDay: fc.constantFrom(undefined, 1, 31),
     paidPct: fc.integer({ min: 0, max: 100 }),
     today: dayArbitrary,
   })
@@ -37,6 +39,9 @@ const planStateArbitrary = fc
     const openingAmount = Math.round((getInstallmentTotal(plan) * paidPct) / 100);
     return { plan: replayPlan({ ...plan, openingAmount }, today), today };
   });
+
+const listDaysAroundDueDates = ({ installments }) =>
+  installments.flatMap(({ dueDate }) => [-1, 0, 1].map((dayCount) => addDays(dueDate, dayCount)));
 
 test('an account stored in format version 1 is read and written back unchanged', () => {
   const account = unpackAccount(VERSION_1_ACCOUNT);
@@ -60,22 +65,35 @@ test('any list of records survives the column layout and JSON', () => {
   fc.assert(property, PROPERTY_OPTIONS);
 });
 
-test("the book's figures equal those of a full replay", () => {
+test("a plan's summary equals the sums of its installments", () => {
   const property = fc.property(planStateArbitrary, ({ plan, today }) => {
-    const summary = summarizePlan(plan, today);
-    assert.deepEqual(summary, pick(plan, Object.keys(summary)));
+    const owed = plan.installments.filter(({ outstanding }) => outstanding > 0);
+    const sumOwed = (isCounted) => sumBy(owed.filter(isCounted), 'outstanding');
+    for (const day of [today, ...listDaysAroundDueDates(plan)]) {
+      assert.deepEqual(summarizePlan(plan, day), {
+        balance: sumBy(owed, 'outstanding'),
+        arrears: sumOwed(({ dueDate }) => dueDate < day),
+        amountDue: sumOwed(({ dueDate }) => dueDate <= day),
+        nextDueDate: owed[0]?.dueDate ?? null,
+        nextDueAmount: owed[0]?.outstanding ?? 0,
+      });
+    }
   });
   fc.assert(property, PROPERTY_OPTIONS);
 });
 
-test("the book's owed installments equal those of a full replay", () => {
+test("the book's owed installments in a range equal those of a full replay", () => {
   const describeOwed = ({ seq, outstanding }) => [seq, outstanding];
-  const property = fc.property(planStateArbitrary, dayArbitrary, ({ plan, today }, lastDay) => {
+  const property = fc.property(planStateArbitrary, fc.gen(), ({ plan, today }, generate) => {
+    const days = [today, ...listDaysAroundDueDates(plan)];
+    const firstDay = generate(fc.constantFrom, undefined, ...days);
+    const lastDay = generate(fc.constantFrom, ...days);
     const expected = plan.installments.filter(
-      ({ outstanding, dueDate }) => outstanding > 0 && dueDate <= lastDay,
+      ({ outstanding, dueDate }) =>
+        outstanding > 0 && dueDate >= (firstDay ?? '') && dueDate <= lastDay,
     );
     assert.deepEqual(
-      listOwedInstallments(plan, today, lastDay).map(describeOwed),
+      listOwedInstallments(plan, today, lastDay, firstDay).map(describeOwed),
       expected.map(describeOwed),
     );
   });
