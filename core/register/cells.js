@@ -25,18 +25,6 @@ function convertToText(value) {
     .replace(TEXT_FORMULA, '$1');
 }
 
-/** Holds a row's cells as one JSON string, which takes under half the memory of an array. */
-class SheetRow {
-  constructor(number, cells) {
-    this.number = number;
-    this.json = JSON.stringify(cells);
-  }
-
-  get cells() {
-    return JSON.parse(this.json);
-  }
-}
-
 /** Returns `{ number, cells }` with every value as trimmed text, or null for a blank row. */
 export function buildSheetRow(values, number) {
   const cells = values.map(convertToText);
@@ -44,7 +32,7 @@ export function buildSheetRow(values, number) {
   if (!cells.slice(MAX_COLUMNS).every(isBlankCell)) {
     throw createTooLargeError(`Row ${number} of this file has more than ${MAX_COLUMNS} columns`);
   }
-  return new SheetRow(number, cells.slice(0, MAX_COLUMNS));
+  return { number, cells: cells.slice(0, MAX_COLUMNS) };
 }
 
 /** Returns a row's non-blank cells by the field of their column. */

@@ -1,5 +1,7 @@
+import uniqBy from 'lodash/uniqBy.js';
 import { RuleError } from '../errors.js';
 import { normalizeForSearch } from '../search.js';
+import { MultiMap } from './MultiMap.js';
 import { createPersonIndex, hasSameName } from './personIndex.js';
 import { createSaleIndex } from './saleIndex.js';
 
@@ -17,7 +19,7 @@ function couldBeSamePerson(person, profile) {
 function validateRepeat(entry, customer, sale) {
   const { khataNumber } = entry.plan;
   const createError = (message) => new RuleError('repeated_account', message);
-  if (sale.row && khataNumber && sale.plan.khataNumber) {
+  if (sale.row && khataNumber && sale.khataNumber) {
     throw createError(`Khata ${khataNumber} is also in row ${sale.row}. Give each its own number.`);
   }
   if (sale.row) {
@@ -55,14 +57,24 @@ function createAgentMatcher(members, warnings) {
  * that it could match. The entries' profiles are reused: one that becomes a new person gets
  * `id: createId()` and `isNew: true`.
  *
- * `result` is `{ sales, repeatedCount, problems, warnings }`. A sale is `{ row, customer, plan,
- * guarantorLinks }`, and the sales of one person share one `customer` object.
+ * `result` has `repeatedCount`, `problems` and `warnings`, and:
+ * - `customers`, `guarantors` and `sales`: lists from `createList()`, with `length`, `push`, `set` and
+ *   a `get` that may return a copy. A sale is `{ row, customerListIndex, plan, guarantorLinks }`.
+ * - `saleIndexesByCustomer`: the indexes in `sales` for each customer's `listIndex`.
  */
-export function createEntryMatcher(members, createId) {
-  const customerIndex = createPersonIndex();
-  const guarantorIndex = createPersonIndex();
+export function createEntryMatcher(members, { createId, createList }) {
+  const result = {
+    customers: createList(),
+    guarantors: createList(),
+    sales: createList(),
+    saleIndexesByCustomer: new MultiMap(),
+    repeatedCount: 0,
+    problems: [],
+    warnings: [],
+  };
+  const customerIndex = createPersonIndex(result.customers);
+  const guarantorIndex = createPersonIndex(result.guarantors);
   const saleIndex = createSaleIndex();
-  const result = { sales: [], repeatedCount: 0, problems: [], warnings: [] };
   const findAgentId = createAgentMatcher(members, result.warnings);
 
   function resolvePerson(index, profile, row, customerId) {
@@ -73,7 +85,7 @@ export function createEntryMatcher(members, createId) {
     }
     if (match) fillBlanks(match, profile);
     const person = match ?? Object.assign(profile, { id: createId(), isNew: true });
-    index.addPerson(person, customerId);
+    index.savePerson(person, customerId);
     return person;
   }
 
@@ -82,13 +94,13 @@ export function createEntryMatcher(members, createId) {
     entry.customer.assignedMemberId = findAgentId(entry);
     const customer = resolvePerson(customerIndex, entry.customer, row);
     const links = entry.guarantors.map((profile) => ({
-      guarantor: resolvePerson(guarantorIndex, profile, row, customer.id),
+      guarantorId: resolvePerson(guarantorIndex, profile, row, customer.id).id,
       relation: profile.relation,
     }));
-    const isRepeated = links.length === 2 && links[0].guarantor === links[1].guarantor;
-    const sale = { row, customer, plan, guarantorLinks: isRepeated ? links.slice(0, 1) : links };
-    saleIndex.addSale(sale);
-    result.sales.push(sale);
+    const guarantorLinks = uniqBy(links, 'guarantorId');
+    saleIndex.addSale(customer.id, plan, row);
+    result.saleIndexesByCustomer.add(customer.listIndex, result.sales.length);
+    result.sales.push({ row, customerListIndex: customer.listIndex, plan, guarantorLinks });
     if (warning) result.warnings.push({ row, message: warning });
   }
 

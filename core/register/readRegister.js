@@ -13,12 +13,13 @@ function separateRows({ rows, columns }) {
   const accountRows = [];
   const skippedRows = [];
   for (const row of rows) {
-    const kind = classifyRow(row.cells, getCellsByField(row.cells, columns));
+    const { cells } = row;
+    const kind = classifyRow(cells, getCellsByField(cells, columns));
     if (kind === 'header') validateRepeatedHeader(row, columns);
     if (kind === 'account') {
       accountRows.push(row);
     } else {
-      const text = shortenCell(row.cells.filter(Boolean).join(' · '), MAX_SKIPPED_TEXT_LENGTH);
+      const text = shortenCell(cells.filter(Boolean).join(' · '), MAX_SKIPPED_TEXT_LENGTH);
       skippedRows.push({ row: row.number, message: text });
     }
   }
@@ -44,14 +45,15 @@ function validateRowWidth(cells, columns) {
  * Reads the rows of a table from readTable. Returns `entries` (see readEntry, plus `row`),
  * `problems` and `skippedRows` (each `{ row, message }`), the `dateOrders` tried, the
  * `suspectedDateOrder`, and `questions`: the options whose answer changes how this file is read.
+ * The entries are pushed onto `entries`, for which the server passes a compressed list.
  */
-export function readRegister(table, options, today) {
+export function readRegister(table, options, today, entries = []) {
   const { columns, headerRow } = table;
   const { accountRows, skippedRows } = separateRows(table);
   const missingColumns = listMissingColumns(columns);
   if (missingColumns.length > 0) {
     const problem = { row: headerRow, message: `No column holds ${missingColumns.join('; ')}.` };
-    return { entries: [], problems: [problem], skippedRows: [], questions: [] };
+    return { entries, problems: [problem], skippedRows: [], questions: [] };
   }
 
   const suspectedDateOrder = findSuspectedDateOrder(listDateCells(accountRows, columns));
@@ -61,7 +63,6 @@ export function readRegister(table, options, today) {
   const questions = new Set(suspectedDateOrder ? ['dateOrder'] : []);
   const addQuestion = (optionName) => questions.add(optionName);
   const settings = { ...options, dateOrders, today };
-  const entries = [];
   const problems = [];
   for (const { number, cells } of accountRows) {
     try {

@@ -1,5 +1,6 @@
 import { normalizeDigits } from '../digits.js';
 import { normalizeIdentifier } from '../search.js';
+import { MultiMap } from './MultiMap.js';
 
 /** Unlike normalizeIdentifier, this keeps digits apart: khata 10-12 is not 101-2 or 1012. */
 const buildKhataKey = (khataNumber) =>
@@ -13,18 +14,18 @@ function hasOtherSerial(plan, other) {
   return normalizeIdentifier(plan.serial) !== normalizeIdentifier(other.serial);
 }
 
-const createLookup = () => ({ saleByKhata: new Map(), salesByKey: new Map() });
+const createLookup = () => ({ saleByKhata: new Map(), salesByKey: new MultiMap() });
 
-function addToLookup({ saleByKhata, salesByKey }, sale) {
-  if (sale.plan.khataNumber) saleByKhata.set(buildKhataKey(sale.plan.khataNumber), sale);
-  const key = buildSaleKey(sale.customer.id, sale.plan);
-  salesByKey.set(key, (salesByKey.get(key) ?? []).concat(sale));
+function addToLookup({ saleByKhata, salesByKey }, customerId, plan, sale) {
+  if (plan.khataNumber) saleByKhata.set(buildKhataKey(plan.khataNumber), sale);
+  salesByKey.add(buildSaleKey(customerId, plan), sale);
 }
 
 /**
- * Finds a sale (`{ customer, plan, row? }`) by khata number, or else by person, product and sale
- * date, among those added from the file and the stored ones of the current batch. Two sales with
- * different khata numbers or serials are never the same one.
+ * Finds a sale by khata number, or else by person, product and sale date, among those added from the
+ * file and the stored ones of the current batch. Two sales with different khata numbers or serials
+ * are never the same one. A found sale has `khataNumber` and `serial`, and either the `row` that
+ * added it or its stored `planId` and `customer`.
  */
 export function createSaleIndex() {
   const added = createLookup();
@@ -34,7 +35,15 @@ export function createSaleIndex() {
 
   function setStoredSales(sales) {
     stored = createLookup();
-    for (const sale of sales) addToLookup(stored, sale);
+    for (const { customer, plan } of sales) {
+      const { id: planId, khataNumber, serial } = plan;
+      addToLookup(stored, customer.id, plan, { khataNumber, serial, planId, customer });
+    }
+  }
+
+  function addSale(customerId, plan, row) {
+    const { khataNumber, serial } = plan;
+    addToLookup(added, customerId, plan, { khataNumber, serial, row });
   }
 
   function findSale(customerId, plan) {
@@ -42,16 +51,17 @@ export function createSaleIndex() {
     const sameKhata = stored.saleByKhata.get(khataKey) ?? added.saleByKhata.get(khataKey);
     if (sameKhata) return sameKhata;
     const key = buildSaleKey(customerId, plan);
-    const candidates = [stored, added].flatMap(({ salesByKey }) => salesByKey.get(key) ?? []);
-    return candidates.find(({ plan: other }) => {
-      const hasOtherKhata = plan.khataNumber && (other.khataNumber || claimedPlanIds.has(other.id));
+    const candidates = [stored, added].flatMap(({ salesByKey }) => salesByKey.get(key));
+    return candidates.find((other) => {
+      const hasOtherKhata =
+        plan.khataNumber && (other.khataNumber || claimedPlanIds.has(other.planId));
       return !hasOtherKhata && !hasOtherSerial(plan, other);
     });
   }
 
   function markRepeated(storedSale, plan) {
-    if (plan.khataNumber && !storedSale.plan.khataNumber) claimedPlanIds.add(storedSale.plan.id);
+    if (plan.khataNumber && !storedSale.khataNumber) claimedPlanIds.add(storedSale.planId);
   }
 
-  return { setStoredSales, findSale, markRepeated, addSale: (sale) => addToLookup(added, sale) };
+  return { setStoredSales, addSale, findSale, markRepeated };
 }

@@ -16,12 +16,14 @@ const INSERT_IMPORT = `
                        position, created_by, created_at)
   VALUES ($1, $2, $3, $4, $5, $6, nextval('activity_positions'), $7, $8)`;
 
-async function saveImport(db, context, sales, { accounts, customers, balance }) {
+async function saveImport(db, context, match, { accounts, customers, balance }) {
   const { businessId, importId, fileName, member, now } = context;
-  await saveSales(db, context, sales, (savedCount) => saveProgress(context, savedCount, accounts));
+  const onProgress = (savedCount) => saveProgress(context, savedCount, accounts);
+  const customerIds = await saveSales(db, context, match, onProgress);
   const figures = [accounts, customers, balance];
   await db.query(INSERT_IMPORT, [businessId, importId, fileName, ...figures, member.id, now]);
   await analyzeImportedRows(db, accounts);
+  return { customerIds };
 }
 
 /** Saves the register's good, new rows in one transaction. The report's `id` is null if none. */
@@ -35,10 +37,10 @@ export async function createImport(context, layout, register) {
     if (report.accounts === 0) return { record: { id: null, ...report } };
 
     const importId = randomUUID();
-    await saveImport(db, { ...context, importId }, match.sales, report);
+    const { customerIds } = await saveImport(db, { ...context, importId }, match, report);
     return {
       record: { id: importId, ...report },
-      customerIds: [...new Set(match.sales.map((sale) => sale.customer.id))],
+      customerIds,
       summary: `Imported ${formatCount(report.accounts, 'account')} owing ${formatRupees(report.balance)} from ${fileName}`,
     };
   }

@@ -23,7 +23,7 @@ export function buildCustomerRow(context, customer, plans) {
 }
 
 /** Returns a matched sale as the input of core's replayPlan. */
-export function buildImportedPlan({ importId, member, now }, { customer, plan, guarantorLinks }) {
+export function buildImportedPlan({ importId, member, now }, customer, { plan, guarantorLinks }) {
   return {
     id: randomUUID(),
     clientId: null,
@@ -36,10 +36,7 @@ export function buildImportedPlan({ importId, member, now }, { customer, plan, g
     createdAt: now,
     payments: [],
     events: [],
-    guarantorLinks: guarantorLinks.map(({ guarantor, relation }) => ({
-      guarantorId: guarantor.id,
-      relation,
-    })),
+    guarantorLinks,
   };
 }
 

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { createEntryMatcher } from '@qistwar/core/register/createEntryMatcher.js';
 import { normalizeIdentifier } from '@qistwar/core/search.js';
-import chunk from 'lodash/chunk.js';
 import { queryRows } from '../database/query.js';
+import { CompressedList } from './CompressedList.js';
+import { iterateBatches } from './iterateBatches.js';
 
 const BATCH_SIZE = 1000;
 
@@ -50,13 +51,14 @@ async function loadStoredRecords(db, businessId, entries) {
   };
 }
 
-// randomUUID returns a rope of about 450 bytes. Copying it through a Buffer leaves a flat 56.
-const createId = () => Buffer.from(randomUUID()).toString();
-
 /** Returns the result of core's entry matcher against the business's current records. */
 export async function matchRegister(db, businessId, entries) {
-  const matcher = createEntryMatcher(await queryRows(db, SELECT_MEMBERS, [businessId]), createId);
-  for (const batch of chunk(entries, BATCH_SIZE)) {
+  const members = await queryRows(db, SELECT_MEMBERS, [businessId]);
+  const matcher = createEntryMatcher(members, {
+    createId: randomUUID,
+    createList: () => new CompressedList(),
+  });
+  for (const batch of iterateBatches(entries, BATCH_SIZE)) {
     matcher.matchBatch(batch, await loadStoredRecords(db, businessId, batch));
   }
   return matcher.result;

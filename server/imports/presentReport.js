@@ -1,7 +1,7 @@
 import { listMissingColumns } from '@qistwar/core/register/fields.js';
 import { getInstallmentTotal } from '@qistwar/core/schedule.js';
 import sortBy from 'lodash/sortBy.js';
-import sumBy from 'lodash/sumBy.js';
+import times from 'lodash/times.js';
 
 // The problem-rows file has every problem.
 const MAX_LISTED_ROWS = 1000;
@@ -12,12 +12,18 @@ const listFirstRows = (notes) => sortBy(notes, 'row').slice(0, MAX_LISTED_ROWS);
 
 export const listProblems = (register, match) => [...register.problems, ...match.problems];
 
-function summarizeSales(sales) {
-  return {
-    accounts: sales.length,
-    customers: new Set(sales.map((sale) => sale.customer)).size,
-    balance: sumBy(sales, getBalance),
-  };
+function summarizeSales({ sales, customers }) {
+  let balance = 0;
+  for (const sale of sales) balance += getBalance(sale);
+  return { accounts: sales.length, customers: customers.length, balance };
+}
+
+function listSampleAccounts({ sales, customers }) {
+  return times(Math.min(sales.length, SAMPLE_ACCOUNT_COUNT), (index) => {
+    const sale = sales.get(index);
+    const { name } = customers.get(sale.customerListIndex);
+    return { row: sale.row, name, ...sale.plan, balance: getBalance(sale) };
+  });
 }
 
 /** The response of a preview or an import. `layout` is core's readTable result without its rows. */
@@ -28,14 +34,9 @@ export function presentReport(layout, register, match) {
     missingColumns: listMissingColumns(layout.columns),
     questions: register.questions,
     suspectedDateOrder: register.suspectedDateOrder ?? null,
-    ...summarizeSales(match.sales),
+    ...summarizeSales(match),
     alreadyImported: match.repeatedCount,
-    sampleAccounts: match.sales.slice(0, SAMPLE_ACCOUNT_COUNT).map((sale) => ({
-      row: sale.row,
-      name: sale.customer.name,
-      ...sale.plan,
-      balance: getBalance(sale),
-    })),
+    sampleAccounts: listSampleAccounts(match),
     problems: listFirstRows(problems),
     problemCount: problems.length,
     warnings: listFirstRows(match.warnings),

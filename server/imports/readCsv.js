@@ -1,23 +1,36 @@
+import { isUtf8 } from 'node:buffer';
+import { Readable } from 'node:stream';
 import { RuleError } from '@qistwar/core/errors.js';
 import { buildSheetRow } from '@qistwar/core/register/cells.js';
 import { findHeader } from '@qistwar/core/register/findHeader.js';
-import { createTooManyRowsError, MAX_SHEET_ROWS } from '@qistwar/core/register/limits.js';
 import maxBy from 'lodash/maxBy.js';
 import Papa from 'papaparse';
+import { createRowCollector } from './createRowCollector.js';
 
 const DELIMITERS = [',', ';', '\t', '|', '،'];
 const DELIMITER_SAMPLE_LENGTH = 20_000;
 const MAX_SAMPLE_COLUMNS = 100;
+// Enough for the delimiter sample, at up to three bytes for each UTF-16 code unit.
+const MIN_CHUNK_BYTES = 64 * 1024;
+const BYTE_ORDER_MARKS = /^\ufeff+/;
 // Excel obeys this first line and does not show it as a row.
 const SEPARATOR_HINT = /^"?sep=."?\n/i;
 
-function decodeText(bytes) {
-  try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-  } catch {
-    const message =
-      'This file is neither an .xlsx workbook nor UTF-8 text. In Excel, choose Save As, then “Excel Workbook” or “CSV UTF-8”.';
-    throw new RuleError('not_utf8', message);
+function validateEncoding(buffer) {
+  if (isUtf8(buffer)) return;
+  const message =
+    'This file is neither an .xlsx workbook nor UTF-8 text. In Excel, choose Save As, then “Excel Workbook” or “CSV UTF-8”.';
+  throw new RuleError('not_utf8', message);
+}
+
+/** Yields the text in chunks that end at a line feed, so that no character or CRLF is split. */
+function* decodeChunks(buffer) {
+  for (let start = 0; start < buffer.length;) {
+    const lineFeedIndex = buffer.indexOf('\n', start + MIN_CHUNK_BYTES);
+    const end = lineFeedIndex === -1 ? buffer.length : lineFeedIndex + 1;
+    const text = buffer.toString('utf8', start, end).replace(/\r\n?/g, '\n');
+    yield start === 0 ? text.replace(BYTE_ORDER_MARKS, '').replace(SEPARATOR_HINT, '') : text;
+    start = end;
   }
 }
 
@@ -31,25 +44,29 @@ function findDelimiter(text) {
 }
 
 /** Returns the file as one unnamed sheet. Rows are numbered as a spreadsheet shows them. */
-export function readCsv(bytes) {
-  const text = decodeText(bytes).replace(/\r\n?/g, '\n').replace(SEPARATOR_HINT, '');
-  const rows = [];
+export async function readCsv(buffer) {
+  validateEncoding(buffer);
+  const [firstChunk = ''] = decodeChunks(buffer);
+  const { rows, addRow } = createRowCollector();
   let rowNumber = 0;
-  Papa.parse(text, {
-    delimiter: findDelimiter(text),
-    newline: '\n',
-    // Fast mode splits the whole text into lines before the row limit can stop it.
-    fastMode: false,
-    step({ data, errors }) {
-      rowNumber += 1;
-      if (errors.length > 0) {
-        // An unclosed quotation mark merges the rows after it, so none of them can be trusted.
-        const message = `Row ${rowNumber} has a quotation mark (") that is not closed properly. Remove it, or save the file as .xlsx.`;
-        throw new RuleError('unclosed_quote', message);
-      }
-      const row = buildSheetRow(data, rowNumber);
-      if (row && rows.push(row) > MAX_SHEET_ROWS) throw createTooManyRowsError();
-    },
+  await new Promise((resolve, reject) => {
+    Papa.parse(Readable.from(decodeChunks(buffer)), {
+      delimiter: findDelimiter(firstChunk),
+      newline: '\n',
+      // Fast mode splits a whole chunk into lines before the row limit can stop it.
+      fastMode: false,
+      step({ data, errors }) {
+        rowNumber += 1;
+        if (errors.length > 0) {
+          // An unclosed quotation mark merges the rows after it, so none of them can be trusted.
+          const message = `Row ${rowNumber} has a quotation mark (") that is not closed properly. Remove it, or save the file as .xlsx.`;
+          throw new RuleError('unclosed_quote', message);
+        }
+        addRow(data, rowNumber);
+      },
+      complete: resolve,
+      error: reject,
+    });
   });
   return [{ name: null, rows }];
 }

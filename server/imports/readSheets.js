@@ -1,6 +1,5 @@
 import { RuleError } from '@qistwar/core/errors.js';
 import { readCsv } from './readCsv.js';
-import { readWorkbook } from './readWorkbook.js';
 
 const SIGNATURE_BYTES = 4;
 const ZIP_SIGNATURE = '504b0304';
@@ -16,5 +15,8 @@ export async function readSheets(bytes) {
       'This is an old Excel file (.xls), or it has a password. In Excel, choose Save As, then “Excel Workbook (.xlsx)”, without a password.';
     throw new RuleError('old_workbook', message);
   }
-  return signature === ZIP_SIGNATURE ? readWorkbook(buffer) : readCsv(buffer);
+  if (signature !== ZIP_SIGNATURE) return readCsv(buffer);
+  // Imported here, so that a CSV file does not hold the workbook libraries in memory.
+  const { readWorkbook } = await import('./readWorkbook.js');
+  return readWorkbook(buffer);
 }

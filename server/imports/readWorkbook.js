@@ -1,19 +1,13 @@
 import { setImmediate } from 'node:timers/promises';
 import { RuleError } from '@qistwar/core/errors.js';
-import { buildSheetRow } from '@qistwar/core/register/cells.js';
-import { createTooManyRowsError, MAX_SHEET_ROWS } from '@qistwar/core/register/limits.js';
 import readXlsxFile from 'read-excel-file/node';
 import { cleanWorkbook } from './cleanWorkbook.js';
+import { createRowCollector } from './createRowCollector.js';
 import { inspectWorkbook } from './inspectWorkbook.js';
 
 function convertSheet({ sheet, data }) {
-  const rows = [];
-  for (let index = 0; index < data.length; index += 1) {
-    const row = buildSheetRow(data[index], index + 1);
-    // Released at once, so that the sheet is never in memory twice.
-    data[index] = null;
-    if (row && rows.push(row) > MAX_SHEET_ROWS) throw createTooManyRowsError();
-  }
+  const { rows, addRow } = createRowCollector();
+  for (const [index, values] of data.entries()) addRow(values, index + 1);
   return { name: sheet, rows };
 }
 

@@ -4,14 +4,34 @@ import { registerTasks } from './registerTasks.js';
 
 // The entry point of the child process that runInProcess starts. It gets one task at a time.
 
-async function runTask({ taskName, databaseUrl, context }) {
+const inputChunks = process.stdin[Symbol.asyncIterator]();
+
+/** Reads exactly `byteCount` bytes and leaves standard input open for the next task's file. */
+async function readStandardInput(byteCount) {
+  const buffer = Buffer.alloc(byteCount);
+  for (let offset = 0; offset < byteCount;) {
+    const { value: chunk } = await inputChunks.next();
+    offset += chunk.copy(buffer, offset);
+  }
+  return buffer;
+}
+
+async function runTask({ taskName, databaseUrl, context, fileByteCount }) {
   const pool = createPool(databaseUrl);
   const reply = { isPublished: false };
   // The listeners live in the server, which publishes on this process's behalf.
   const changeFeed = { publish: () => Object.assign(reply, { isPublished: true }) };
+  // A function, so that the context does not keep the bytes in memory after they are parsed.
+  const readFileBytes = () => readStandardInput(fileByteCount);
   const onFileRead = () => process.send({ isFileRead: true });
   try {
-    reply.result = await registerTasks[taskName]({ ...context, pool, changeFeed, onFileRead });
+    reply.result = await registerTasks[taskName]({
+      ...context,
+      pool,
+      changeFeed,
+      readFileBytes,
+      onFileRead,
+    });
   } catch (error) {
     const refusal = convertToHttpError(error);
     if (refusal) {

@@ -5,22 +5,25 @@ import { readTable } from '@qistwar/core/register/readTable.js';
 import { buildProblemRows } from '@qistwar/core/register/registerFiles.js';
 import { readSnapshot } from '../database/runTransaction.js';
 import { buildCsvFile } from '../exports/csv.js';
+import { CompressedList } from './CompressedList.js';
 import { createImport } from './createImport.js';
 import { matchRegister } from './matchRegister.js';
 import { listProblems, presentReport } from './presentReport.js';
 import { readSheets } from './readSheets.js';
 
-async function loadTable({ fileBytes, options, onFileRead }) {
-  const table = readTable(await readSheets(fileBytes), options);
+async function loadTable({ readFileBytes, options, onFileRead }) {
+  const table = readTable(await readSheets(await readFileBytes()), options);
   onFileRead();
   return table;
 }
 
+const readEntries = (table, { options, today }) =>
+  readRegister(table, options, today, new CompressedList());
+
 /** The sheet's cells are not returned, so that they can be freed before the saving starts. */
 async function loadRegister(context) {
-  const { options, today } = context;
   const { rows, ...layout } = await loadTable(context);
-  return { layout, register: readRegister({ rows, ...layout }, options, today) };
+  return { layout, register: readEntries({ rows, ...layout }, context) };
 }
 
 function matchWithoutSaving({ pool, businessId }, register) {
@@ -44,7 +47,7 @@ export const registerTasks = {
 
   async buildProblemFile(context) {
     const table = await loadTable(context);
-    const register = readRegister(table, context.options, context.today);
+    const register = readEntries(table, context);
     const problems = listProblems(register, await matchWithoutSaving(context, register));
     return buildCsvFile(buildProblemRows(table, problems, register.dateOrders));
   },

@@ -17,19 +17,31 @@ const IDLE_TIMEOUT_MS = 2 * MINUTE_MS;
 let idleProcess = null;
 
 const killProcess = (child) => child.kill('SIGKILL');
+// A failed write means that the child has terminated, which its exit event reports.
+const ignoreWriteError = () => {};
+
+function startProcess() {
+  const child = fork(PROCESS_URL, {
+    execArgv: HEAP_FLAGS,
+    serialization: 'advanced',
+    stdio: ['pipe', 'ignore', 'ignore', 'ipc'],
+  });
+  child.stdin.on('error', ignoreWriteError);
+  return child;
+}
 
 function acquireProcess() {
   const { child, timer } = idleProcess ?? {};
   idleProcess = null;
   clearTimeout(timer);
-  if (child?.connected) return child;
-  return fork(PROCESS_URL, { execArgv: HEAP_FLAGS, serialization: 'advanced', stdio: 'ignore' });
+  return child?.connected ? child : startProcess();
 }
 
 function cacheIdleProcess(child) {
   // An idle process must not keep the server's event loop alive.
   child.unref();
   child.channel.unref();
+  child.stdin.unref();
   idleProcess = { child, timer: setTimeout(killProcess, IDLE_TIMEOUT_MS, child).unref() };
 }
 
@@ -42,7 +54,7 @@ function createExitError(exitCode, signal) {
   return new Error(`Register process exited without a reply: code ${exitCode}, signal ${signal}`);
 }
 
-function requestReply(child, task, readTimeoutMs) {
+function requestReply(child, { fileBytes, ...task }, readTimeoutMs) {
   const readTimer = setTimeout(killProcess, readTimeoutMs, child);
   const taskTimer = setTimeout(killProcess, TASK_TIMEOUT_MS, child);
   return new Promise((resolve, reject) => {
@@ -53,8 +65,9 @@ function requestReply(child, task, readTimeoutMs) {
     });
     child.on('exit', (exitCode, signal) => reject(createExitError(exitCode, signal)));
     child.on('error', reject);
-    // A failed send means that the child has terminated, which its exit event reports.
-    child.send(task, () => {});
+    child.send({ fileByteCount: fileBytes.length, ...task }, ignoreWriteError);
+    // In a message, the file would be copied twice in each process.
+    child.stdin.write(fileBytes);
   }).finally(() => {
     clearTimeout(readTimer);
     clearTimeout(taskTimer);

@@ -43,6 +43,7 @@ export async function runRegisterTask(taskName, context) {
   const task = {
     taskName,
     databaseUrl: pool.options.connectionString,
+    fileBytes: buffer,
     context: {
       businessId,
       member,
@@ -50,7 +51,6 @@ export async function runRegisterTask(taskName, context) {
       today,
       clientId: body.clientId,
       options: body.options ?? {},
-      fileBytes: buffer,
       fileName: cleanFileName(originalname),
     },
   };

@@ -1,11 +1,8 @@
 import { replayAccount } from '@qistwar/core/account.js';
 import { replayPlan } from '@qistwar/core/replay.js';
-import chunk from 'lodash/chunk.js';
-import groupBy from 'lodash/groupBy.js';
 import keyBy from 'lodash/keyBy.js';
 import memoize from 'lodash/memoize.js';
 import once from 'lodash/once.js';
-import partition from 'lodash/partition.js';
 import pick from 'lodash/pick.js';
 import { buildAccountRow, getPlanFigures } from '../accounts/accountRows.js';
 import { loadAccounts } from '../accounts/loadAccount.js';
@@ -23,10 +20,11 @@ import {
   CUSTOMER_FIELDS,
   insertPlans,
 } from './importRows.js';
+import { iterateBatches } from './iterateBatches.js';
 import { MIN_ROWS_FOR_KEY_LOOKUP, replanForeignKeyChecks } from './plannerStatistics.js';
 
-// Small enough that the garbage of a batch dies in the young generation of the heap.
-const BATCH_SIZE = 40;
+// A larger batch takes more memory and is hardly faster.
+const BATCH_SIZE = 100;
 
 export function createConcurrentChangeError() {
   const message =
@@ -34,32 +32,34 @@ export function createConcurrentChangeError() {
   return new HttpError(409, 'import_conflict', message);
 }
 
-/** Builds each batch while PostgreSQL inserts the one before it. */
-async function insertInBatches(db, items, insertBatch, afterBatch) {
-  let previousInsert;
-  for (const batch of chunk(items, BATCH_SIZE)) {
-    const insert = insertBatch(batch);
+function* iteratePeople(people, { isNew }) {
+  for (const person of people) if (Boolean(person.isNew) === isNew) yield person;
+}
+
+function buildGroup({ sales, saleIndexesByCustomer }, customer) {
+  const saleIndexes = saleIndexesByCustomer.get(customer.listIndex);
+  return { customer, sales: saleIndexes.map((index) => sales.get(index)) };
+}
+
+/**
+ * Returns `queueInsert(promise)`, which waits only for the insert before this one. The next batch
+ * is then built while PostgreSQL works.
+ */
+function createInsertQueue(db) {
+  let lastInsert;
+  return function queueInsert(insert) {
+    const previousInsert = lastInsert;
+    lastInsert = insert;
     db.defer(insert);
-    await previousInsert;
-    previousInsert = insert;
-    await afterBatch?.(batch);
-  }
+    return previousInsert;
+  };
 }
 
-function insertNewGuarantors(db, context, sales) {
-  const guarantors = sales.flatMap((sale) => sale.guarantorLinks.map((link) => link.guarantor));
-  const newGuarantors = [...new Set(guarantors)].filter(({ isNew }) => isNew);
-  return insertInBatches(db, newGuarantors, (batch) => {
+async function insertNewGuarantors(db, context, guarantors) {
+  const queueInsert = createInsertQueue(db);
+  for (const batch of iterateBatches(iteratePeople(guarantors, { isNew: true }), BATCH_SIZE)) {
     const rows = batch.map((guarantor) => buildGuarantorRow(context, guarantor));
-    return insertRows(db, 'guarantors', rows);
-  });
-}
-
-/** A customer without an agent of their own goes to the member who has their area. */
-async function assignByArea(db, businessId, customers) {
-  const findMemberId = memoize((area) => findAreaMemberId(db, businessId, area));
-  for (const customer of customers) {
-    customer.assignedMemberId ??= await findMemberId(customer.area);
+    await queueInsert(insertRows(db, 'guarantors', rows));
   }
 }
 
@@ -69,7 +69,7 @@ function insertNewAccounts(db, context, groups) {
   const accountRows = [];
   const replayedPlans = [];
   for (const { customer, sales } of groups) {
-    const plans = sales.map((sale) => buildImportedPlan(context, sale));
+    const plans = sales.map((sale) => buildImportedPlan(context, customer, sale));
     const state = replayAccount({ plans, guarantorLinks: [] }, today);
     customerRows.push(buildCustomerRow(context, customer, plans));
     accountRows.push(buildAccountRow(businessId, customer.id, state));
@@ -102,7 +102,9 @@ async function extendLockedAccounts(db, context, groups) {
   const addedPlans = [];
   for (const account of accounts) {
     const { customer, sales } = groupByCustomerId[account.customer.id];
-    const plans = sales.map((sale) => replayPlan(buildImportedPlan(context, sale), today));
+    const plans = sales.map((sale) =>
+      replayPlan(buildImportedPlan(context, customer, sale), today),
+    );
     addedPlans.push(...plans);
     account.plans.push(...plans.map((plan) => ({ ...plan, stored: getPlanFigures(plan) })));
     fillProfile(db, context, account.customer, customer);
@@ -112,49 +114,48 @@ async function extendLockedAccounts(db, context, groups) {
   await Promise.all(accounts.map((account) => saveSearchText(db, businessId, account)));
 }
 
+async function saveNewCustomers(db, context, match, finishBatch) {
+  const queueInsert = createInsertQueue(db);
+  const findMemberId = memoize((area) => findAreaMemberId(db, context.businessId, area));
+  for (const batch of iterateBatches(iteratePeople(match.customers, { isNew: true }), BATCH_SIZE)) {
+    // A customer without an agent of their own goes to the member who has their area.
+    for (const customer of batch) customer.assignedMemberId ??= await findMemberId(customer.area);
+    const groups = batch.map((customer) => buildGroup(match, customer));
+    await queueInsert(insertNewAccounts(db, context, groups));
+    await finishBatch(groups);
+  }
+}
+
+async function saveExistingCustomers(db, context, match, finishBatch) {
+  const iterateCustomers = () => iteratePeople(match.customers, { isNew: false });
+  const customerIds = Array.from(iterateCustomers(), ({ id }) => id);
+  const lockedCount = await lockAccounts(db, context.businessId, customerIds);
+  if (lockedCount !== customerIds.length) throw createConcurrentChangeError();
+  for (const batch of iterateBatches(iterateCustomers(), BATCH_SIZE)) {
+    const groups = batch.map((customer) => buildGroup(match, customer));
+    await extendLockedAccounts(db, context, groups);
+    await finishBatch(groups);
+  }
+}
+
 /**
- * Saves the `sales` of matchRegister under `context.importId`, in batches. It awaits
- * `onProgress(savedCount)` after each one.
+ * Saves the result of matchRegister under `context.importId`, in batches, and awaits
+ * `onProgress(savedCount)` after each one. Returns the ids of the sales' customers.
  */
-export async function saveSales(db, context, sales, onProgress) {
-  const { businessId } = context;
-  const groups = Object.values(groupBy(sales, (sale) => sale.customer.id)).map((ownSales) => ({
-    customer: ownSales[0].customer,
-    sales: ownSales,
-  }));
-  const [newGroups, existingGroups] = partition(groups, ({ customer }) => customer.isNew);
+export async function saveSales(db, context, match, onProgress) {
   let savedCount = 0;
   const replanOnce = once(replanForeignKeyChecks);
-  async function finishBatch(batch) {
-    savedCount += batch.flatMap((group) => group.sales).length;
+  async function finishBatch(groups) {
+    savedCount += groups.flatMap((group) => group.sales).length;
     if (savedCount >= MIN_ROWS_FOR_KEY_LOOKUP) await replanOnce(db);
     await onProgress(savedCount);
   }
 
-  await insertNewGuarantors(db, context, sales);
-  await assignByArea(
-    db,
-    businessId,
-    newGroups.map(({ customer }) => customer),
-  );
-  await insertInBatches(
-    db,
-    newGroups,
-    (batch) => insertNewAccounts(db, context, batch),
-    finishBatch,
-  );
-
+  await insertNewGuarantors(db, context, match.guarantors);
+  await saveNewCustomers(db, context, match, finishBatch);
   // Existing accounts come last, so that payments to them wait as briefly as possible.
-  const existingIds = existingGroups.map(({ customer }) => customer.id);
-  const lockedCount = await lockAccounts(db, businessId, existingIds);
-  if (lockedCount !== existingIds.length) throw createConcurrentChangeError();
-  for (const batch of chunk(existingGroups, BATCH_SIZE)) {
-    await extendLockedAccounts(db, context, batch);
-    await finishBatch(batch);
-  }
-  linkBlacklistEntries(
-    db,
-    businessId,
-    groups.map(({ customer }) => customer.id),
-  );
+  await saveExistingCustomers(db, context, match, finishBatch);
+  const customerIds = Array.from(match.customers, ({ id }) => id);
+  linkBlacklistEntries(db, context.businessId, customerIds);
+  return customerIds;
 }

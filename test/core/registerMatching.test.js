@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { createEntryMatcher } from '@qistwar/core/register/createEntryMatcher.js';
+import { CompressedList } from '../../server/imports/CompressedList.js';
 import { buildRegisterCsv, readRegisterFile } from '../support/registers.js';
 
 const CNIC = '3520200001011';
@@ -11,7 +12,10 @@ const STORED_CUSTOMER = { id: 'stored', name: 'Imran Yousaf', cnic: null, mobile
 /** Matches each row as a batch of its own, against fresh copies of the stored records. */
 async function matchRows(rows, storedPlan, storedCustomer = STORED_CUSTOMER) {
   const { entries } = await readRegisterFile(buildRegisterCsv(...rows));
-  const matcher = createEntryMatcher([], randomUUID);
+  const matcher = createEntryMatcher([], {
+    createId: randomUUID,
+    createList: () => new CompressedList(),
+  });
   for (const entry of entries) {
     const plan = { id: 'plan', productName: 'LED 43', saleDate: '2026-03-05', ...storedPlan };
     const sales = storedPlan ? [{ customer: { ...storedCustomer }, plan }] : [];
@@ -21,8 +25,8 @@ async function matchRows(rows, storedPlan, storedCustomer = STORED_CUSTOMER) {
       sales,
     });
   }
-  const customers = [...new Set(matcher.result.sales.map(({ customer }) => customer))];
-  return { ...matcher.result, customers };
+  const { result } = matcher;
+  return { ...result, customers: [...result.customers], sales: [...result.sales] };
 }
 
 test('joins rows by name and mobile, and keeps the CNIC that one of them gives', async () => {
@@ -99,7 +103,7 @@ test('does not join guarantors of different customers by name alone', async () =
     { Zamin: 'Ali', Item: 'Fan' },
     { Zamin: 'Ali', Name: 'Asma' },
   ]);
-  const [first, second, third] = sales.map(({ guarantorLinks }) => guarantorLinks[0].guarantor);
+  const [first, second, third] = sales.map(({ guarantorLinks }) => guarantorLinks[0].guarantorId);
   assert.deepEqual([first === second, first === third], [true, false]);
 });
 

@@ -45,8 +45,8 @@ test('foreign key checks do not scan all the plans that an import has saved', as
     today: '2027-01-15',
   };
   const { rows } = await runTransaction(server.pool, async (db) => {
-    const { sales } = await matchRegister(db, context.businessId, entries);
-    await saveSales(db, context, sales, () => {});
+    const match = await matchRegister(db, context.businessId, entries);
+    await saveSales(db, context, match, () => {});
     return db.query(
       `SELECT seq_tup_read + idx_tup_fetch AS count FROM pg_stat_xact_user_tables WHERE relname = 'plans'`,
     );
@@ -218,7 +218,8 @@ test('gives up on a file that is not read within the read timeout', async () => 
   const task = {
     taskName: 'previewRegister',
     databaseUrl: server.databaseUrl,
-    context: { fileBytes: Buffer.from('\n'.repeat(5_000_000)), options: {} },
+    fileBytes: Buffer.from('\n'.repeat(5_000_000)),
+    context: { options: {} },
   };
   await assert.rejects(runInProcess(task, { readTimeoutMs: 1 }), { status: 413 });
 });

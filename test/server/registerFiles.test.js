@@ -59,6 +59,15 @@ test('numbers rows as a spreadsheet does, across blank lines and line breaks in 
   }
 });
 
+test('reads quoted line breaks and Urdu letters across the chunks of a long file', async () => {
+  const rows = range(2000).map((index) => ({ Name: `محمد\r\nعمران\r\n${index}` }));
+  const { entries } = await readRegisterFile(buildRegisterCsv(...rows));
+  assert.deepEqual(
+    entries.map(({ row, customer }) => [row, customer.name]),
+    range(2000).map((index) => [index + 2, `محمد عمران ${index}`]),
+  );
+});
+
 test('reports a row that an unquoted comma has shifted', async () => {
   const { problems } = await readRegisterFile(
     buildRegisterCsv({}, { Balance: '31000' }).replace('31000', '31,000'),
