@@ -1,7 +1,7 @@
-import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { Button } from './Button.js';
 import { Text } from './Text.js';
+import { View } from './View';
 
 export function ActionBar({
   title,

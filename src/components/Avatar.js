@@ -1,8 +1,8 @@
-import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { TONES } from '../styles/tones.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
+import { View } from './View';
 
 const LARGE_SIZE = 56;
 

@@ -1,8 +1,8 @@
-import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { TONES } from '../styles/tones.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
+import { View } from './View';
 
 export function Badge({ label, tone = 'neutral', icon, className }) {
   // The outer row keeps the pill at its content's size in both row and column parents.

@@ -4,7 +4,7 @@ import { twMerge } from 'tailwind-merge';
 import { BUTTON_VARIANTS } from './buttonVariants.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
-import { Touchable } from './Touchable.js';
+import { Touchable } from './Touchable';
 
 const SIZES = {
   regular: { frame: 'min-h-12 gap-2 px-4', text: 'text-base', iconSize: 20 },

@@ -1,7 +1,7 @@
 import { twMerge } from 'tailwind-merge';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
-import { Touchable } from './Touchable.js';
+import { Touchable } from './Touchable';
 
 export function Checkbox({ label, isChecked, onChange, className, ...touchableProps }) {
   return (

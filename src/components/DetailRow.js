@@ -1,7 +1,7 @@
 import { isValidElement } from 'react';
-import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { Text } from './Text.js';
+import { View } from './View';
 
 export function DetailRow({
   label,

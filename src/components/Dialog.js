@@ -1,8 +1,9 @@
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { Avatar } from './Avatar.js';
 import { DoubleTapGuard } from './DoubleTapGuard.js';
 import { Overlay } from './Overlay.js';
 import { Text } from './Text.js';
+import { View } from './View';
 
 /** A centred dialog. A tap outside does not close it, so that typed text is not lost. */
 export function Dialog({ isOpen, onClose, title, message, icon, tone = 'primary', children }) {

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
-import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
+import { View } from './View';
 
 const DOUBLE_TAP_TIMEOUT_MS = 400;
 

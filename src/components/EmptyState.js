@@ -1,8 +1,8 @@
-import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { Avatar } from './Avatar.js';
 import { Button } from './Button.js';
 import { Text } from './Text.js';
+import { View } from './View';
 
 export function EmptyState({
   icon,

@@ -1,9 +1,10 @@
 import chunk from 'lodash/chunk.js';
 import { Children, createContext } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { useIsWide } from '../hooks/useIsWide.js';
 import { MAX_FONT_SCALE } from './Text.js';
+import { View } from './View';
 
 // The most characters that a half-width card on a small phone holds at its smallest font size.
 const MAX_HALF_WIDTH_LENGTH = 15;

@@ -1,7 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { memo } from 'react';
-import { View } from 'react-native';
 import { TONES } from '../styles/tones.js';
+import { View } from './View';
 
 /** A decorative icon: screen readers skip it, so its control carries the accessible name. */
 export const Icon = memo(function Icon({ name, size = 20, tone = 'neutral', color, className }) {

@@ -1,7 +1,7 @@
 import { twMerge } from 'tailwind-merge';
 import { BUTTON_VARIANTS } from './buttonVariants.js';
 import { Icon } from './Icon.js';
-import { Touchable } from './Touchable.js';
+import { Touchable } from './Touchable';
 
 export function IconButton({
   icon,

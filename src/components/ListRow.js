@@ -1,10 +1,10 @@
-import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { colors } from '../styles/theme.js';
 import { Avatar } from './Avatar.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
-import { Touchable } from './Touchable.js';
+import { Touchable } from './Touchable';
+import { View } from './View';
 
 /** `right` is inside the pressable area; `action` is beside it and may be a button. */
 export function ListRow({

@@ -1,7 +1,7 @@
 import { formatRupees } from '@qistwar/core/money.js';
 import { Text } from './Text.js';
 
-const TABULAR_FIGURES_STYLE = { fontVariant: ['tabular-nums'] };
+const TABULAR_FIGURES_STYLE = { fontVariant: 'tabular-nums' };
 
 export function Money({ amount, ...textProps }) {
   return (

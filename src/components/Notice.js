@@ -1,10 +1,10 @@
-import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { TONES } from '../styles/tones.js';
 import { isolatePhrases } from './bidiText.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
-import { Touchable } from './Touchable.js';
+import { Touchable } from './Touchable';
+import { View } from './View';
 
 export const TONE_ICONS = {
   neutral: 'information-circle',

@@ -1,10 +1,11 @@
 import { useState } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { twMerge } from 'tailwind-merge';
 import { IsPresentedContext } from './IsPresentedContext.js';
 import { SlideIn } from './SlideIn.js';
 import { ToastHost } from './ToastHost.js';
+import { View } from './View';
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },

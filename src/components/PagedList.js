@@ -1,10 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
 import { useEffect, useImperativeHandle, useRef } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { colors } from '../styles/theme.js';
 import { COLUMN_CLASSES } from '../styles/widths.js';
 import { QueryView } from './QueryView.js';
+import { View } from './View';
 
 // FlashList anchors the first visible row by default, which hides a row added at the top.
 const SCROLL_ANCHORING = { disabled: true };

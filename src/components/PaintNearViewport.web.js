@@ -1,5 +1,5 @@
 import { useLayoutEffect, useRef, useState } from 'react';
-import { View } from 'react-native';
+import { View } from './View';
 
 const STATE_CHANGE_EVENT = 'contentvisibilityautostatechange';
 
@@ -26,7 +26,7 @@ export function PaintNearViewport({ estimatedHeight, children }) {
     containIntrinsicHeight: `${estimatedHeight}px`,
   };
   return (
-    <View ref={viewRef} className="gap-3" style={!wasPainted && skippedStyle}>
+    <View ref={viewRef} className="gap-3" style={wasPainted ? undefined : skippedStyle}>
       {children}
     </View>
   );

@@ -1,11 +1,12 @@
 import { Image } from 'expo-image';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { useFileSource } from '../hooks/useFileSource.js';
 import { Icon } from './Icon.js';
 import { Sheet } from './Sheet.js';
-import { Touchable } from './Touchable.js';
+import { Touchable } from './Touchable';
+import { View } from './View';
 
 // Identity documents must not stay in the disk cache after the member signs out.
 const CACHE_POLICY = 'memory';

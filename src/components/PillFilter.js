@@ -1,8 +1,9 @@
 import { memo } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { useIsWide } from '../hooks/useIsWide.js';
 import { RadioGroup } from './RadioGroup.js';
+import { View } from './View';
 
 /** Scrolls sideways on a phone. Wraps in a wide window, where a mouse cannot swipe. */
 export const PillFilter = memo(function PillFilter({ className, ...groupProps }) {

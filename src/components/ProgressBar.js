@@ -1,7 +1,7 @@
 import clamp from 'lodash/clamp.js';
-import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { TONES } from '../styles/tones.js';
+import { View } from './View';
 
 /** `value` is a fraction from 0 to 1; `label` is the accessible name. */
 export function ProgressBar({ value, label = 'Progress', tone = 'primary', className }) {

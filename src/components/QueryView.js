@@ -1,8 +1,8 @@
-import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { EmptyState } from './EmptyState.js';
 import { getErrorMessage } from './getErrorMessage.js';
 import { Skeleton } from './Skeleton.js';
+import { View } from './View';
 
 function describeError(error) {
   if (error.isOffline) {

@@ -1,10 +1,10 @@
 import { memo } from 'react';
-import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { colors } from '../styles/theme.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
-import { Touchable } from './Touchable.js';
+import { Touchable } from './Touchable';
+import { View } from './View';
 
 const VARIANTS = {
   pills: {

@@ -1,5 +1,5 @@
 import { Children } from 'react';
-import { View } from 'react-native';
+import { View } from './View';
 
 /** Draws a hairline between its children. */
 export function RowList({ className, children }) {

@@ -1,9 +1,9 @@
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { twMerge } from 'tailwind-merge';
 import { COLUMN_CLASSES } from '../styles/widths.js';
 import { ScreenHeader } from './ScreenHeader.js';
 import { ScrollBody } from './ScrollBody.js';
+import { View } from './View';
 
 /**
  * The frame of every screen. `variant` selects the header: 'stack' has a back button, 'tab' a large

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
 import { IconButton } from './IconButton.js';
 import { Text } from './Text.js';
+import { View } from './View';
 
 export function ScreenHeader({ title, subtitle, variant, right, onBack }) {
   const navigation = useNavigation();

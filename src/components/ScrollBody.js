@@ -1,7 +1,8 @@
-import { RefreshControl, ScrollView, View } from 'react-native';
+import { RefreshControl, ScrollView } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { colors } from '../styles/theme.js';
 import { COLUMN_CLASSES } from '../styles/widths.js';
+import { View } from './View';
 
 /** A scrolling column with the screen margin, and pull-to-refresh when `onRefresh` is given. */
 export function ScrollBody({

@@ -1,7 +1,7 @@
-import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { Text } from './Text.js';
-import { Touchable } from './Touchable.js';
+import { Touchable } from './Touchable';
+import { View } from './View';
 
 export function SegmentedControl({ label, options, value, onChange, className }) {
   return (

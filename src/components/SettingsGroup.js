@@ -1,8 +1,8 @@
-import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { Card } from './Card.js';
 import { RowList } from './RowList.js';
 import { Text } from './Text.js';
+import { View } from './View';
 
 export function SettingsGroup({ title, className, children }) {
   return (

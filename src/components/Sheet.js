@@ -1,4 +1,4 @@
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { twMerge } from 'tailwind-merge';
 import { useIsWide } from '../hooks/useIsWide.js';
@@ -6,6 +6,7 @@ import { DoubleTapGuard } from './DoubleTapGuard.js';
 import { IconButton } from './IconButton.js';
 import { Overlay } from './Overlay.js';
 import { Text } from './Text.js';
+import { View } from './View';
 
 /**
  * A bottom sheet, centred in a wide window. With `scroll={false}` it has a fixed height and its

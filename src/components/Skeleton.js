@@ -1,12 +1,12 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import times from 'lodash/times.js';
-import { View } from 'react-native';
 import { createShimmerPlaceholder } from 'react-native-shimmer-placeholder';
 import { twMerge } from 'tailwind-merge';
 import { useIsScreenFocused } from '../hooks/useIsScreenFocused.js';
 import { colors } from '../styles/theme.js';
 import { Card } from './Card.js';
 import { FigureGrid } from './FigureGrid.js';
+import { View } from './View';
 
 const ShimmerPlaceholder = createShimmerPlaceholder(LinearGradient);
 const SHIMMER_COLORS = [colors.fill, colors.line, colors.fill];

@@ -1,6 +1,6 @@
-import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { useIsWide } from '../hooks/useIsWide.js';
+import { View } from './View';
 
 /** Shows `secondary` beside `primary` in a wide window. `fixed` names the pane of fixed width. */
 export function SplitView({ primary, secondary, fixed = 'secondary', className }) {

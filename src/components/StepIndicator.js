@@ -1,7 +1,7 @@
-import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { Text } from './Text.js';
 import { useIsWide } from '../hooks/useIsWide.js';
+import { View } from './View';
 
 /** Hidden from screen readers, because the screen's subtitle names the step. */
 export function StepIndicator({ steps, stepIndex }) {

@@ -1,9 +1,10 @@
 import { bindAmounts, isLoneAmount } from '@qistwar/core/bindAmounts.js';
-import { Children, createContext, useContext } from 'react';
-import { Text as NativeText } from 'react-native';
+import { Children, useContext } from 'react';
 import { twMerge } from 'tailwind-merge';
 import { TONES } from '../styles/tones.js';
+import { BaseText } from './BaseText';
 import { isolateText } from './bidiText.js';
+import { IsNestedTextContext } from './IsNestedTextContext.js';
 
 export const MAX_FONT_SCALE = 1.6;
 const BASE_CLASSES = 'text-left font-normal text-base text-ink';
@@ -17,8 +18,6 @@ const VARIANT_CLASSES = {
   caption: 'text-sm text-muted',
   small: 'text-xs text-muted',
 };
-
-const IsNestedContext = createContext(false);
 
 function formatString(text) {
   // A lone amount that overflows must break after "Rs", not between its digits.
@@ -34,9 +33,9 @@ function formatChildren(children) {
 
 /** Text in Inter. A nested Text inherits the styles that it does not set. */
 export function Text({ variant, tone, className, children, ...textProps }) {
-  const isNested = useContext(IsNestedContext);
+  const isNested = useContext(IsNestedTextContext);
   return (
-    <NativeText
+    <BaseText
       className={twMerge(
         !isNested && BASE_CLASSES,
         VARIANT_CLASSES[variant],
@@ -49,8 +48,8 @@ export function Text({ variant, tone, className, children, ...textProps }) {
       {typeof children === 'string' ? (
         formatString(children)
       ) : (
-        <IsNestedContext value>{formatChildren(children)}</IsNestedContext>
+        <IsNestedTextContext value>{formatChildren(children)}</IsNestedTextContext>
       )}
-    </NativeText>
+    </BaseText>
   );
 }

@@ -1,5 +1,4 @@
 import { useEffect, useId } from 'react';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../styles/theme.js';
 import { isolatePhrases } from './bidiText.js';
@@ -8,6 +7,7 @@ import { TONE_ICONS } from './Notice.js';
 import { hideToast, registerToastHost, useToastStore } from './showToast.js';
 import { SlideIn } from './SlideIn.js';
 import { Text } from './Text.js';
+import { View } from './View';
 
 const SUCCESS_DURATION_MS = 3000;
 const ERROR_DURATION_MS = 6000;

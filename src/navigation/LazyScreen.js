@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
-import { View } from 'react-native';
 import { ErrorBoundary } from '../components/shell/ErrorBoundary.js';
 import { ScreenFailure } from '../components/shell/ScreenFailure.js';
 import { Skeleton } from '../components/Skeleton.js';
+import { View } from '../components/View';
 import { fetchScreen, getCachedScreen } from './screenCache.js';
 
 /**

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
-import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OfflineBanner } from '../components/offline/OfflineBanner.js';
 import { PushNotice } from '../components/settings/PushNotice.js';
+import { View } from '../components/View';
 import { useIsWide } from '../hooks/useIsWide.js';
 import { useSync } from '../hooks/useSync.js';
 import { NavigationRail } from './NavigationRail.js';

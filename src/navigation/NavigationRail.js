@@ -1,11 +1,11 @@
 import { ROLE_LABELS } from '@qistwar/core/labels.js';
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { View } from 'react-native';
 import { Avatar } from '../components/Avatar.js';
 import { Logo } from '../components/shell/Logo.js';
 import { Text } from '../components/Text.js';
-import { Touchable } from '../components/Touchable.js';
+import { Touchable } from '../components/Touchable';
+import { View } from '../components/View';
 import { useSearchShortcut } from '../hooks/useSearchShortcut';
 import { useSessionStore } from '../stores/sessionStore.js';
 import { TabIcon } from './TabIcon.js';

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { View } from 'react-native';
+import { View } from '../components/View';
 
 // The navigators toggle `pointer-events`. Inheriting it would restyle every element of the screen.
 const SCENE_CLASSES = 'flex-1 web:pointer-events-auto';

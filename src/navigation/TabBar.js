@@ -1,7 +1,7 @@
 import { memo } from 'react';
-import { View } from 'react-native';
 import { Text } from '../components/Text.js';
-import { Touchable } from '../components/Touchable.js';
+import { Touchable } from '../components/Touchable';
+import { View } from '../components/View';
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible.js';
 import { TabIcon } from './TabIcon.js';
 

@@ -1,4 +1,2 @@
 // The portal has no haptics: browsers log an error for a vibration that precedes a user gesture.
-export function playTapHaptic() {}
-
 export function playSuccessHaptic() {}

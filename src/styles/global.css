@@ -2,6 +2,32 @@
 @tailwind components;
 @tailwind utilities;
 
+/* React Native's defaults, for View.web.js, Touchable.web.js and BaseText.web.js. */
+@layer components {
+  .view {
+    position: relative;
+    z-index: 0;
+    display: flex;
+    flex-direction: column;
+    flex-shrink: 0;
+    align-content: flex-start;
+    align-items: stretch;
+    min-width: 0;
+    min-height: 0;
+  }
+
+  .text {
+    position: relative;
+    white-space: pre-wrap;
+    overflow-wrap: break-word;
+  }
+}
+
+/* Two quick taps are two presses, not a zoom. */
+button {
+  touch-action: manipulation;
+}
+
 *:focus-visible {
   outline: 2px solid theme('colors.primary.DEFAULT');
   outline-offset: 2px;

@@ -1,7 +1,7 @@
 import { formatDay } from '@qistwar/core/days.js';
 import { formatRupees } from '@qistwar/core/money.js';
-import { View } from 'react-native';
 import { Card } from '../Card.js';
+import { View } from '../View';
 import { PersonBadges } from './PersonBadges.js';
 import { PersonHeading } from './PersonHeading.js';
 import { memoByValue } from '../memoByValue.js';

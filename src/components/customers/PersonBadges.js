@@ -1,8 +1,8 @@
-import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { Badge } from '../Badge.js';
 import { UnsentBadge } from '../offline/UnsentBadge.js';
 import { RiskBadge } from '../RiskBadge.js';
+import { View } from '../View';
 
 /** The risk band of a customer, and the marks that a customer or guarantor carries. */
 export function PersonBadges({ person, className }) {

@@ -1,8 +1,8 @@
 import { formatCnic } from '@qistwar/core/cnic.js';
 import { formatPhone } from '@qistwar/core/phone.js';
-import { View } from 'react-native';
 import { Avatar } from '../Avatar.js';
 import { Text } from '../Text.js';
+import { View } from '../View';
 
 /** A person in a list: avatar, name, mobile and CNIC, with `children` beneath them. */
 export function PersonHeading({ person, children }) {

@@ -1,11 +1,11 @@
 import uniqBy from 'lodash/uniqBy.js';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { useIsWide } from '../../hooks/useIsWide.js';
 import { Button } from '../Button.js';
 import { QueryView } from '../QueryView.js';
 import { SearchField } from '../SearchField.js';
 import { Text } from '../Text.js';
+import { View } from '../View';
 import { PersonCard } from './PersonCard.js';
 import { PersonFormSheet } from './PersonFormSheet.js';
 import { PERSON_KINDS } from './personKinds.js';

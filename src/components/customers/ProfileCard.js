@@ -1,10 +1,10 @@
 import { formatCnic } from '@qistwar/core/cnic.js';
 import { formatRupees } from '@qistwar/core/money.js';
 import { formatPhone } from '@qistwar/core/phone.js';
-import { View } from 'react-native';
 import { Card } from '../Card.js';
 import { DetailRow } from '../DetailRow.js';
 import { PhotoThumbnail } from '../PhotoThumbnail.js';
+import { View } from '../View';
 
 const MISSING_VALUE = 'Not recorded';
 

@@ -1,8 +1,8 @@
 import { formatPhone } from '@qistwar/core/phone.js';
-import { View } from 'react-native';
 import { Avatar } from '../Avatar.js';
 import { IconButton } from '../IconButton.js';
 import { Text } from '../Text.js';
+import { View } from '../View';
 import { PersonBadges } from './PersonBadges.js';
 
 /** The top of a customer's or guarantor's page. The Edit button shows when `onEdit` is given. */

@@ -1,8 +1,9 @@
-import { Platform, View } from 'react-native';
+import { Platform } from 'react-native';
 import { exportPdf, printDocument } from '../../services/printing';
 import { Button } from '../Button.js';
 import { QueryView } from '../QueryView.js';
 import { showErrorToast } from '../showToast.js';
+import { View } from '../View';
 import { DocumentFrame } from './DocumentFrame';
 import { useEmbeddedHtml } from './useEmbeddedHtml.js';
 

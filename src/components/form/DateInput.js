@@ -4,7 +4,7 @@ import { Keyboard } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { Icon } from '../Icon.js';
 import { Text } from '../Text.js';
-import { Touchable } from '../Touchable.js';
+import { Touchable } from '../Touchable';
 import { FieldFrame, getBoxClasses } from './FieldFrame.js';
 
 /** A day, as `yyyy-MM-dd` text, chosen in Android's date picker. */

@@ -1,7 +1,7 @@
 import { formatDay, isDay, parseDay } from '@qistwar/core/days.js';
 import { useRef, useState } from 'react';
-import { View } from 'react-native';
 import { IconButton } from '../IconButton.js';
+import { View } from '../View';
 import { TextBox } from './TextBox.js';
 import { formatTypedDay } from './typedText.js';
 

@@ -1,6 +1,6 @@
-import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { Text } from '../Text.js';
+import { View } from '../View';
 
 /** The classes of the 48-point box that holds an input. */
 export function getBoxClasses({ hasError, isFocused = false }) {

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Linking, View } from 'react-native';
+import { Linking } from 'react-native';
 import {
   choosePhoto,
   isPermissionError,
@@ -9,6 +9,7 @@ import {
 import { Button } from '../Button.js';
 import { Notice } from '../Notice.js';
 import { PhotoThumbnail } from '../PhotoThumbnail.js';
+import { View } from '../View';
 import { FieldFrame } from './FieldFrame.js';
 
 const UNREADABLE_MESSAGE = 'That photo could not be read. Try another JPEG or PNG picture.';

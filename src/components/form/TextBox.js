@@ -1,10 +1,11 @@
 import { useContext, useEffect, useId, useImperativeHandle, useRef, useState } from 'react';
-import { TextInput, View } from 'react-native';
+import { TextInput } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { colors } from '../../styles/theme.js';
 import { Icon } from '../Icon.js';
 import { IsPresentedContext } from '../IsPresentedContext.js';
 import { MAX_FONT_SCALE, Text } from '../Text.js';
+import { View } from '../View';
 import { FieldFrame, getBoxClasses } from './FieldFrame.js';
 import { preserveCaret } from './preserveCaret';
 

@@ -1,12 +1,12 @@
 import { formatCount } from '@qistwar/core/labels.js';
-import { View } from 'react-native';
 import { useBookStatus } from '../../hooks/useBookStatus.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { usePendingItems, useRefusedItems } from '../../hooks/useOutbox.js';
 import { TONES } from '../../styles/tones.js';
 import { Icon } from '../Icon.js';
 import { Text } from '../Text.js';
-import { Touchable } from '../Touchable.js';
+import { Touchable } from '../Touchable';
+import { View } from '../View';
 
 function describeStatus({ isOnline, pendingCount, refusedCount }) {
   const pendingText = `${formatCount(pendingCount, 'change')} pending`;

@@ -1,7 +1,6 @@
 import { formatDay } from '@qistwar/core/days.js';
 import { formatCount } from '@qistwar/core/labels.js';
 import { formatRupees } from '@qistwar/core/money.js';
-import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { TONES } from '../../styles/tones.js';
 import { Badge } from '../Badge.js';
@@ -9,6 +8,7 @@ import { joinDetails } from '../bidiText.js';
 import { Money } from '../Money.js';
 import { STATUS_TONES, StatusBadge } from '../StatusBadge.js';
 import { Text } from '../Text.js';
+import { View } from '../View';
 
 function InstallmentRow({ installment, isFirst, isPreview }) {
   const { seq, dueDate, amount, paid, outstanding, status, daysLate } = installment;

@@ -2,7 +2,6 @@ import { formatDateTime, formatDay } from '@qistwar/core/days.js';
 import { PAYMENT_METHOD_LABELS } from '@qistwar/core/labels.js';
 import { formatRupees } from '@qistwar/core/money.js';
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
 import { Avatar } from '../Avatar.js';
 import { joinDetails } from '../bidiText.js';
 import { PAYMENT_METHOD_ICONS } from '../form/PaymentMethodField.js';
@@ -11,7 +10,8 @@ import { IconButton } from '../IconButton.js';
 import { Money } from '../Money.js';
 import { UnsentBadge } from '../offline/UnsentBadge.js';
 import { Text } from '../Text.js';
-import { Touchable } from '../Touchable.js';
+import { Touchable } from '../Touchable';
+import { View } from '../View';
 
 export function DeletionNote({ payment }) {
   return (

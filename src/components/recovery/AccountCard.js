@@ -1,12 +1,12 @@
 import { formatCount } from '@qistwar/core/labels.js';
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
 import { Badge } from '../Badge.js';
 import { Card } from '../Card.js';
 import { Money } from '../Money.js';
 import { UnsentAmountBadge } from '../offline/UnsentBadge.js';
 import { RiskBadge } from '../RiskBadge.js';
 import { Text } from '../Text.js';
+import { View } from '../View';
 import { formatRelativeDay } from './relativeDay.js';
 
 export function describeLateness({ daysLate, dueDate }, today) {

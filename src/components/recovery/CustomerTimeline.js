@@ -1,5 +1,4 @@
 import { formatDateTime, formatDay, getBusinessDay } from '@qistwar/core/days.js';
-import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { usePagedQuery } from '../../hooks/usePagedQuery.js';
 import { Avatar } from '../Avatar.js';
@@ -10,6 +9,7 @@ import { Card } from '../Card.js';
 import { UnsentBadge } from '../offline/UnsentBadge.js';
 import { QueryView } from '../QueryView.js';
 import { Text } from '../Text.js';
+import { View } from '../View';
 import { describeTimelineEntry } from './describeTimelineEntry.js';
 
 const PAGE_SIZE = 10;

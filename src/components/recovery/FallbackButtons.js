@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import { Button } from '../Button.js';
 import { Notice } from '../Notice.js';
 import { showToast } from '../showToast.js';
+import { View } from '../View';
 import { sendMessage } from './sendMessage.js';
 
 const FAILURE_MESSAGES = {

@@ -1,10 +1,10 @@
 import { formatRupees } from '@qistwar/core/money.js';
 import { PROMISE_STATUS_LABELS } from '@qistwar/core/rounds/promises.js';
 import { VISIT_OUTCOME_LABELS } from '@qistwar/core/rounds/visits.js';
-import { View } from 'react-native';
 import { joinDetails } from '../bidiText.js';
 import { Icon } from '../Icon.js';
 import { Text } from '../Text.js';
+import { View } from '../View';
 import { formatRelativeDay, formatRelativeInstant } from './relativeDay.js';
 
 export const PROMISE_TONES = { open: 'primary', kept: 'success', broken: 'danger' };

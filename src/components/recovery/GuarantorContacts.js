@@ -1,8 +1,8 @@
 import { buildGuarantorNotice } from '@qistwar/core/messages/reminders.js';
 import { formatPhone } from '@qistwar/core/phone.js';
-import { View } from 'react-native';
 import { joinDetails } from '../bidiText.js';
 import { Text } from '../Text.js';
+import { View } from '../View';
 import { ContactButtons } from './ContactButtons.js';
 
 /** The guarantors of an overdue installment row, each with a call and the guarantor notice. */

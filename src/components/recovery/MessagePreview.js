@@ -1,6 +1,6 @@
 import { getTextDirection } from '@qistwar/core/documents/html.js';
-import { View } from 'react-native';
 import { Text } from '../Text.js';
+import { View } from '../View';
 
 /** A message as a chat bubble. Each line takes its own direction, as it does in WhatsApp. */
 export function MessagePreview({ text }) {

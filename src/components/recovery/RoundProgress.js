@@ -1,10 +1,10 @@
-import { View } from 'react-native';
 import { usePermission } from '../../hooks/usePermission.js';
 import { Card } from '../Card.js';
 import { Money } from '../Money.js';
 import { Notice } from '../Notice.js';
 import { ProgressBar } from '../ProgressBar.js';
 import { Text } from '../Text.js';
+import { View } from '../View';
 
 function Figure({ label, amount, tone }) {
   return (

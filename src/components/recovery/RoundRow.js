@@ -1,7 +1,7 @@
 import { groupRoundItems } from '@qistwar/core/rounds/round.js';
-import { View } from 'react-native';
 import { EmptyState } from '../EmptyState.js';
 import { Text } from '../Text.js';
+import { View } from '../View';
 import { RoundCard } from './RoundCard.js';
 
 /** Returns a round's items in order. The first item of each group carries it as `group`. */

@@ -3,7 +3,6 @@ import { validateVisit, VISIT_OUTCOME_LABELS } from '@qistwar/core/rounds/visits
 import { visitFormSchema } from '@qistwar/core/schemas/recovery.js';
 import chunk from 'lodash/chunk.js';
 import { useWatch } from 'react-hook-form';
-import { View } from 'react-native';
 import { useClientId } from '../../hooks/useClientId.js';
 import { useToday } from '../../hooks/useToday.js';
 import { getCurrentTime } from '../../stores/currentTime.js';
@@ -15,6 +14,7 @@ import { TextField } from '../form/TextField.js';
 import { useSchemaForm } from '../form/useSchemaForm.js';
 import { showToast } from '../showToast.js';
 import { Text } from '../Text.js';
+import { View } from '../View';
 import { PromiseFields } from './PromiseFields.js';
 
 export const OUTCOME_ICONS = {

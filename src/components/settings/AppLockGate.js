@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { AppState, View } from 'react-native';
+import { AppState } from 'react-native';
 import {
   LOCK_DELAY_MINUTES,
   lockApp,
@@ -7,6 +7,7 @@ import {
   useAppLockStore,
 } from '../../stores/appLockStore.js';
 import { signOut } from '../../stores/sessionActions.js';
+import { View } from '../View';
 import { UnlockModal } from './UnlockModal.js';
 
 const LOCK_DELAY_MS = LOCK_DELAY_MINUTES * 60 * 1000;

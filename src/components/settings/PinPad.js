@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { PIN_LENGTH } from '../../stores/appLockStore.js';
 import { Icon } from '../Icon.js';
 import { showErrorToast } from '../showToast.js';
 import { Text } from '../Text.js';
-import { Touchable } from '../Touchable.js';
+import { Touchable } from '../Touchable';
+import { View } from '../View';
 
 const KEY_CLASSES = 'h-16 w-16 items-center justify-center rounded-full';
 

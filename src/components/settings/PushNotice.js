@@ -1,12 +1,12 @@
 import { useLinkTo } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { View } from 'react-native';
 import { useServices } from '../../hooks/useServices.js';
 import { getMessagePath } from '../../services/push.js';
 import { Button } from '../Button.js';
 import { Icon } from '../Icon.js';
 import { IconButton } from '../IconButton.js';
 import { Text } from '../Text.js';
+import { View } from '../View';
 
 /** Shows the latest push message above the screens, until it is opened or dismissed. */
 export function PushNotice() {

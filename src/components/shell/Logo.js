@@ -1,6 +1,7 @@
-import { Image, View } from 'react-native';
+import { Image } from 'react-native';
 import logoImage from '../../../assets/icons/logo.png';
 import { Text } from '../Text.js';
+import { View } from '../View';
 
 /** Qistwar's mark beside its name. */
 export function Logo() {

@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import { EmptyState } from '../EmptyState.js';
+import { View } from '../View';
 
 export function ScreenFailure({ title, message, onRetry }) {
   return (

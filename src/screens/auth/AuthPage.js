@@ -11,7 +11,7 @@ export function AuthPage({ title, message, children }) {
     <View className="flex-1 flex-row">
       {useIsWide() && <FeaturePanel />}
       <Screen variant="plain" width="form" className="justify-center">
-        {/* On web this role renders a <form>, by which password managers group the fields. */}
+        {/* react-native-web renders this role as a <form>, which password managers need. */}
         <View role="form" className="w-full max-w-dialog gap-3 self-center">
           <View className="mb-2 items-center gap-1">
             <Logo />

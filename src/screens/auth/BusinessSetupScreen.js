@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import { Button } from '../../components/Button.js';
 import { SegmentedControl } from '../../components/SegmentedControl.js';
+import { View } from '../../components/View';
 import { signOut } from '../../stores/sessionActions.js';
 import { useSessionStore } from '../../stores/sessionStore.js';
 import { AuthPage } from './AuthPage.js';

@@ -1,6 +1,6 @@
-import { View } from 'react-native';
 import { Icon } from '../../components/Icon.js';
 import { Text } from '../../components/Text.js';
+import { View } from '../../components/View';
 import { colors } from '../../styles/theme.js';
 import { FEATURES } from './features.js';
 

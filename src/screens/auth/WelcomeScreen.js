@@ -1,8 +1,9 @@
 import { useRef, useState } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button.js';
 import { Logo } from '../../components/shell/Logo.js';
+import { View } from '../../components/View';
 import { FEATURES } from './features.js';
 import { WelcomeSlide } from './WelcomeSlide.js';
 

@@ -1,6 +1,7 @@
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { Icon } from '../../components/Icon.js';
 import { Text } from '../../components/Text.js';
+import { View } from '../../components/View';
 import { colors } from '../../styles/theme.js';
 
 export function WelcomeSlide({ icon, title, message, width }) {

@@ -1,9 +1,9 @@
 import { addDays, isDay } from '@qistwar/core/days.js';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { DateInput } from '../../components/form/DateInput';
 import { IconButton } from '../../components/IconButton.js';
+import { View } from '../../components/View';
 import { useToday } from '../../hooks/useToday.js';
 
 /** The day in the route's `date` parameter, or today. */

@@ -1,13 +1,13 @@
 import { listSheetRows } from '@qistwar/core/cash/daySheet.js';
 import { formatRupees } from '@qistwar/core/money.js';
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
 import { Avatar } from '../../components/Avatar.js';
 import { Card } from '../../components/Card.js';
 import { DetailRow } from '../../components/DetailRow.js';
 import { ListRow } from '../../components/ListRow.js';
 import { RowList } from '../../components/RowList.js';
 import { Text } from '../../components/Text.js';
+import { View } from '../../components/View';
 import { CashEntryRow } from './CashEntryRow.js';
 import { getMemberRoleLabel } from './memberRoleLabel.js';
 

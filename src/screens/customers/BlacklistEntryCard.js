@@ -1,11 +1,11 @@
 import { formatDay, getBusinessDay } from '@qistwar/core/days.js';
 import { formatRupees } from '@qistwar/core/money.js';
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { PersonHeading } from '../../components/customers/PersonHeading.js';
 import { Text } from '../../components/Text.js';
+import { View } from '../../components/View';
 import { usePermission } from '../../hooks/usePermission.js';
 import { confirmRemoveFromBlacklist } from './customerConfirmations.js';
 

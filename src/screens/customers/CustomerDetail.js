@@ -1,10 +1,10 @@
-import { View } from 'react-native';
 import { AfterFirstPaint } from '../../components/AfterFirstPaint.js';
 import { ProfileCard } from '../../components/customers/ProfileCard.js';
 import { QueryView } from '../../components/QueryView.js';
 import { CustomerRecoveryCard } from '../../components/recovery/CustomerRecoveryCard.js';
 import { CustomerTimeline } from '../../components/recovery/CustomerTimeline.js';
 import { ScrollBody } from '../../components/ScrollBody.js';
+import { View } from '../../components/View';
 import { useRefusedItems } from '../../hooks/useOutbox.js';
 import { useQuery } from '../../hooks/useQuery.js';
 import { useWatchQuery } from '../../hooks/useWatchQuery.js';

@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState.js';
+import { View } from '../../components/View';
 import { CustomerDetail } from './CustomerDetail.js';
 
 /** The pane beside the customer list in a wide window. */

@@ -2,7 +2,6 @@ import { formatRupees } from '@qistwar/core/money.js';
 import { getInstallmentTotal } from '@qistwar/core/schedule.js';
 import { useNavigation } from '@react-navigation/native';
 import orderBy from 'lodash/orderBy.js';
-import { View } from 'react-native';
 import { joinDetails } from '../../components/bidiText.js';
 import { Card } from '../../components/Card.js';
 import { Icon } from '../../components/Icon.js';
@@ -10,7 +9,8 @@ import { PlanProgress } from '../../components/plans/PlanProgress.js';
 import { PlanStatusBadge } from '../../components/plans/PlanStatusBadge.js';
 import { RowList } from '../../components/RowList.js';
 import { Text } from '../../components/Text.js';
-import { Touchable } from '../../components/Touchable.js';
+import { Touchable } from '../../components/Touchable';
+import { View } from '../../components/View';
 
 function PlanRow({ plan }) {
   const navigation = useNavigation();

@@ -1,7 +1,6 @@
 import { formatDay } from '@qistwar/core/days.js';
 import { formatRupees } from '@qistwar/core/money.js';
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { ProfileHeader } from '../../components/customers/ProfileHeader.js';
@@ -10,6 +9,7 @@ import { UnsentAmountBadge } from '../../components/offline/UnsentBadge.js';
 import { CallButton } from '../../components/recovery/CallButton.js';
 import { CustomerMessageButton } from '../../components/recovery/CustomerMessageButton.js';
 import { Text } from '../../components/Text.js';
+import { View } from '../../components/View';
 import { usePermission } from '../../hooks/usePermission.js';
 
 function BalanceFigure({ customer: { balance, arrears, nextDueDate, pendingAmount } }) {

@@ -1,7 +1,6 @@
 import { RISK_BAND_LABELS } from '@qistwar/core/labels.js';
 import { formatAmount } from '@qistwar/core/money.js';
 import { useRef, useState } from 'react';
-import { View } from 'react-native';
 import { AddButton } from '../../components/AddButton.js';
 import { CustomerRow } from '../../components/customers/CustomerRow.js';
 import { CustomersEmptyState } from '../../components/customers/CustomersEmptyState.js';
@@ -14,6 +13,7 @@ import { Screen } from '../../components/Screen.js';
 import { SearchField } from '../../components/SearchField.js';
 import { SplitView } from '../../components/SplitView.js';
 import { Text } from '../../components/Text.js';
+import { View } from '../../components/View';
 import { useIsWide } from '../../hooks/useIsWide.js';
 import { usePermission } from '../../hooks/usePermission.js';
 import { useQuery } from '../../hooks/useQuery.js';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
 import { Button } from '../../components/Button.js';
+import { View } from '../../components/View';
 
 const LINK_PROPS = {
   variant: 'plain',

@@ -1,9 +1,9 @@
 import { RISK_BAND_RANGES } from '@qistwar/core/risk.js';
-import { View } from 'react-native';
 import { Card } from '../../components/Card.js';
 import { DetailRow } from '../../components/DetailRow.js';
 import { ProgressBar } from '../../components/ProgressBar.js';
 import { Text } from '../../components/Text.js';
+import { View } from '../../components/View';
 import { RISK_BAND_TONES } from '../../styles/tones.js';
 
 const { low, medium, high } = RISK_BAND_RANGES;

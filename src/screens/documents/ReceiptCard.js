@@ -1,11 +1,11 @@
 import { formatAmountInWords } from '@qistwar/core/documents/amountInWords.js';
 import { formatPhone } from '@qistwar/core/phone.js';
 import { listReceiptLines } from '@qistwar/core/receipt.js';
-import { View } from 'react-native';
 import { joinDetails } from '../../components/bidiText.js';
 import { DetailRow } from '../../components/DetailRow.js';
 import { Money } from '../../components/Money.js';
 import { Text } from '../../components/Text.js';
+import { View } from '../../components/View';
 
 const SECTION_CLASSES = 'gap-2 border-t border-line pt-3';
 

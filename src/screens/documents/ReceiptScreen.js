@@ -1,6 +1,5 @@
 import { buildReceipt } from '@qistwar/core/receipt.js';
 import { useRef } from 'react';
-import { View } from 'react-native';
 import { Button } from '../../components/Button.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { Notice } from '../../components/Notice.js';
@@ -9,6 +8,7 @@ import { MessageButton } from '../../components/recovery/MessageButton.js';
 import { Screen } from '../../components/Screen.js';
 import { showErrorToast } from '../../components/showToast.js';
 import { Skeleton } from '../../components/Skeleton.js';
+import { View } from '../../components/View';
 import { useQuery } from '../../hooks/useQuery.js';
 import { exportPicture } from '../../services/exportPicture';
 import { useSessionStore } from '../../stores/sessionStore.js';

@@ -1,10 +1,10 @@
 import { formatDay, getBusinessDay } from '@qistwar/core/days.js';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { Badge } from '../../components/Badge.js';
 import { Button } from '../../components/Button.js';
 import { IconButton } from '../../components/IconButton.js';
 import { PhotoThumbnail } from '../../components/PhotoThumbnail.js';
+import { View } from '../../components/View';
 import { usePermission } from '../../hooks/usePermission.js';
 import { RefreshAgreementButton } from './RefreshAgreementButton.js';
 import { SignedCopySheet } from './SignedCopySheet.js';

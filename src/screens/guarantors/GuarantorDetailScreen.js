@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import { Card } from '../../components/Card.js';
 import { BlacklistedCnicNotice } from '../../components/customers/BlacklistedCnicNotice.js';
 import { ProfileCard } from '../../components/customers/ProfileCard.js';
@@ -8,6 +7,7 @@ import { QueryView } from '../../components/QueryView.js';
 import { CallButton } from '../../components/recovery/CallButton.js';
 import { Screen } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
+import { View } from '../../components/View';
 import { usePermission } from '../../hooks/usePermission.js';
 import { useQuery } from '../../hooks/useQuery.js';
 import { GuaranteedCustomersCard } from './GuaranteedCustomersCard.js';

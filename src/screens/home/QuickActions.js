@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
 import { Icon } from '../../components/Icon.js';
 import { Text } from '../../components/Text.js';
-import { Touchable } from '../../components/Touchable.js';
+import { Touchable } from '../../components/Touchable';
+import { View } from '../../components/View';
 import { useIsCompact } from '../../hooks/useIsCompact.js';
 import { usePermission } from '../../hooks/usePermission.js';
 import { colors } from '../../styles/theme.js';

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { View } from '../../components/View';
 import { useIsWide } from '../../hooks/useIsWide.js';
 import { DueTodayList } from './DueTodayList.js';
 import { LongestOverdueList } from './LongestOverdueList.js';

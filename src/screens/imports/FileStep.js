@@ -1,9 +1,9 @@
-import { View } from 'react-native';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { Icon } from '../../components/Icon.js';
 import { showErrorToast } from '../../components/showToast.js';
 import { Text } from '../../components/Text.js';
+import { View } from '../../components/View';
 import { saveRegisterTemplate } from '../../services/registerFiles.js';
 import { EarlierImports } from './EarlierImports.js';
 import { StepPage } from './StepPage.js';

@@ -1,10 +1,10 @@
 import { formatAmount } from '@qistwar/core/money.js';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { Badge } from '../../components/Badge.js';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { Text } from '../../components/Text.js';
+import { View } from '../../components/View';
 
 const FIRST_PAGE_SIZE = 5;
 const PAGE_SIZE = 50;

@@ -1,10 +1,10 @@
 import { formatDay } from '@qistwar/core/days.js';
 import { formatRupees } from '@qistwar/core/money.js';
-import { View } from 'react-native';
 import { Card } from '../../components/Card.js';
 import { Money } from '../../components/Money.js';
 import { formatInstallmentTerms } from '../../components/plans/formatInstallmentTerms.js';
 import { Text } from '../../components/Text.js';
+import { View } from '../../components/View';
 
 export function SampleAccountsCard({ accounts }) {
   if (accounts.length === 0) return null;

@@ -1,10 +1,10 @@
-import { View } from 'react-native';
 import { Avatar } from '../../components/Avatar.js';
 import { joinDetails } from '../../components/bidiText.js';
 import { Notice } from '../../components/Notice.js';
 import { Screen } from '../../components/Screen.js';
 import { StepIndicator } from '../../components/StepIndicator.js';
 import { Text } from '../../components/Text.js';
+import { View } from '../../components/View';
 import { useHardwareBack } from '../../hooks/useHardwareBack.js';
 
 const STEPS = [{ title: 'File' }, { title: 'Columns' }, { title: 'Preview' }, { title: 'Import' }];

@@ -2,7 +2,6 @@ import { formatDateTime, formatDay } from '@qistwar/core/days.js';
 import { PAYMENT_METHOD_LABELS } from '@qistwar/core/labels.js';
 import { formatRupees } from '@qistwar/core/money.js';
 import { formatReceiptReference } from '@qistwar/core/receipt.js';
-import { View } from 'react-native';
 import { Avatar } from '../../components/Avatar.js';
 import { Badge } from '../../components/Badge.js';
 import { joinDetails } from '../../components/bidiText.js';
@@ -12,6 +11,7 @@ import { DetailRow } from '../../components/DetailRow.js';
 import { Money } from '../../components/Money.js';
 import { Notice } from '../../components/Notice.js';
 import { Text } from '../../components/Text.js';
+import { View } from '../../components/View';
 
 function listDetails(heldPayment) {
   const { method, reference, appliedAmount, returnedAmount, resolvedAt } = heldPayment;

@@ -1,11 +1,11 @@
 import { formatDateTime } from '@qistwar/core/days.js';
 import { formatCount } from '@qistwar/core/labels.js';
-import { View } from 'react-native';
 import { Avatar } from '../../components/Avatar.js';
 import { Badge } from '../../components/Badge.js';
 import { Card } from '../../components/Card.js';
 import { Notice } from '../../components/Notice.js';
 import { Text } from '../../components/Text.js';
+import { View } from '../../components/View';
 import { OPERATIONS } from '../../stores/outbox/operations/index.js';
 import { isPending } from '../../stores/outbox/outboxItem.js';
 import { OutboxItemActions } from './OutboxItemActions.js';

@@ -3,11 +3,11 @@ import { formatRupees } from '@qistwar/core/money.js';
 import { describeAllocations } from '@qistwar/core/receipt.js';
 import partition from 'lodash/partition.js';
 import sumBy from 'lodash/sumBy.js';
-import { View } from 'react-native';
 import { DetailRow } from '../../components/DetailRow.js';
 import { Icon } from '../../components/Icon.js';
 import { Money } from '../../components/Money.js';
 import { Text } from '../../components/Text.js';
+import { View } from '../../components/View';
 
 /** One row for consecutive `allocations`, so that paying off 60 months takes one line. */
 function AllocationRow({ allocations }) {

@@ -1,9 +1,9 @@
 import { describeOverpayment } from '@qistwar/core/allocation.js';
 import { formatAmount, formatRupees } from '@qistwar/core/money.js';
-import { View } from 'react-native';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { AmountField } from '../../components/form/AmountField.js';
+import { View } from '../../components/View';
 import { useIsWide } from '../../hooks/useIsWide.js';
 import { AllocationSummary } from './AllocationSummary.js';
 import { listAmountSuggestions } from './amountSuggestions.js';

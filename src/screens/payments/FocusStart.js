@@ -1,5 +1,5 @@
 import { useLayoutEffect, useRef } from 'react';
-import { View } from 'react-native';
+import { View } from '../../components/View';
 import { useIsWide } from '../../hooks/useIsWide.js';
 
 /**

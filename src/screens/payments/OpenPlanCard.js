@@ -1,10 +1,10 @@
-import { View } from 'react-native';
 import { Card } from '../../components/Card.js';
 import { Icon } from '../../components/Icon.js';
 import { Money } from '../../components/Money.js';
 import { UnsentAmountBadge } from '../../components/offline/UnsentBadge.js';
 import { describeDueAmount } from '../../components/plans/describeDueAmount.js';
 import { Text } from '../../components/Text.js';
+import { View } from '../../components/View';
 
 export function OpenPlanCard({ plan, onPress }) {
   const due = describeDueAmount(plan);

@@ -2,7 +2,6 @@ import { formatDay } from '@qistwar/core/days.js';
 import { formatRupees } from '@qistwar/core/money.js';
 import { buildReceipt } from '@qistwar/core/receipt.js';
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
 import { Avatar } from '../../components/Avatar.js';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
@@ -13,6 +12,7 @@ import { Notice } from '../../components/Notice.js';
 import { MessageButton } from '../../components/recovery/MessageButton.js';
 import { Screen } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
+import { View } from '../../components/View';
 import { FocusStart } from './FocusStart.js';
 import { OtherDuePlans } from './OtherDuePlans.js';
 

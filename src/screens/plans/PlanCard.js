@@ -1,6 +1,5 @@
 import { formatDay } from '@qistwar/core/days.js';
 import { formatRupees } from '@qistwar/core/money.js';
-import { View } from 'react-native';
 import { Avatar } from '../../components/Avatar.js';
 import { Card } from '../../components/Card.js';
 import { UnsentAmountBadge } from '../../components/offline/UnsentBadge.js';
@@ -8,6 +7,7 @@ import { formatInstallmentTerms } from '../../components/plans/formatInstallment
 import { PlanProgress } from '../../components/plans/PlanProgress.js';
 import { PlanStatusBadge } from '../../components/plans/PlanStatusBadge.js';
 import { Text } from '../../components/Text.js';
+import { View } from '../../components/View';
 import { CATEGORY_ICONS } from './categoryIcons.js';
 
 function describeBalance({ balance, forgivenAmount, status }) {

@@ -1,7 +1,6 @@
 import { formatCount } from '@qistwar/core/labels.js';
 import { formatAmount } from '@qistwar/core/money.js';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { Badge } from '../../components/Badge.js';
 import { joinDetails } from '../../components/bidiText.js';
 import { Button } from '../../components/Button.js';
@@ -12,6 +11,7 @@ import { PagedList } from '../../components/PagedList.js';
 import { findMemberName } from '../../components/recovery/memberOptions.js';
 import { Screen } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
+import { View } from '../../components/View';
 import { usePagedQuery } from '../../hooks/usePagedQuery.js';
 import { AssignAreaSheet } from './AssignAreaSheet.js';
 import { FILTER_LABELS } from './describeFilter.js';

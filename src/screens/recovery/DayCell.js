@@ -1,11 +1,11 @@
 import { formatDay, getDayOfMonth } from '@qistwar/core/days.js';
 import { formatAmount } from '@qistwar/core/money.js';
-import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { memoByValue } from '../../components/memoByValue.js';
 import { Money } from '../../components/Money.js';
 import { Text } from '../../components/Text.js';
-import { Touchable } from '../../components/Touchable.js';
+import { Touchable } from '../../components/Touchable';
+import { View } from '../../components/View';
 
 // Seven columns share a phone's width, so their text cannot grow as far as other text.
 const MAX_CELL_FONT_SCALE = 1.2;

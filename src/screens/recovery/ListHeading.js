@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import { Button } from '../../components/Button.js';
 import { Text } from '../../components/Text.js';
+import { View } from '../../components/View';
 import { RemindAllSheet } from './RemindAllSheet.js';
 
 /** The heading of a list of installments, with "Remind all" for the rows of its paged `query`. */

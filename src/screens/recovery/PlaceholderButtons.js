@@ -1,5 +1,6 @@
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { Button } from '../../components/Button.js';
+import { View } from '../../components/View';
 import { useIsWide } from '../../hooks/useIsWide.js';
 
 /** On a phone the buttons scroll in one row, which keeps the preview close to its field. */

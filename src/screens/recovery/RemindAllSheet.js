@@ -2,7 +2,6 @@ import { formatCount } from '@qistwar/core/labels.js';
 import { buildReminder } from '@qistwar/core/messages/reminders.js';
 import { formatPhone } from '@qistwar/core/phone.js';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { joinDetails } from '../../components/bidiText.js';
 import { Button } from '../../components/Button.js';
 import { EmptyState } from '../../components/EmptyState.js';
@@ -14,6 +13,7 @@ import { composeMessage, sendMessage } from '../../components/recovery/sendMessa
 import { Sheet } from '../../components/Sheet.js';
 import { Skeleton } from '../../components/Skeleton.js';
 import { Text } from '../../components/Text.js';
+import { View } from '../../components/View';
 import { useToday } from '../../hooks/useToday.js';
 import { useSessionStore } from '../../stores/sessionStore.js';
 import { useReminderQueue } from './useReminderQueue.js';

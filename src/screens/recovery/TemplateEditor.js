@@ -5,7 +5,6 @@ import { READY_TEMPLATES, TEMPLATE_LANGUAGE_LABELS } from '@qistwar/core/message
 import findKey from 'lodash/findKey.js';
 import { useRef } from 'react';
 import { useWatch } from 'react-hook-form';
-import { View } from 'react-native';
 import { Card } from '../../components/Card.js';
 import { confirmAction } from '../../components/confirmAction.js';
 import { ChoiceGroup } from '../../components/form/ChoiceGroup.js';
@@ -13,6 +12,7 @@ import { TextField } from '../../components/form/TextField.js';
 import { buildOptions } from '../../components/form/buildOptions.js';
 import { MessagePreview } from '../../components/recovery/MessagePreview.js';
 import { Text } from '../../components/Text.js';
+import { View } from '../../components/View';
 import { useIsWide } from '../../hooks/useIsWide.js';
 import { useToday } from '../../hooks/useToday.js';
 import { PlaceholderButtons } from './PlaceholderButtons.js';

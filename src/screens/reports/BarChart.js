@@ -1,11 +1,12 @@
 import { formatRupees } from '@qistwar/core/money.js';
 import { formatShortAmount } from '@qistwar/core/reports/series.js';
 import { useEffect, useRef, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { Icon } from '../../components/Icon.js';
 import { Text } from '../../components/Text.js';
-import { Touchable } from '../../components/Touchable.js';
+import { Touchable } from '../../components/Touchable';
+import { View } from '../../components/View';
 import { useIsWide } from '../../hooks/useIsWide.js';
 import { colors } from '../../styles/theme.js';
 

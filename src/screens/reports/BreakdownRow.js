@@ -1,9 +1,9 @@
-import { View } from 'react-native';
 import { Icon } from '../../components/Icon.js';
 import { Money } from '../../components/Money.js';
 import { ProgressBar } from '../../components/ProgressBar.js';
 import { Text } from '../../components/Text.js';
-import { Touchable } from '../../components/Touchable.js';
+import { Touchable } from '../../components/Touchable';
+import { View } from '../../components/View';
 import { colors } from '../../styles/theme.js';
 
 /** One part of a figure, which opens its records. With `total`, a bar shows its share. */

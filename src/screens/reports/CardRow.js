@@ -1,5 +1,5 @@
 import { Children } from 'react';
-import { View } from 'react-native';
+import { View } from '../../components/View';
 import { useIsWide } from '../../hooks/useIsWide.js';
 
 /** Puts cards side by side in a wide window, and one under the other on a phone. */

@@ -1,10 +1,10 @@
 import { buildSeries, chooseChartUnits, getChartRange } from '@qistwar/core/reports/series.js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { Card } from '../../components/Card.js';
 import { SegmentedControl } from '../../components/SegmentedControl.js';
 import { Text } from '../../components/Text.js';
+import { View } from '../../components/View';
 import { BarChart } from './BarChart.js';
 import { buildBarLabels } from './barLabels.js';
 

@@ -1,10 +1,10 @@
 import { formatRupees } from '@qistwar/core/money.js';
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
 import { Card } from '../../components/Card.js';
 import { DetailRow } from '../../components/DetailRow.js';
 import { ProgressBar } from '../../components/ProgressBar.js';
 import { Text } from '../../components/Text.js';
+import { View } from '../../components/View';
 import { BreakdownRow } from './BreakdownRow.js';
 
 export function DueCard({ report: { from, to, due } }) {

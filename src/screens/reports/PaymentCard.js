@@ -1,12 +1,12 @@
 import { formatDay } from '@qistwar/core/days.js';
 import { PAYMENT_METHOD_LABELS } from '@qistwar/core/labels.js';
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
 import { joinDetails } from '../../components/bidiText.js';
 import { Card } from '../../components/Card.js';
 import { Money } from '../../components/Money.js';
 import { DeletionNote } from '../../components/plans/PaymentRow.js';
 import { Text } from '../../components/Text.js';
+import { View } from '../../components/View';
 
 /** A row of GET /payments, which opens its plan. */
 export function PaymentCard({ payment }) {

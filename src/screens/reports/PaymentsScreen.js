@@ -1,6 +1,5 @@
 import { formatCount, PAYMENT_METHOD_LABELS } from '@qistwar/core/labels.js';
 import { formatRange, resolveRange } from '@qistwar/core/reports/ranges.js';
-import { View } from 'react-native';
 import { isolateText } from '../../components/bidiText.js';
 import { Button } from '../../components/Button.js';
 import { EmptyState } from '../../components/EmptyState.js';
@@ -10,6 +9,7 @@ import { PagedList } from '../../components/PagedList.js';
 import { PillFilter } from '../../components/PillFilter.js';
 import { Screen } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
+import { View } from '../../components/View';
 import { usePagedQuery } from '../../hooks/usePagedQuery.js';
 import { usePermission } from '../../hooks/usePermission.js';
 import { useQuery } from '../../hooks/useQuery.js';

@@ -1,12 +1,12 @@
 import { formatDay } from '@qistwar/core/days.js';
 import { formatRange, resolveRange } from '@qistwar/core/reports/ranges.js';
-import { View } from 'react-native';
 import { AfterFirstPaint } from '../../components/AfterFirstPaint.js';
 import { Notice } from '../../components/Notice.js';
 import { PaintNearViewport } from '../../components/PaintNearViewport';
 import { QueryView } from '../../components/QueryView.js';
 import { Screen } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
+import { View } from '../../components/View';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { usePermission } from '../../hooks/usePermission.js';
 import { useQuery } from '../../hooks/useQuery.js';

@@ -1,7 +1,6 @@
 import { formatDateTime } from '@qistwar/core/days.js';
 import { MAX_PAGE_SIZE } from '@qistwar/core/schemas/list.js';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { Avatar } from '../../components/Avatar.js';
 import { isolatePhrases, joinDetails } from '../../components/bidiText.js';
 import { Card } from '../../components/Card.js';
@@ -11,6 +10,7 @@ import { PagedList } from '../../components/PagedList.js';
 import { PillFilter } from '../../components/PillFilter.js';
 import { Screen } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
+import { View } from '../../components/View';
 import { usePagedQuery } from '../../hooks/usePagedQuery.js';
 
 // An action is named `<record>.<verb>`.

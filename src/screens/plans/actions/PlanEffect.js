@@ -1,8 +1,8 @@
 import { PLAN_STATUS_LABELS } from '@qistwar/core/labels.js';
 import { formatRupees } from '@qistwar/core/money.js';
 import { replayPlan } from '@qistwar/core/replay.js';
-import { View } from 'react-native';
 import { DetailRow } from '../../../components/DetailRow.js';
+import { View } from '../../../components/View';
 import { useToday } from '../../../hooks/useToday.js';
 
 /** Returns `plan` as it would be after an event of `kind` today. */

@@ -4,7 +4,6 @@ import { formatRupees } from '@qistwar/core/money.js';
 import { formatPhone } from '@qistwar/core/phone.js';
 import { getInstallmentTotal } from '@qistwar/core/schedule.js';
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
 import { Card } from '../../../components/Card.js';
 import { ListRow } from '../../../components/ListRow.js';
 import { Money } from '../../../components/Money.js';
@@ -16,6 +15,7 @@ import { CallButton } from '../../../components/recovery/CallButton.js';
 import { CustomerMessageButton } from '../../../components/recovery/CustomerMessageButton.js';
 import { StatusBadge } from '../../../components/StatusBadge.js';
 import { Text } from '../../../components/Text.js';
+import { View } from '../../../components/View';
 import { describeEvent } from './describeEvent.js';
 
 function StandingNotice({ plan }) {

@@ -2,10 +2,10 @@ import { formatDateTime } from '@qistwar/core/days.js';
 import { PLAN_EVENT_LABELS } from '@qistwar/core/labels.js';
 import { formatRupees } from '@qistwar/core/money.js';
 import sortBy from 'lodash/sortBy.js';
-import { View } from 'react-native';
 import { isolateText, joinDetails } from '../../../components/bidiText.js';
 import { Card } from '../../../components/Card.js';
 import { Text } from '../../../components/Text.js';
+import { View } from '../../../components/View';
 import { describeEvent } from './describeEvent.js';
 
 /** Returns `{ title, description, time, memberName }` for each change to a plan, newest first. */

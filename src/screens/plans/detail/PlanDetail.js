@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
 import { Button } from '../../../components/Button.js';
 import { Card } from '../../../components/Card.js';
 import { IconButton } from '../../../components/IconButton.js';
 import { QueryView } from '../../../components/QueryView.js';
 import { Screen } from '../../../components/Screen.js';
+import { View } from '../../../components/View';
 import { useIsWide } from '../../../hooks/useIsWide.js';
 import { usePermission } from '../../../hooks/usePermission.js';
 import { useQuery } from '../../../hooks/useQuery.js';

@@ -1,5 +1,5 @@
 import { Children } from 'react';
-import { View } from 'react-native';
+import { View } from '../../../components/View';
 
 /** Lays fields side by side where they fit, and stacks them on a phone. */
 export function FieldRow({ children }) {

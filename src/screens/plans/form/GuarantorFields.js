@@ -3,7 +3,6 @@ import pick from 'lodash/pick.js';
 import union from 'lodash/union.js';
 import without from 'lodash/without.js';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { Button } from '../../../components/Button.js';
 import { Card } from '../../../components/Card.js';
 import { GuarantorPicker } from '../../../components/customers/GuarantorPicker.js';
@@ -12,6 +11,7 @@ import { TextField } from '../../../components/form/TextField.js';
 import { useFormField } from '../../../components/form/useFormField.js';
 import { IconButton } from '../../../components/IconButton.js';
 import { Notice } from '../../../components/Notice.js';
+import { View } from '../../../components/View';
 import { BlacklistedGuarantorNotice } from './BlacklistedGuarantorNotice.js';
 
 const DISPLAYED_FIELDS = ['id', 'name', 'mobile', 'cnic', 'blacklisted', 'blacklistReason'];

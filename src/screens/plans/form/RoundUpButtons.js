@@ -1,9 +1,9 @@
 import { formatRupees } from '@qistwar/core/money.js';
 import { roundUpAmount } from '@qistwar/core/terms.js';
 import uniq from 'lodash/uniq.js';
-import { View } from 'react-native';
 import { Button } from '../../../components/Button.js';
 import { FieldFrame } from '../../../components/form/FieldFrame.js';
+import { View } from '../../../components/View';
 import { previewPricing } from './previewTerms.js';
 
 const ROUNDING_STEPS_RUPEES = [50, 100];

@@ -1,7 +1,7 @@
-import { View } from 'react-native';
 import { isolateText } from '../../../components/bidiText.js';
 import { Button } from '../../../components/Button.js';
 import { Notice } from '../../../components/Notice.js';
+import { View } from '../../../components/View';
 import { useQuery } from '../../../hooks/useQuery.js';
 import { removePlanDraft } from '../../../stores/planDraftStore.js';
 

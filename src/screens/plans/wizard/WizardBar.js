@@ -1,11 +1,11 @@
 import { formatRupees } from '@qistwar/core/money.js';
 import { useEffect } from 'react';
-import { View } from 'react-native';
 import { ActionBar } from '../../../components/ActionBar.js';
 import { DoubleTapGuard } from '../../../components/DoubleTapGuard.js';
 import { FormError } from '../../../components/form/FormError.js';
 import { Notice } from '../../../components/Notice.js';
 import { formatInstallmentTerms } from '../../../components/plans/formatInstallmentTerms.js';
+import { View } from '../../../components/View';
 import { useIsOnline } from '../../../hooks/useIsOnline.js';
 import { previewPricing } from '../form/previewTerms.js';
 import { canStartPlan } from './CustomerStep.js';

@@ -1,0 +1,19 @@
+import { twMerge } from 'tailwind-merge';
+
+/** A `button` with the layout of View. A Pressable would render again on each hover, focus and press. */
+export function Touchable({ onPress, className, ...buttonProps }) {
+  function handleClick(event) {
+    // As on Android, only the innermost Touchable is pressed.
+    event.stopPropagation();
+    onPress();
+  }
+
+  return (
+    <button
+      type="button"
+      onClick={handleClick}
+      className={twMerge('view active:opacity-70 disabled:pointer-events-none', className)}
+      {...buttonProps}
+    />
+  );
+}
