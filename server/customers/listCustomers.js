@@ -15,6 +15,12 @@ const SELECT_KHATA_HOLDERS = prepareStatement(`
 const SELECT_BLACKLIST_ENTRY = `
   SELECT reason FROM blacklist_entries WHERE business_id = $1 AND customer_id = c.id`;
 
+// An entry holds its customer's current name, so an index gives the entries in the list's order.
+const BLACKLISTED_CUSTOMERS = `(
+  SELECT b.business_id, b.customer_id AS id, lower(b.name) COLLATE "C" AS sort_name, c.search_text
+  FROM blacklist_entries b,
+    LATERAL (SELECT search_text FROM customers WHERE business_id = $1 AND id = b.customer_id LIMIT 1) c)`;
+
 async function findKhataHolderIds({ pool, businessId, query }) {
   if (!/\d/.test(normalizeIdentifier(query.q ?? ''))) return [];
   const rows = await queryRows(pool, SELECT_KHATA_HOLDERS, [
@@ -32,7 +38,6 @@ function buildFilterConditions(query, bind) {
       SELECT FROM accounts WHERE business_id = $1 AND customer_id = c.id
         AND risk_score BETWEEN ${bind(min)} AND ${bind(max)})`);
   }
-  if (query.blacklisted === true) conditions.push(`EXISTS (${SELECT_BLACKLIST_ENTRY})`);
   if (query.blacklisted === false) conditions.push(`NOT EXISTS (${SELECT_BLACKLIST_ENTRY})`);
   return conditions;
 }
@@ -41,6 +46,7 @@ export async function listCustomers(context) {
   return searchPeople(context, {
     table: 'customers',
     alias: 'c',
+    subset: context.query.blacklisted ? BLACKLISTED_CUSTOMERS : undefined,
     columns: `${CUSTOMER_COLUMNS}, ${selectFields('a', ['balance', 'arrears', 'nextDueDate', 'riskScore'])}`,
     // LIMIT 1 makes it a lookup by key. As a plain join, it reads the whole blacklist.
     joins: `JOIN accounts a ON a.business_id = $1 AND a.customer_id = c.id

@@ -1,29 +1,37 @@
 // The index reads a list of rows for each trigram of a pattern, and those that start a CNIC or a
 // phone number occur in most rows. The end of a term is enough to find its few candidates.
 const INDEXED_SUFFIX_LENGTH = 7;
+const TRIGRAM_TERM = /.{3}/su;
 // As listed by list_short_terms in the database.
 const SHORT_TERM = /^\D{1,2}$/u;
-const NUMBER_TERM = /^\d{4,}$/;
+// The conditions of the two partial trigram indexes.
+const TRIGRAM_NAME_RANGES = ["sort_name < 'g'", "sort_name >= 'g'"];
 
-/** Returns the condition that `term` occurs in `search_text` as plain text. */
-export function buildTermCondition(term, bind) {
+function buildLikeCondition(term, bind) {
   const suffix = [...term].slice(-INDEXED_SUFFIX_LENGTH).join('');
-  const condition = `search_text LIKE ${bind(`%${suffix.replace(/[\\%_]/g, '\\$&')}%`)}`;
-  // Unlike `> 0`, `<> 0` leaves the planner's estimate of the matches as it is.
-  return suffix === term ? condition : `${condition} AND strpos(search_text, ${bind(term)}) <> 0`;
+  return `search_text LIKE ${bind(`%${suffix.replace(/[\\%_]/g, '\\$&')}%`)}`;
 }
 
 /**
- * For terms whose matches the planner misjudges, returns an indexed condition that every match
- * meets. Returns null for any other terms.
+ * Returns the condition that `term` occurs in `search_text` as plain text. The planner misjudges
+ * LIKE for a longer term and sorts every match. With `<> 0`, it reads a page in index order.
  */
-export function buildCandidateCondition(terms, bind) {
-  if (terms.length === 0) return null;
-  if (terms.every((term) => SHORT_TERM.test(term))) {
-    // In a database with the SQL_ASCII encoding, an indexed term has two bytes, not two letters.
-    const indexedTerms = terms.map((term) => `left(${bind(term)}, 2)`);
-    return `list_short_terms(search_text) COLLATE "C" @> ARRAY[${indexedTerms}]`;
+export function buildTermCondition(term, bind) {
+  if (!TRIGRAM_TERM.test(term)) return buildLikeCondition(term, bind);
+  return `strpos(search_text, ${bind(term)}) <> 0`;
+}
+
+/**
+ * Returns a condition for each search index that holds `terms`, earlier `sort_name` first.
+ * Every match meets exactly one of them, unless no index holds such terms.
+ */
+export function listIndexConditions(terms, bind) {
+  if (terms.some((term) => TRIGRAM_TERM.test(term))) {
+    const conditions = terms.map((term) => buildLikeCondition(term, bind));
+    return TRIGRAM_NAME_RANGES.map((range) => [range, ...conditions].join(' AND '));
   }
-  const numberTerm = terms.find((term) => NUMBER_TERM.test(term));
-  return numberTerm ? buildTermCondition(numberTerm, bind) : null;
+  if (terms.length === 0 || !terms.every((term) => SHORT_TERM.test(term))) return [];
+  // In a database with the SQL_ASCII encoding, an indexed term has two bytes, not two letters.
+  const indexedTerms = terms.map((term) => `left(${bind(term)}, 2)`);
+  return [`list_short_terms(search_text) COLLATE "C" @> ARRAY[${indexedTerms}]`];
 }

@@ -79,3 +79,49 @@ describe('the blacklist', () => {
     assert.equal((await otherShop.addCustomer({ cnic })).blacklisted, false);
   });
 });
+
+describe("the customer list's blacklist filter", () => {
+  async function createShopWithBlacklist(names) {
+    const ownShop = await createShop(server);
+    const ids = [];
+    for (const name of names) {
+      const { id } = await ownShop.addCustomer({ name });
+      await ownShop.owner.post('/blacklist', { customerId: id, reason: 'Left town' });
+      ids.push(id);
+    }
+    return { ...ownShop, ids };
+  }
+
+  async function listNames(client, query = '') {
+    const { items } = await client.get(`/customers?blacklisted=true&${query}`);
+    return items.map(({ name }) => name);
+  }
+
+  test('pages by name, whatever its case', async () => {
+    const { owner } = await createShopWithBlacklist(['Zahid', 'asif', 'Bilal']);
+    const { nextCursor } = await owner.get('/customers?blacklisted=true&limit=1');
+    assert.deepEqual(await listNames(owner, `cursor=${nextCursor}`), ['Bilal', 'Zahid']);
+  });
+
+  test('orders a renamed customer by the new name', async () => {
+    const { owner, ids } = await createShopWithBlacklist(['Asif', 'Bilal']);
+    await owner.patch(`/customers/${ids[0]}`, { name: 'Zahid' });
+    assert.deepEqual(await listNames(owner), ['Bilal', 'Zahid']);
+  });
+
+  test('fills a page past the entry of a deleted customer', async () => {
+    const { owner, ids } = await createShopWithBlacklist(['Asif', 'Bilal']);
+    await owner.delete(`/customers/${ids[0]}`);
+    assert.deepEqual(await listNames(owner, 'limit=1'), ['Bilal']);
+  });
+
+  test('applies to a search', async () => {
+    const { owner, addCustomer } = await createShopWithBlacklist([
+      'Asif Rana',
+      'Bilal',
+      'Zia Rana',
+    ]);
+    await addCustomer({ name: 'Kashif Rana' });
+    assert.deepEqual(await listNames(owner, 'q=rana'), ['Asif Rana', 'Zia Rana']);
+  });
+});

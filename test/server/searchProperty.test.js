@@ -4,14 +4,16 @@ import { unpackAccount } from '@qistwar/core/book/accountFormat.js';
 import { listBookCustomers } from '@qistwar/core/book/customerList.js';
 import fc from 'fast-check';
 import { createParameters, queryRow } from '../../server/database/query.js';
-import { buildCandidateCondition } from '../../server/people/searchConditions.js';
-import { MAX_SORTED_CANDIDATES } from '../../server/people/searchPeople.js';
+import { MAX_SORTED_CANDIDATES } from '../../server/people/buildPageSelect.js';
+import { listIndexConditions } from '../../server/people/searchConditions.js';
 import { buildLargeRegisterCsv, importRegister } from '../support/registers.js';
 import { createTestDatabase } from '../support/testDatabase.js';
 import { startTestServer } from '../support/testServer.js';
 import { createShop } from '../support/testShop.js';
 
 const PAGE_SIZE = 3;
+// The second trigram index starts at the name "g".
+const NAMES_IN_BOTH_INDEXES = ['Asif Dogar', 'Fozia Dogar', 'G', 'Ghulam Dogar', 'Yasir Dogar'];
 
 const server = await startTestServer();
 after(server.stop);
@@ -29,6 +31,9 @@ before(async () => {
   await shop.addCustomer({ name: 'Zubair Qazi', cnic: '6110100000011' });
   await shop.addCustomer({ name: 'Qasim "Jr" 100%', cnic: '6110100000021' });
   await shop.addCustomer({ name: 'سعدیہ بی بی', cnic: '6110100000032' });
+  for (const [index, name] of NAMES_IN_BOTH_INDEXES.entries()) {
+    await shop.addCustomer({ name, cnic: `717170000000${index}` });
+  }
   for (const account of await downloadAccounts()) book.accounts.set(account.customer.id, account);
 });
 
@@ -52,16 +57,38 @@ for (const [description, q, expectedNames] of [
   ['letters on both sides of a space', 'rq', []],
   ['a quotation mark', '"j', ['Qasim "Jr" 100%']],
   ['a rare number', '0000777', ['Customer 777']],
+  ['a number in both trigram indexes', '71717', NAMES_IN_BOTH_INDEXES],
+  [
+    'letters that start one name and occur in others',
+    'asi',
+    ['Asif Dogar', 'Qasim "Jr" 100%', 'Yasir Dogar'],
+  ],
 ]) {
   test(`a search for ${description} finds exactly its matches`, async () => {
     assert.deepEqual(listNames(await searchTwoPages(q)), expectedNames);
   });
 }
 
-for (const q of ['us', '3520']) {
+for (const q of ['us', 'tomer', '3520']) {
   test(`"${q}", with more candidates than are sorted, gives the offline book's order`, () =>
     assertSameAsBook(q));
 }
+
+test('pages continue from the first trigram index into the second', async () => {
+  const names = ['Adil', 'Babar', 'Danish', 'Ehsan', 'Faraz', 'Haris'].map(
+    (name) => `${name} Gill`,
+  );
+  const otherShop = await createShop(server);
+  for (const name of names) await otherShop.addCustomer({ name });
+
+  const pages = [await otherShop.owner.get('/customers?q=gill&limit=1')];
+  while (pages.at(-1).nextCursor) {
+    const cursor = pages.at(-1).nextCursor;
+    pages.push(await otherShop.owner.get(`/customers?q=gill&limit=1&cursor=${cursor}`));
+  }
+
+  assert.deepEqual(listNames(pages.flatMap(({ items }) => items)), names);
+});
 
 test('any part of a search text gives the same customers as the offline book', async () => {
   const searchTexts = [...book.accounts.values()].map(({ searchText }) => searchText).sort();
@@ -78,7 +105,7 @@ test('two Urdu letters match in a database with the SQL_ASCII encoding', async (
   const { pool, drop } = await createTestDatabase({ encoding: 'SQL_ASCII' });
   t.after(drop);
   const { values, bind } = createParameters('سعدیہ بی بی');
-  const condition = buildCandidateCondition(['دی'], bind);
+  const [condition] = listIndexConditions(['دی'], bind);
 
   const statement = `SELECT ${condition} AS is_candidate FROM (VALUES ($1)) person (search_text)`;
 
