@@ -1,5 +1,6 @@
-import { promisify } from 'node:util';
+import { callbackify, promisify } from 'node:util';
 import { createFieldError } from '@qistwar/core/errors.js';
+import sumBy from 'lodash/sumBy.js';
 import multer from 'multer';
 import { HttpError } from '../http/errors.js';
 
@@ -7,9 +8,18 @@ export const MEGABYTE = 1024 * 1024;
 const MAX_TEXT_FIELDS = 10;
 const MAX_TEXT_FIELD_BYTES = 100 * 1024;
 
+// A storage engine. multer's own joins the chunks and keeps them too, so it holds a file twice.
+const chunkStorage = {
+  _handleFile: callbackify(async (_request, file) => {
+    const chunks = await file.stream.toArray();
+    return { chunks, size: sumBy(chunks, 'length') };
+  }),
+  _removeFile: (_request, _file, callback) => callback(null),
+};
+
 /**
  * Returns a route's `upload` function. It leaves the multipart part named `file` in `request.file`
- * (`{ buffer, originalname }`) and the text parts in `request.body`.
+ * (`{ chunks, size, originalname }`) and the text parts in `request.body`.
  */
 export function createUploadReader({ maxFileBytes }) {
   const limits = {
@@ -18,7 +28,8 @@ export function createUploadReader({ maxFileBytes }) {
     fields: MAX_TEXT_FIELDS,
     fieldSize: MAX_TEXT_FIELD_BYTES,
   };
-  const readMultipartBody = promisify(multer({ limits, defParamCharset: 'utf8' }).single('file'));
+  const upload = multer({ storage: chunkStorage, limits, defParamCharset: 'utf8' });
+  const readMultipartBody = promisify(upload.single('file'));
 
   return async (request, response) => {
     try {

@@ -9,7 +9,7 @@ import { sanitizeUpload } from './sanitizeUpload.js';
 const MAX_UPLOAD_BYTES = 10 * MEGABYTE;
 
 async function uploadFile(context) {
-  const file = await sanitizeUpload(context.request.file.buffer);
+  const file = await sanitizeUpload(Buffer.concat(context.request.file.chunks));
   return { url: buildFileUrl(await saveFile(context.pool, context, file)) };
 }
 

@@ -54,7 +54,7 @@ function createExitError(exitCode, signal) {
   return new Error(`Register process exited without a reply: code ${exitCode}, signal ${signal}`);
 }
 
-function requestReply(child, { fileBytes, ...task }, readTimeoutMs) {
+function requestReply(child, task, fileChunks, readTimeoutMs) {
   const readTimer = setTimeout(killProcess, readTimeoutMs, child);
   const taskTimer = setTimeout(killProcess, TASK_TIMEOUT_MS, child);
   return new Promise((resolve, reject) => {
@@ -65,9 +65,9 @@ function requestReply(child, { fileBytes, ...task }, readTimeoutMs) {
     });
     child.on('exit', (exitCode, signal) => reject(createExitError(exitCode, signal)));
     child.on('error', reject);
-    child.send({ fileByteCount: fileBytes.length, ...task }, ignoreWriteError);
+    child.send(task, ignoreWriteError);
     // In a message, the file would be copied twice in each process.
-    child.stdin.write(fileBytes);
+    for (const chunk of fileChunks) child.stdin.write(chunk);
   }).finally(() => {
     clearTimeout(readTimer);
     clearTimeout(taskTimer);
@@ -76,12 +76,12 @@ function requestReply(child, { fileBytes, ...task }, readTimeoutMs) {
 }
 
 /**
- * Sends `task` to a registerProcess and returns its reply. The process is killed if it has not read
- * the file within `readTimeoutMs`. Without `reusesProcess` it ends after the task, to free its heap.
+ * Sends `task` and its file to a registerProcess and returns the reply. The process is killed if it has
+ * not read the file within `readTimeoutMs`. Without `reusesProcess` it ends after the task.
  */
-export async function runInProcess(task, { readTimeoutMs, reusesProcess }) {
+export async function runInProcess(task, fileChunks, { readTimeoutMs, reusesProcess }) {
   const child = acquireProcess();
-  const reply = await requestReply(child, task, readTimeoutMs);
+  const reply = await requestReply(child, task, fileChunks, readTimeoutMs);
   if (reusesProcess && child.connected && !child.killed && !idleProcess) cacheIdleProcess(child);
   else killProcess(child);
   return reply;

@@ -37,13 +37,12 @@ function cleanFileName(fileName) {
  */
 export async function runRegisterTask(taskName, context) {
   const { pool, changeFeed, businessId, member, now, today, body } = context;
-  const { buffer, originalname } = context.request.file;
-  const { enqueue, ...processOptions } =
-    buffer.length <= MAX_SMALL_FILE_BYTES ? SMALL_FILES : LARGE_FILES;
+  const { chunks, size, originalname } = context.request.file;
+  const { enqueue, ...processOptions } = size <= MAX_SMALL_FILE_BYTES ? SMALL_FILES : LARGE_FILES;
   const task = {
     taskName,
     databaseUrl: pool.options.connectionString,
-    fileBytes: buffer,
+    fileByteCount: size,
     context: {
       businessId,
       member,
@@ -55,7 +54,7 @@ export async function runRegisterTask(taskName, context) {
     },
   };
   const { result, refusal, fault, isPublished } = await enqueue(businessId, () =>
-    runInProcess(task, processOptions),
+    runInProcess(task, chunks, processOptions),
   );
   if (isPublished) changeFeed.publish(businessId);
   if (fault) throw fault;
