@@ -19,6 +19,9 @@ const STORED_ACCOUNT_FIELDS = [
   'lastPaidOn',
 ];
 
+/** The next due date of `accounts a`, as in the index accounts_by_due_date. */
+export const INDEXED_DUE_DATE = "coalesce(a.next_due_date, '2199-12-31')";
+
 const BLACKLIST_COLUMNS = 'b.reason IS NOT NULL AS blacklisted, b.reason AS "blacklistReason"';
 
 /** A customer's columns, for a query on `customers c` that left-joins `blacklist_entries b`. */

@@ -1,3 +1,4 @@
+import { NIL as NIL_UUID } from 'uuid';
 import { queryRow, queryRows } from '../database/query.js';
 
 const MAX_AREAS = 500;
@@ -25,18 +26,22 @@ const SELECT_MEMBERS = `
   ORDER BY m.name, m.id`;
 
 const SELECT_AREA_TOTALS = `
-  WITH groups AS (
-    SELECT area_key, assigned_member_id, min(area COLLATE "C") AS name, count(*) AS customer_count
-    FROM customers WHERE business_id = $1 AND area_key IS NOT NULL
-    GROUP BY area_key, assigned_member_id
+  WITH spellings AS (
+    SELECT area COLLATE "C", get_area_key(area) COLLATE "C" AS area_key,
+           nullif(member_id, '${NIL_UUID}') AS assigned_member_id, sum(count) AS count
+    FROM area_totals WHERE business_id = $1 AND area <> ''
+    GROUP BY area_totals.area, member_id HAVING sum(count) > 0
+  ), groups AS (
+    SELECT area_key, assigned_member_id, min(area) AS name, sum(count) AS customer_count
+    FROM spellings GROUP BY area_key, assigned_member_id
   )
   SELECT area_key AS id, min(name) AS name, sum(customer_count) AS customer_count,
          json_agg(json_build_object('memberId', assigned_member_id, 'customerCount', customer_count)
                   ORDER BY customer_count DESC, assigned_member_id) AS assignments
   FROM groups GROUP BY area_key ORDER BY area_key LIMIT ${MAX_AREAS}`;
 
-const COUNT_CUSTOMERS_WITHOUT_AREA =
-  'SELECT count(*) FROM customers WHERE business_id = $1 AND area_key IS NULL';
+const COUNT_CUSTOMERS_WITHOUT_AREA = `
+  SELECT coalesce(sum(count), 0) AS count FROM area_totals WHERE business_id = $1 AND area = ''`;
 
 /** Returns the areas and members by which the recovery lists can be filtered. */
 export async function loadRoundFilters({ pool, businessId }) {

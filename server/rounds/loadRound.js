@@ -1,6 +1,7 @@
 import { addDays, getDayStart } from '@qistwar/core/days.js';
 import { buildRound, MAX_ROUND_ACCOUNTS } from '@qistwar/core/rounds/round.js';
 import uniq from 'lodash/uniq.js';
+import { INDEXED_DUE_DATE } from '../accounts/accountQuery.js';
 import { getCollectorId, SELECT_COLLECTED_AMOUNT } from '../dashboard/collections.js';
 import { createParameters, queryRow, queryRows } from '../database/query.js';
 import { readSnapshot } from '../database/runTransaction.js';
@@ -13,15 +14,16 @@ const RECENT_PROMISE_DAYS = 30;
 // Each returns a condition for the `customers c` who may be on the round. Core decides who is.
 const CANDIDATE_CONDITIONS = [
   (today, bind) => `c.id IN (
-    SELECT customer_id FROM accounts WHERE business_id = $1 AND next_due_date <= ${bind(today)})`,
+    SELECT customer_id FROM accounts a WHERE business_id = $1 AND ${INDEXED_DUE_DATE} <= ${bind(today)})`,
   (today, bind) => `c.id IN (
     SELECT customer_id FROM visits WHERE business_id = $1 AND promised_date
       BETWEEN ${bind(addDays(today, -RECENT_PROMISE_DAYS))} AND ${bind(today)})`,
-  (today, bind) => `c.id IN (
-    SELECT customer_id FROM visits
-    WHERE business_id = $1 AND visited_at >= ${bind(getDayStart(today))}
-    UNION ALL
-    SELECT customer_id FROM accounts WHERE business_id = $1 AND last_paid_on = ${bind(today)})`,
+  // With OR, the scan in area order stops at the limit. A UNION would look up everyone who has paid.
+  (today, bind) => `(
+    c.id IN (SELECT customer_id FROM visits
+             WHERE business_id = $1 AND visited_at >= ${bind(getDayStart(today))})
+    OR c.id IN (SELECT customer_id FROM accounts
+                WHERE business_id = $1 AND last_paid_on = ${bind(today)}))`,
 ];
 
 async function selectCandidateIds(db, { businessId, today, query }, buildCondition) {
@@ -30,7 +32,7 @@ async function selectCandidateIds(db, { businessId, today, query }, buildConditi
     db,
     `SELECT c.id FROM customers c
      WHERE ${buildCustomerCondition(query, bind)} AND ${buildCondition(today, bind)}
-     ORDER BY c.area_key LIMIT ${MAX_ROUND_ACCOUNTS + 1}`,
+     ORDER BY c.area_key, c.id LIMIT ${MAX_ROUND_ACCOUNTS + 1}`,
     values,
   );
   return rows.map((row) => row.id);

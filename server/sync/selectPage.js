@@ -1,3 +1,4 @@
+import { INDEXED_DUE_DATE } from '../accounts/accountQuery.js';
 import { prepareStatement, queryRows } from '../database/query.js';
 import { isCheckpointUsable, loadCheckpoint } from './logCheckpoints.js';
 
@@ -14,14 +15,11 @@ const SELECT_ENTRIES = prepareStatement(`
   SELECT position, action, customer_ids, rebuilds_book FROM activity
   WHERE business_id = $1 AND position > $2 ORDER BY position LIMIT ${MAX_ENTRIES_PER_PAGE}`);
 
-// As in the index accounts_by_due_date.
-const DUE_DATE = "coalesce(a.next_due_date, '2199-12-31')";
-
 const selectRankedAccounts = (rank, memberOperator) => `
-  SELECT ${rank} AS rank, ${DUE_DATE} AS due_date, c.id
+  SELECT ${rank} AS rank, ${INDEXED_DUE_DATE} AS due_date, c.id
   FROM accounts a JOIN customers c ON c.business_id = $1 AND c.id = a.customer_id
   WHERE a.business_id = $1 AND c.assigned_member_id ${memberOperator} $2
-    AND (${DUE_DATE}, a.customer_id) > ($3, $4)
+    AND (${INDEXED_DUE_DATE}, a.customer_id) > ($3, $4)
   ORDER BY due_date, a.customer_id LIMIT $5`;
 
 // The member's own accounts first, then the soonest due. A sort key that changes between two pages

@@ -1,3 +1,5 @@
+import { NIL as NIL_UUID } from 'uuid';
+
 /**
  * The tables of stored totals, to which each write appends deltas. A total is the sum of the rows
  * that share `business_id` and `keys`. `recount` selects the keys and sums of business $1 from its
@@ -37,6 +39,14 @@ export const TOTAL_TABLES = [
     recount: `
       SELECT member_id, entered_on, amount FROM cash_entries
       WHERE business_id = $1 AND method = 'cash' AND is_owed`,
+  },
+  {
+    table: 'area_totals',
+    keys: ['area', 'member_id'],
+    sums: ['count'],
+    recount: `
+      SELECT coalesce(area, ''), coalesce(assigned_member_id, '${NIL_UUID}'), 1 FROM customers
+      WHERE business_id = $1`,
   },
   {
     table: 'record_counts',

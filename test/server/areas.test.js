@@ -18,6 +18,7 @@ beforeEach(async () => {
 
 const assignArea = (area, memberId) => shop.owner.post('/areas/assign', { area, memberId });
 const readAssignee = async ({ id }) => (await shop.owner.get(`/customers/${id}`)).assignedMemberId;
+const listAreaNames = async () => (await shop.owner.get('/areas')).items.map(({ name }) => name);
 
 test('areas that differ only in case or spacing are one', async () => {
   for (const area of ['Model Town', ' model  town', 'MODELTOWN', 'Ichhra', null]) {
@@ -27,6 +28,37 @@ test('areas that differ only in case or spacing are one', async () => {
   const { items, withoutAreaCount } = await shop.owner.get('/areas');
   assert.deepEqual([items.map((area) => area.customerCount), withoutAreaCount], [[1, 3], 1]);
   assert.equal((await shop.owner.get('/round/filters')).areas.length, 2);
+});
+
+test("an area's counts follow its customers' members", async () => {
+  const { id } = await shop.addCustomer({ area: 'Ichhra' });
+  await shop.addCustomer({ area: 'ichhra' });
+  await shop.addCustomer({ area: 'Ichhra' });
+  await assignArea('Ichhra', agentId);
+
+  await shop.owner.post(`/customers/${id}/assign`, { memberId: null });
+
+  assert.deepEqual((await shop.owner.get('/areas')).items[0].assignments, [
+    { memberId: agentId, customerCount: 2 },
+    { memberId: null, customerCount: 1 },
+  ]);
+});
+
+test('an area leaves the list when its last customer moves', async () => {
+  const { id } = await shop.addCustomer({ area: 'Ichhra' });
+
+  await shop.owner.patch(`/customers/${id}`, { area: 'Mozang' });
+
+  assert.deepEqual(await listAreaNames(), ['Mozang']);
+});
+
+test("a deleted customer's spelling no longer names the area", async () => {
+  const { id } = await shop.addCustomer({ area: 'ICHHRA' });
+  await shop.addCustomer({ area: 'Ichhra' });
+
+  await shop.owner.delete(`/customers/${id}`);
+
+  assert.deepEqual(await listAreaNames(), ['Ichhra']);
 });
 
 test('assigning an area moves its customers and no others', async () => {

@@ -9,6 +9,7 @@ import { createShop } from '../support/testShop.js';
 const FIGURE_PATHS = [
   '/dashboard',
   '/customers/count',
+  '/areas',
   '/calendar?month=2027-02',
   '/reports?from=2026-07-01&to=2027-06-30',
 ];

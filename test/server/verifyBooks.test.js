@@ -148,6 +148,7 @@ describe('it notices', () => {
     ['cash_days amount', 'UPDATE cash_days SET day = day - 1'],
     ['due_totals outstanding', 'UPDATE due_totals SET outstanding = 0'],
     ['collection_totals markup', 'UPDATE collection_totals SET markup = 0'],
+    ['area_totals count', 'DELETE FROM area_totals'],
     ['record_counts count', 'DELETE FROM record_counts'],
   ];
 
