@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
+import { summarizeAccount } from '@qistwar/core/book/figures.js';
+import { getBusinessDay } from '@qistwar/core/days.js';
 import pick from 'lodash/pick.js';
 import sortBy from 'lodash/sortBy.js';
 import times from 'lodash/times.js';
@@ -10,6 +12,7 @@ import { runCleanups } from '../support/cleanups.js';
 import { hasBlockedSession } from '../support/hasBlockedSession.js';
 import { inspectPdf } from '../support/pdf.js';
 import { runVerifyBooks } from '../support/runVerifyBooks.js';
+import { signInDevice } from '../support/testDevice.js';
 import { createShop } from '../support/testShop.js';
 import { waitUntil } from '../support/waitUntil.js';
 import { startPaymentStream } from './deployment/paymentStream.js';
@@ -97,6 +100,23 @@ test('PostgreSQL is stopped in immediate mode', TEST_OPTIONS, (t) =>
     await assertDatabaseUnavailable().finally(deployment.cluster.start);
   }),
 );
+
+test('a device that synced just before a crash misses no payment', TEST_OPTIONS, async (t) => {
+  const device = await signInDevice(servers[0], shop.owner);
+  await assertRecovery(t, async (stream) => {
+    await device.pullChanges();
+    await interruptPayments(stream, deployment.cluster.stopImmediately);
+    await deployment.cluster.start();
+  });
+
+  await device.pullChanges();
+
+  const today = getBusinessDay(new Date());
+  for (const { id, customerId } of plans) {
+    const { balance } = summarizeAccount(device.getBook().accounts.get(customerId), today);
+    assert.equal(balance, (await shop.owner.get(`/plans/${id}`)).balance);
+  }
+});
 
 test('the network to PostgreSQL is cut', TEST_OPTIONS, (t) =>
   assertRecovery(t, async (stream) => {
