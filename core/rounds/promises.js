@@ -32,9 +32,8 @@ export function describePromise(promise, payments, today) {
   );
   const paidInTime = sumBy(counted, ({ date, amount }) => (date <= promisedDate ? amount : 0));
   const unkeptStatus = promisedDate < today ? 'broken' : 'open';
-  return {
-    ...promise,
+  return Object.assign({}, promise, {
     status: paidInTime >= promisedAmount ? 'kept' : unkeptStatus,
     remainingAmount: Math.max(0, promisedAmount - sumBy(counted, 'amount')),
-  };
+  });
 }

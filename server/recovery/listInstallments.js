@@ -1,6 +1,7 @@
+import { listOwedInstallments } from '@qistwar/core/book/figures.js';
 import { replayPlan } from '@qistwar/core/replay.js';
 import { buildInstallmentRow } from '@qistwar/core/rounds/installmentRows.js';
-import { describeInstallment, parseInstallmentId } from '@qistwar/core/schedule.js';
+import { parseInstallmentId } from '@qistwar/core/schedule.js';
 import sortBy from 'lodash/sortBy.js';
 import uniq from 'lodash/uniq.js';
 import { findPlan, loadAccount } from '../accounts/loadAccount.js';
@@ -35,7 +36,7 @@ async function selectUnpaidKeys(db, context) {
   }
   return queryRows(
     db,
-    `SELECT i.due_date, i.plan_id, i.seq, plan.customer_id
+    `SELECT i.due_date, i.plan_id, plan.customer_id
      FROM (${unpaidSelect}) i
      JOIN plans plan ON plan.id = i.plan_id
      WHERE ${conditions.join(' AND ')}
@@ -44,16 +45,28 @@ async function selectUnpaidKeys(db, context) {
   );
 }
 
-async function listUnpaidInstallments(db, context) {
+/** Adds `{ account, plan, installment }` to each key. One that is no longer owed has no installment. */
+async function loadUnpaidEntries(db, context) {
   const keys = await selectUnpaidKeys(db, context);
   const accounts = await loadRecoveryAccounts(db, context, uniq(keys.map((key) => key.customerId)));
   const accountsByCustomerId = new Map(accounts.map((account) => [account.customer.id, account]));
-  return buildPage(keys, context.query.limit, getSortKeys, ({ customerId, planId, seq }) => {
+  return keys.map(({ dueDate, planId, customerId }) => {
     const account = accountsByCustomerId.get(customerId);
-    const plan = findPlan(account, planId);
-    const installment = describeInstallment(plan, seq - 1, context.today);
-    return buildInstallmentRow({ account, plan, installment }, context.today);
+    const plan = account && findPlan(account, planId);
+    const installment = plan && listOwedInstallments(plan, context.today, dueDate, dueDate)[0];
+    return { dueDate, planId, account, plan, installment };
   });
+}
+
+async function listUnpaidInstallments(context) {
+  const { pool, query, today } = context;
+  // One statement reads all the figures of a row, so the slower snapshot is needed only if a write
+  // has paid, closed or moved a listed installment since its key was read.
+  let entries = await loadUnpaidEntries(pool, context);
+  if (entries.some(({ installment }) => !installment)) {
+    entries = await readSnapshot(pool, (db) => loadUnpaidEntries(db, context));
+  }
+  return buildPage(entries, query.limit, getSortKeys, (entry) => buildInstallmentRow(entry, today));
 }
 
 /** Returns every installment, paid ones too, of a `planId` or else of a `customerId`. */
@@ -85,8 +98,8 @@ async function listAccountInstallments(db, context) {
 
 export function listInstallments(context) {
   const { planId, customerId } = context.query;
-  const listRows = planId || customerId ? listAccountInstallments : listUnpaidInstallments;
-  return readSnapshot(context.pool, (db) => listRows(db, context));
+  if (!planId && !customerId) return listUnpaidInstallments(context);
+  return readSnapshot(context.pool, (db) => listAccountInstallments(db, context));
 }
 
 export async function getInstallment(context) {

@@ -1,8 +1,13 @@
 import { describeRecoveryAccount } from '@qistwar/core/rounds/installmentRows.js';
+import chunk from 'lodash/chunk.js';
 import { SCHEDULE_FIELDS } from '../accounts/accountFields.js';
 import { prepareStatement, queryRows } from '../database/query.js';
 import { selectArray, selectFields, selectObject } from '../database/rows.js';
 import { buildFollowUp, CUSTOMERS_WITH_ACCOUNTS, FOLLOW_UP_COLUMN } from './followUps.js';
+
+// A pool runs batches on separate connections at once. With more of them, Node is the bottleneck.
+const MAX_BATCH_COUNT = 2;
+export const MIN_BATCH_SIZE = 15;
 
 const OPEN_PLANS = `
   SELECT ${selectFields('p', ['id', 'productName', 'paidAmount', ...SCHEDULE_FIELDS])} FROM plans p
@@ -32,11 +37,18 @@ const SELECT_RECOVERY_ACCOUNTS = prepareStatement(`
 
 /** Returns the result of core's describeRecoveryAccount for each of these customers that exists. */
 export async function loadRecoveryAccounts(db, { businessId, today }, customerIds) {
-  const rows = await queryRows(db, SELECT_RECOVERY_ACCOUNTS, [businessId, customerIds, today]);
-  return rows.map((row) =>
-    describeRecoveryAccount(
-      { customer: row, followUp: buildFollowUp(row.followUp), ...row.debts },
-      today,
+  const batchSize = Math.max(MIN_BATCH_SIZE, Math.ceil(customerIds.length / MAX_BATCH_COUNT));
+  const batches = await Promise.all(
+    chunk(customerIds, batchSize).map((ids) =>
+      queryRows(db, SELECT_RECOVERY_ACCOUNTS, [businessId, ids, today]),
     ),
   );
+  return batches
+    .flat()
+    .map((row) =>
+      describeRecoveryAccount(
+        { customer: row, followUp: buildFollowUp(row.followUp), ...row.debts },
+        today,
+      ),
+    );
 }

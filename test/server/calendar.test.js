@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, beforeEach, test } from 'node:test';
+import times from 'lodash/times.js';
+import { MIN_BATCH_SIZE } from '../../server/recovery/loadRecoveryAccounts.js';
 import { assertRefusal } from '../support/assertRefusal.js';
 import { addAccount } from '../support/recoveryInputs.js';
 import { startTestServer } from '../support/testServer.js';
@@ -184,4 +186,15 @@ test('an invalid month, day or cursor is refused at its parameter', async () => 
   ]) {
     assertRefusal(await shop.owner.request('get', path), 422, code, fieldName);
   }
+});
+
+test('a page with more accounts than one batch lists them all', async () => {
+  const plans = await Promise.all(times(MIN_BATCH_SIZE + 1, () => addAccount(shop, '2027-01-10')));
+
+  const rows = await readRows('status=overdue');
+
+  assert.deepEqual(
+    rows.map(({ planId }) => planId),
+    plans.map(({ id }) => id).sort(),
+  );
 });
