@@ -4,12 +4,12 @@ import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 
-const START_SCRIPT = fileURLToPath(new URL('../../server/start.js', import.meta.url));
+const START_SCRIPT = fileURLToPath(new URL('../../server/start.sh', import.meta.url));
 
 /** Runs the production entry point with only `settings` and the PostgreSQL login in its environment. */
 export function spawnServer(settings) {
   const { PATH, PGUSER, PGPASSWORD } = process.env;
-  const child = spawn(process.execPath, [START_SCRIPT], {
+  const child = spawn(START_SCRIPT, {
     env: { PATH, PGUSER, PGPASSWORD, ...settings },
   });
   const outputLines = [];
