@@ -1,12 +1,12 @@
 import { Readable } from 'node:stream';
 import { promisify } from 'node:util';
-import ZipStream from 'zip-stream';
+import { BatchingZipStream } from './BatchingZipStream.js';
 
 // A ZIP's directory stays in memory until its end, so the number of entries in one is limited.
 const MAX_ENTRY_COUNT = 5000;
 
 function startZipStream(appendEntries) {
-  const zip = new ZipStream();
+  const zip = new BatchingZipStream();
   appendEntries(zip)
     .then(() => zip.finish())
     .catch((error) => zip.destroy(error));
