@@ -4,7 +4,7 @@ import { buildTermCondition, listIndexConditions } from './searchConditions.js';
 
 // Up to this many candidates are sorted. More are frequent enough to fill a page in name order.
 export const MAX_SORTED_CANDIDATES = 1000;
-// A term that the first index cannot fill a page with may start late in the alphabet.
+// Higher, because a term that is rare in the first index may be far down the name order.
 const MAX_SORTED_CANDIDATES_OF_BOTH_INDEXES = 5000;
 
 /**

@@ -5,6 +5,7 @@ import difference from 'lodash/difference.js';
 import intersection from 'lodash/intersection.js';
 import once from 'lodash/once.js';
 import zip from 'lodash/zip.js';
+import { NIL as NIL_UUID } from 'uuid';
 import { routeTable } from '../../server/routeTable.js';
 import { dumpBusiness } from '../support/businessRows.js';
 import { startTestServer } from '../support/testServer.js';
@@ -19,7 +20,8 @@ after(server.stop);
 
 const convertToText = (value) =>
   Buffer.isBuffer(value) ? value.toString() : JSON.stringify(value);
-const extractIds = (value) => convertToText(value).match(ID_PATTERN) ?? [];
+// In every business's area_totals, the nil UUID stands for no member.
+const extractIds = (value) => difference(convertToText(value).match(ID_PATTERN), [NIL_UUID]);
 const dumpShop = (shop) => dumpBusiness(server.pool, shop.business.id);
 
 function replaceIds([method, path, body], idPairs) {
