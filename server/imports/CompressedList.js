@@ -10,7 +10,7 @@ const compressPage = (lines) =>
 const decompressPage = (page) => inflateRawSync(Buffer.from(page, 'latin1')).toString().split('\n');
 
 /**
- * A list that keeps its records as compressed JSON, in about a tenth of the memory of objects.
+ * A list that keeps its records as compressed JSON, in a fraction of the memory of objects.
  * Every read returns a copy, so a changed record must be written back with `set`.
  */
 export class CompressedList {
