@@ -34,7 +34,7 @@ export async function startJobs(dependencies) {
   });
 
   for (const { name, cron, run } of jobTable) {
-    await boss.schedule(name, cron, null, { tz: 'Asia/Karachi' });
+    await boss.schedule(name, cron);
     await boss.send(name, null);
     await boss.work(name, { pollingIntervalSeconds: POLLING_INTERVAL_SECONDS }, async () => {
       try {
