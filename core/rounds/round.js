@@ -77,10 +77,10 @@ function buildRoundItem({ account, reason, isDone }, today) {
 }
 
 /**
- * Returns GET /round for the described accounts that match its filter. A member who may not see
- * others' collections gets `ownCollectedAmount`, their dashboard's figure, as the collected total.
+ * Returns GET /round for the described accounts that match its filter. Without `collectedAmount`,
+ * the collected total is what `accounts` paid today.
  */
-export function buildRound(accounts, today, ownCollectedAmount = null) {
+export function buildRound(accounts, today, collectedAmount = null) {
   const entries = rankAccounts(accounts, today);
   const items = entries.slice(0, MAX_ROUND_ACCOUNTS).map((entry) => buildRoundItem(entry, today));
   const [doneItems, remainingItems] = partition(items, 'isDone');
@@ -89,7 +89,7 @@ export function buildRound(accounts, today, ownCollectedAmount = null) {
     date: today,
     items,
     doneCount: doneItems.length,
-    collectedAmount: ownCollectedAmount ?? sumBy(payments, 'amount'),
+    collectedAmount: collectedAmount ?? sumBy(payments, 'amount'),
     remainingAmount: sumBy(remainingItems, 'amountToCollect'),
     isTruncated: entries.length > items.length,
   };

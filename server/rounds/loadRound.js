@@ -2,11 +2,11 @@ import { addDays, getDayStart } from '@qistwar/core/days.js';
 import { buildRound, MAX_ROUND_ACCOUNTS } from '@qistwar/core/rounds/round.js';
 import uniq from 'lodash/uniq.js';
 import { INDEXED_DUE_DATE } from '../accounts/accountQuery.js';
-import { getCollectorId, SELECT_COLLECTED_AMOUNT } from '../dashboard/collections.js';
-import { createParameters, queryRow, queryRows } from '../database/query.js';
+import { createParameters, queryRows } from '../database/query.js';
 import { readSnapshot } from '../database/runTransaction.js';
 import { loadRecoveryAccounts } from '../recovery/loadRecoveryAccounts.js';
 import { buildCustomerCondition } from '../recovery/recoveryFilter.js';
+import { loadCollectedAmount } from './loadCollectedAmount.js';
 
 // An older broken promise is still found, through the amount that its account has due.
 const RECENT_PROMISE_DAYS = 30;
@@ -38,19 +38,13 @@ async function selectCandidateIds(db, { businessId, today, query }, buildConditi
   return rows.map((row) => row.id);
 }
 
-async function loadOwnCollectedAmount(db, { businessId, member, today }) {
-  const collectorId = getCollectorId(member);
-  if (!collectorId) return null;
-  return (await queryRow(db, SELECT_COLLECTED_AMOUNT, [businessId, today, collectorId])).amount;
-}
-
 export function loadRound(context) {
   return readSnapshot(context.pool, async (db) => {
     const idLists = await Promise.all(
       CANDIDATE_CONDITIONS.map((buildCondition) => selectCandidateIds(db, context, buildCondition)),
     );
     const accounts = await loadRecoveryAccounts(db, context, uniq(idLists.flat()));
-    const round = buildRound(accounts, context.today, await loadOwnCollectedAmount(db, context));
+    const round = buildRound(accounts, context.today, await loadCollectedAmount(db, context));
     const hasMoreCandidates = idLists.some((ids) => ids.length > MAX_ROUND_ACCOUNTS);
     return { ...round, isTruncated: round.isTruncated || hasMoreCandidates };
   });
