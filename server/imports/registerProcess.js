@@ -5,24 +5,24 @@ import { registerTasks } from './registerTasks.js';
 // The entry point of the child process that runInProcess starts. It gets one task at a time.
 
 const inputChunks = process.stdin[Symbol.asyncIterator]();
+let unreadByteCount = 0;
 
-/** Reads exactly `byteCount` bytes and leaves standard input open for the next task's file. */
-async function readStandardInput(byteCount) {
-  const buffer = Buffer.alloc(byteCount);
-  for (let offset = 0; offset < byteCount;) {
+/** Reads the task's file from standard input. Only the caller holds the bytes, so they can be freed. */
+async function readFileBytes() {
+  const buffer = Buffer.alloc(unreadByteCount);
+  while (unreadByteCount > 0) {
     const { value: chunk } = await inputChunks.next();
-    offset += chunk.copy(buffer, offset);
+    unreadByteCount -= chunk.copy(buffer, buffer.length - unreadByteCount);
   }
   return buffer;
 }
 
 async function runTask({ taskName, databaseUrl, context, fileByteCount }) {
+  unreadByteCount = fileByteCount;
   const pool = createPool(databaseUrl);
   const reply = { isPublished: false };
   // The listeners live in the server, which publishes on this process's behalf.
   const changeFeed = { publish: () => Object.assign(reply, { isPublished: true }) };
-  // A function, so that the context does not keep the bytes in memory after they are parsed.
-  const readFileBytes = () => readStandardInput(fileByteCount);
   const onFileRead = () => process.send({ isFileRead: true });
   try {
     reply.result = await registerTasks[taskName]({
@@ -41,6 +41,8 @@ async function runTask({ taskName, databaseUrl, context, fileByteCount }) {
       reply.fault = error;
     }
   }
+  // The next task, which may be another business's, must not find this file's bytes.
+  await readFileBytes();
   await pool.end();
   process.send({ reply });
 }

@@ -224,3 +224,20 @@ test('gives up on a file that is not read within the read timeout', async () => 
   };
   await assert.rejects(runInProcess(task, [file], { readTimeoutMs: 1 }), { status: 413 });
 });
+
+test('a reused process discards the file of a task that failed before reading it', async () => {
+  const runTask = (taskName, text) =>
+    runInProcess(
+      {
+        taskName,
+        databaseUrl: server.databaseUrl,
+        fileByteCount: text.length,
+        context: { options: {} },
+      },
+      [Buffer.from(text)],
+      { readTimeoutMs: 60_000, reusesProcess: true },
+    );
+  await runTask('unknownTask', 'Name,Mobile');
+  const { refusal } = await runTask('previewRegister', '\n\n');
+  assert.equal(refusal.code, 'empty_file');
+});
