@@ -4,8 +4,8 @@ import { buildTermCondition, listIndexConditions } from './searchConditions.js';
 
 // Up to this many candidates are sorted. More are frequent enough to fill a page in name order.
 export const MAX_SORTED_CANDIDATES = 1000;
-// Higher, because a term that is rare in the first index may be far down the name order.
-const MAX_SORTED_CANDIDATES_OF_BOTH_INDEXES = 5000;
+// Higher, because a term that is rare in the first range of names may be far down a later one.
+const MAX_SORTED_CANDIDATES_OF_LATER_RANGE = 5000;
 
 /**
  * Returns `{ rank, conditions }` for each rank from the cursor on. A person has the first rank that
@@ -35,36 +35,20 @@ function listRanks({ q, cursor }, firstIds, bind) {
   });
 }
 
-const hasAtMost = (source, maxCount) => `(SELECT count(*) <= ${maxCount} FROM ${source})`;
-
 /**
- * Returns the WITH `queries` that define `candidates`, and the condition `areFew`, without which
- * they are incomplete. The second index is read only if the first cannot fill the page.
+ * Returns the WITH query `name` for the rows that one search index finds, and the condition
+ * `areFew`, without which they are incomplete.
  */
-function buildCandidates({ table, alias, limit }, indexConditions, matchConditions) {
-  const [first, second] = indexConditions.map(
-    (condition) => `
-      SELECT business_id, sort_name, id, search_text FROM ${table} ${alias}
-      WHERE business_id = $1 AND ${condition}`,
-  );
-  const firstQuery = `(${first} LIMIT ${MAX_SORTED_CANDIDATES + 1})`;
-  if (!second) {
-    return {
-      queries: `candidates AS ${firstQuery}`,
-      areFew: hasAtMost('candidates', MAX_SORTED_CANDIDATES),
-    };
-  }
+function buildCandidates(table, { nameRange, condition }, index) {
+  const name = `candidates_${index}`;
+  const maxCount = index === 0 ? MAX_SORTED_CANDIDATES : MAX_SORTED_CANDIDATES_OF_LATER_RANGE;
   return {
-    queries: `
-      first_candidates AS ${firstQuery},
-      candidates AS (
-        SELECT * FROM first_candidates
-        UNION ALL
-        ${second} AND NOT EXISTS (
-          SELECT FROM first_candidates ${alias} WHERE ${matchConditions.join(' AND ')} OFFSET ${limit} - 1)
-        LIMIT ${MAX_SORTED_CANDIDATES_OF_BOTH_INDEXES + 1})`,
-    areFew: `(${hasAtMost('first_candidates', MAX_SORTED_CANDIDATES)}
-              AND ${hasAtMost('candidates', MAX_SORTED_CANDIDATES_OF_BOTH_INDEXES)})`,
+    name,
+    nameRange,
+    definition: `${name} AS (
+      SELECT business_id, sort_name, id, search_text FROM ${table}
+      WHERE business_id = $1 AND ${nameRange} AND ${condition} LIMIT ${maxCount + 1})`,
+    areFew: `(SELECT count(*) <= ${maxCount} FROM ${name})`,
   };
 }
 
@@ -90,16 +74,17 @@ export function buildPageSelect(query, search, bind) {
   const ranks = listRanks(query, firstIds, bind);
   const lastRank = ranks.pop();
   const earlierSelects = ranks.map((rank) => buildRankSelect(rank));
-  const buildUnion = (...lastSelects) =>
+  const buildUnion = (lastSelects) =>
     `SELECT * FROM (${[...earlierSelects, ...lastSelects].join(' UNION ALL ')}) ranked LIMIT ${limit}`;
   const indexConditions = search.subset ? [] : listIndexConditions(terms, bind);
-  if (indexConditions.length === 0) return buildUnion(buildRankSelect(lastRank));
-  const matchConditions = [...filters, ...lastRank.conditions];
-  const candidates = buildCandidates({ table, alias, limit }, indexConditions, matchConditions);
-  return `
-    WITH ${candidates.queries}
-    ${buildUnion(
-      buildRankSelect(lastRank, 'candidates', candidates.areFew),
-      buildRankSelect(lastRank, table, `NOT ${candidates.areFew}`),
-    )}`;
+  if (indexConditions.length === 0) return buildUnion([buildRankSelect(lastRank)]);
+
+  const candidateSets = indexConditions.map((condition, index) =>
+    buildCandidates(table, condition, index),
+  );
+  const rangeSelects = candidateSets.flatMap(({ name, nameRange, areFew }) => [
+    buildRankSelect(lastRank, name, areFew),
+    buildRankSelect(lastRank, table, `${nameRange} AND NOT ${areFew}`),
+  ]);
+  return `WITH ${candidateSets.map(({ definition }) => definition)} ${buildUnion(rangeSelects)}`;
 }

@@ -4,8 +4,12 @@ const INDEXED_SUFFIX_LENGTH = 7;
 const TRIGRAM_TERM = /.{3}/su;
 // As listed by list_short_terms in the database.
 const SHORT_TERM = /^\D{1,2}$/u;
-// The conditions of the two partial trigram indexes.
-const TRIGRAM_NAME_RANGES = ["sort_name < 'g'", "sort_name >= 'g'"];
+// The conditions of the partial trigram indexes.
+const TRIGRAM_NAME_RANGES = [
+  "sort_name < 'g'",
+  "sort_name >= 'g' AND sort_name < 'm'",
+  "sort_name >= 'm'",
+];
 
 function buildLikeCondition(term, bind) {
   const suffix = [...term].slice(-INDEXED_SUFFIX_LENGTH).join('');
@@ -22,16 +26,17 @@ export function buildTermCondition(term, bind) {
 }
 
 /**
- * Returns a condition for each search index that holds `terms`, earlier `sort_name` first.
- * Every match meets exactly one of them, unless no index holds such terms.
+ * Returns the SQL conditions `{ nameRange, condition }` for each search index that holds `terms`,
+ * in name order. Every match meets exactly one pair, unless no index holds such terms.
  */
 export function listIndexConditions(terms, bind) {
   if (terms.some((term) => TRIGRAM_TERM.test(term))) {
-    const conditions = terms.map((term) => buildLikeCondition(term, bind));
-    return TRIGRAM_NAME_RANGES.map((range) => [range, ...conditions].join(' AND '));
+    const condition = terms.map((term) => buildLikeCondition(term, bind)).join(' AND ');
+    return TRIGRAM_NAME_RANGES.map((nameRange) => ({ nameRange, condition }));
   }
   if (terms.length === 0 || !terms.every((term) => SHORT_TERM.test(term))) return [];
   // In a database with the SQL_ASCII encoding, an indexed term has two bytes, not two letters.
   const indexedTerms = terms.map((term) => `left(${bind(term)}, 2)`);
-  return [`list_short_terms(search_text) COLLATE "C" @> ARRAY[${indexedTerms}]`];
+  const condition = `list_short_terms(search_text) COLLATE "C" @> ARRAY[${indexedTerms}]`;
+  return [{ nameRange: 'true', condition }];
 }

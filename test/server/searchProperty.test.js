@@ -12,8 +12,8 @@ import { startTestServer } from '../support/testServer.js';
 import { createShop } from '../support/testShop.js';
 
 const PAGE_SIZE = 3;
-// The second trigram index starts at the name "g".
-const NAMES_IN_BOTH_INDEXES = ['Asif Dogar', 'Fozia Dogar', 'G', 'Ghulam Dogar', 'Yasir Dogar'];
+// The later trigram indexes start at the names "g" and "m".
+const NAMES_IN_EACH_INDEX = ['Asif Dogar', 'Fozia Dogar', 'G', 'Latif Dogar', 'M', 'Yasir Dogar'];
 
 const server = await startTestServer();
 after(server.stop);
@@ -31,7 +31,7 @@ before(async () => {
   await shop.addCustomer({ name: 'Zubair Qazi', cnic: '6110100000011' });
   await shop.addCustomer({ name: 'Qasim "Jr" 100%', cnic: '6110100000021' });
   await shop.addCustomer({ name: 'سعدیہ بی بی', cnic: '6110100000032' });
-  for (const [index, name] of NAMES_IN_BOTH_INDEXES.entries()) {
+  for (const [index, name] of NAMES_IN_EACH_INDEX.entries()) {
     await shop.addCustomer({ name, cnic: `717170000000${index}` });
   }
   for (const account of await downloadAccounts()) book.accounts.set(account.customer.id, account);
@@ -57,7 +57,7 @@ for (const [description, q, expectedNames] of [
   ['letters on both sides of a space', 'rq', []],
   ['a quotation mark', '"j', ['Qasim "Jr" 100%']],
   ['a rare number', '0000777', ['Customer 777']],
-  ['a number in both trigram indexes', '71717', NAMES_IN_BOTH_INDEXES],
+  ['a number in each trigram index', '71717', NAMES_IN_EACH_INDEX],
   [
     'letters that start one name and occur in others',
     'asi',
@@ -74,8 +74,8 @@ for (const q of ['us', 'tomer', '3520']) {
     assertSameAsBook(q));
 }
 
-test('pages continue from the first trigram index into the second', async () => {
-  const names = ['Adil', 'Babar', 'Danish', 'Ehsan', 'Faraz', 'Haris'].map(
+test('pages continue from each trigram index into the next', async () => {
+  const names = ['Adil', 'Babar', 'Danish', 'Haris', 'Kamran', 'Majid', 'سعدیہ'].map(
     (name) => `${name} Gill`,
   );
   const otherShop = await createShop(server);
@@ -88,6 +88,17 @@ test('pages continue from the first trigram index into the second', async () => 
   }
 
   assert.deepEqual(listNames(pages.flatMap(({ items }) => items)), names);
+});
+
+test('a range with more candidates than are sorted is followed by the next range', async () => {
+  const pages = [await shop.owner.get('/customers?q=0092&limit=100')];
+  while (pages.at(-1).nextCursor) {
+    const cursor = pages.at(-1).nextCursor;
+    pages.push(await shop.owner.get(`/customers?q=0092&limit=100&cursor=${cursor}`));
+  }
+
+  const expected = listBookCustomers(book, { limit: book.accounts.size }, server.clock.getToday());
+  assert.deepEqual(listNames(pages.flatMap(({ items }) => items)), listNames(expected.items));
 });
 
 test('any part of a search text gives the same customers as the offline book', async () => {
@@ -105,7 +116,7 @@ test('two Urdu letters match in a database with the SQL_ASCII encoding', async (
   const { pool, drop } = await createTestDatabase({ encoding: 'SQL_ASCII' });
   t.after(drop);
   const { values, bind } = createParameters('سعدیہ بی بی');
-  const [condition] = listIndexConditions(['دی'], bind);
+  const [{ condition }] = listIndexConditions(['دی'], bind);
 
   const statement = `SELECT ${condition} AS is_candidate FROM (VALUES ($1)) person (search_text)`;
 
