@@ -45,7 +45,14 @@ async function selectUnpaidKeys(db, context) {
   );
 }
 
-/** Adds `{ account, plan, installment }` to each key. One that is no longer owed has no installment. */
+/** Returns the installment that `plan` owes for `dueDate`. With `oldestOnly`, it must be the oldest. */
+function findListedInstallment(plan, dueDate, { query, today }) {
+  const firstDay = query.oldestOnly ? plan.firstDueDate : dueDate;
+  const [installment] = listOwedInstallments(plan, today, dueDate, firstDay);
+  return installment?.dueDate === dueDate ? installment : undefined;
+}
+
+/** Adds `{ account, plan, installment }` to each key. A key that is out of date has no installment. */
 async function loadUnpaidEntries(db, context) {
   const keys = await selectUnpaidKeys(db, context);
   const accounts = await loadRecoveryAccounts(db, context, uniq(keys.map((key) => key.customerId)));
@@ -53,7 +60,7 @@ async function loadUnpaidEntries(db, context) {
   return keys.map(({ dueDate, planId, customerId }) => {
     const account = accountsByCustomerId.get(customerId);
     const plan = account && findPlan(account, planId);
-    const installment = plan && listOwedInstallments(plan, context.today, dueDate, dueDate)[0];
+    const installment = plan && findListedInstallment(plan, dueDate, context);
     return { dueDate, planId, account, plan, installment };
   });
 }
@@ -61,7 +68,7 @@ async function loadUnpaidEntries(db, context) {
 async function listUnpaidInstallments(context) {
   const { pool, query, today } = context;
   // One statement reads all the figures of a row, so the slower snapshot is needed only if a write
-  // has paid, closed or moved a listed installment since its key was read.
+  // has taken an installment off the list since its key was read.
   let entries = await loadUnpaidEntries(pool, context);
   if (entries.some(({ installment }) => !installment)) {
     entries = await readSnapshot(pool, (db) => loadUnpaidEntries(db, context));

@@ -49,6 +49,14 @@ test('an installment that is paid during the read gives way to the next one', as
   assert.deepEqual(rows, [['2027-01-10', 10_000, 10_000]]);
 });
 
+test('a payment that is deleted during the read makes its installment the oldest again', async () => {
+  const payment = await shop.addPayment(plan, 10_000);
+  const rows = await listOverdueDuring(() =>
+    shop.owner.delete(`/payments/${payment.id}`, { reason: 'Wrong customer' }),
+  );
+  assert.deepEqual(rows, [['2026-12-10', 10_000, 20_000]]);
+});
+
 test('a plan that is paid off during the read is not listed', async () => {
   assert.deepEqual(await listOverdueDuring(() => shop.addPayment(plan, 60_000)), []);
 });
