@@ -97,17 +97,18 @@ function sumOutstanding(plan, count) {
 
 export function countPaidInstallments(plan) {
   if (sumOutstanding(plan, plan.months) === 0) return plan.months;
+  // The last installment may be larger than the others, so only a zero balance counts it as paid.
   return Math.min(plan.months - 1, Math.floor(plan.paidAmount / plan.installmentAmount));
 }
 
 /** The summary of a plan that is paid up or closed. */
-export const NOTHING_OWED = {
+export const NOTHING_OWED = Object.freeze({
   balance: 0,
   arrears: 0,
   amountDue: 0,
   nextDueDate: null,
   nextDueAmount: 0,
-};
+});
 
 /**
  * Totals an open plan from its terms and `paidAmount`. `arrears` is overdue, `amountDue` adds what

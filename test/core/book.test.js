@@ -31,11 +31,14 @@ const planStateArbitrary = fc
     months: fc.integer({ min: 1, max: 24 }),
     firstDueDate: fc.constantFrom('2027-01-31', '2027-02-10', '2027-02-28'),
     dueDay: fc.constantFrom(undefined, 1, 31),
+    // An imported plan's last installment may be larger than the others.
+    extraAmount: fc.constantFrom(0, 1, 250_000),
     paidPct: fc.integer({ min: 0, max: 100 }),
     today: dayArbitrary,
   })
-  .map(({ paidPct, today, ...terms }) => {
+  .map(({ extraAmount, paidPct, today, ...terms }) => {
     const plan = buildPlan(terms);
+    plan.totalPayable += extraAmount;
     const openingAmount = Math.round((getInstallmentTotal(plan) * paidPct) / 100);
     return { plan: replayPlan({ ...plan, openingAmount }, today), today };
   });
