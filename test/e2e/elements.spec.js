@@ -36,6 +36,17 @@ test('Space selects the focused option', async ({ page, shop }) => {
   await expect(option).toBeChecked();
 });
 
+test('a held Enter does not close the sheet that it opened', async ({ page, shop }) => {
+  await signIn(page, shop.owner, '/settings/team');
+  await getButton(page, 'Invite a member').focus();
+  await page.keyboard.down('Enter');
+  await expect(getButton(page, 'Close')).toBeFocused();
+
+  await page.keyboard.down('Enter');
+
+  await expect(page.getByRole('dialog')).toBeVisible();
+});
+
 test('the sign-in fields are in a form element, for password managers', async ({ page }) => {
   await page.goto('/');
 
