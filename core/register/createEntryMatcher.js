@@ -89,6 +89,16 @@ export function createEntryMatcher(members, { createId, createList }) {
     return person;
   }
 
+  /** Throws if a guarantor is ambiguous, or would be once the one before them is saved. */
+  function validateGuarantors(profiles, customerId) {
+    const unsavedPeople = [];
+    for (const profile of profiles) {
+      const person = { ...guarantorIndex.findPerson(profile, customerId, unsavedPeople) };
+      fillBlanks(person, profile);
+      unsavedPeople.push(person);
+    }
+  }
+
   function addSale(entry) {
     const { row, plan, warning } = entry;
     entry.customer.assignedMemberId = findAgentId(entry);
@@ -114,7 +124,7 @@ export function createEntryMatcher(members, { createId, createList }) {
       return;
     }
     // An ambiguous guarantor must throw before the row has changed any index.
-    for (const profile of entry.guarantors) guarantorIndex.findPerson(profile, customer?.id);
+    validateGuarantors(entry.guarantors, customer?.id);
     addSale(entry);
   }
 

@@ -20,6 +20,9 @@ const buildContactKey = (person, customerId) =>
 export function createPersonIndex(people) {
   const listIndexByCnic = new Map();
   const listIndexesByContact = new MultiMap();
+  // Reading a person from `people` is slow, so namesakes are ruled out by these two first.
+  const hasCnicByListIndex = [];
+  const storedIdsWithFilledCnic = new Set();
   let storedByCnic = new Map();
   let storedByContact = {};
 
@@ -34,20 +37,38 @@ export function createPersonIndex(people) {
     person.listIndex ??= people.length;
     const { listIndex, cnic } = person;
     people.set(listIndex, person);
+    hasCnicByListIndex[listIndex] = Boolean(cnic);
     if (cnic) listIndexByCnic.set(cnic, listIndex);
+    if (cnic && !person.isNew && !storedByCnic.has(cnic)) storedIdsWithFilledCnic.add(person.id);
     const key = buildContactKey(person, customerId);
     if (!listIndexesByContact.get(key).includes(listIndex))
       listIndexesByContact.add(key, listIndex);
   }
 
-  /** Returns the person whom `profile` describes, or undefined. Throws if several fit. */
-  function findPerson(profile, customerId) {
+  /** Lists the namesakes with the profile's phone and no other CNIC: all of them, or at least two. */
+  function listCandidates(profile, customerId, unsavedPeople) {
+    const key = buildContactKey(profile, customerId);
+    const canMatch = (hasCnic) => !profile.cnic || !hasCnic;
+    const unsaved = unsavedPeople.filter((person) => buildContactKey(person, customerId) === key);
+    const added = listIndexesByContact
+      .get(key)
+      .filter((listIndex) => canMatch(hasCnicByListIndex[listIndex]))
+      .slice(0, 2)
+      .map((listIndex) => people.get(listIndex));
+    const stored = storedByContact[key]?.filter(({ id }) =>
+      canMatch(storedIdsWithFilledCnic.has(id)),
+    );
+    return unionBy(unsaved, added, stored, 'id').filter(({ cnic }) => canMatch(Boolean(cnic)));
+  }
+
+  /**
+   * Returns the person whom `profile` describes, or undefined. Throws if several fit.
+   * `unsavedPeople` are matched by name and phone as if they had been saved.
+   */
+  function findPerson(profile, customerId, unsavedPeople = []) {
     if (listIndexByCnic.has(profile.cnic)) return people.get(listIndexByCnic.get(profile.cnic));
     if (storedByCnic.has(profile.cnic)) return storedByCnic.get(profile.cnic);
-    const key = buildContactKey(profile, customerId);
-    const addedNamesakes = listIndexesByContact.get(key).map((listIndex) => people.get(listIndex));
-    const namesakes = unionBy(addedNamesakes, storedByContact[key], 'id');
-    const candidates = namesakes.filter((person) => !profile.cnic || !person.cnic);
+    const candidates = listCandidates(profile, customerId, unsavedPeople);
     if (candidates.length <= 1) return candidates[0];
     const message = `More than one ${profile.name} has this mobile number. Add the CNIC to say which one this is.`;
     throw new RuleError('ambiguous_person', message);

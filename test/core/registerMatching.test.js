@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { createEntryMatcher } from '@qistwar/core/register/createEntryMatcher.js';
+import range from 'lodash/range.js';
 import { CompressedList } from '../../server/imports/CompressedList.js';
 import { buildRegisterCsv, readRegisterFile } from '../support/registers.js';
 
@@ -48,6 +49,28 @@ test('keeps apart namesakes with one mobile and different CNICs', async () => {
 test('reports a row without a CNIC that fits two people', async () => {
   const { problems } = await matchRows([{ CNIC }, { CNIC: OTHER_CNIC }, { Item: 'Fan' }]);
   assert.match(problems[0].message, /Add the CNIC/);
+});
+
+test('reads no namesake back from the list when their CNICs differ', async (t) => {
+  const getRecord = t.mock.method(CompressedList.prototype, 'get');
+  const { customers } = await matchRows(
+    range(10).map((digit) => ({ CNIC: `352020000101${digit}` })),
+  );
+  const readPeople = getRecord.mock.calls.map(({ result }) => result).filter(({ cnic }) => cnic);
+  // matchRows itself reads each customer once.
+  assert.deepEqual([customers.length, readPeople.length], [10, 10]);
+});
+
+test('keeps a namesake apart from a stored customer whose CNIC an earlier row filled', async () => {
+  const rows = [
+    { Item: 'Fan', CNIC },
+    { Item: 'Iron', CNIC: OTHER_CNIC },
+  ];
+  const { customers } = await matchRows(rows, {});
+  assert.deepEqual(
+    customers.map(({ id }) => id === 'stored'),
+    [true, false],
+  );
 });
 
 test('warns when one CNIC joins two names', async () => {
@@ -105,6 +128,17 @@ test('does not join guarantors of different customers by name alone', async () =
   ]);
   const [first, second, third] = sales.map(({ guarantorLinks }) => guarantorLinks[0].guarantorId);
   assert.deepEqual([first === second, first === third], [true, false]);
+});
+
+test('adds nobody from a row whose first guarantor makes its second ambiguous', async () => {
+  const guarantor = { Zamin: 'Ali', 'Zamin Mobile': '03000000202' };
+  const namesake = { 'Zamin 2': 'Ali', 'Zamin 2 Mobile': '03000000202' };
+  const { customers, guarantors, problems } = await matchRows([
+    { ...guarantor, 'Zamin CNIC': CNIC },
+    { Name: 'Asma', ...guarantor, 'Zamin CNIC': OTHER_CNIC, ...namesake },
+  ]);
+  assert.match(problems[0].message, /More than one Ali/);
+  assert.deepEqual([customers.length, guarantors.length], [1, 1]);
 });
 
 test('imports the customers of an unknown agent unassigned, with one warning', async () => {
