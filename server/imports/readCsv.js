@@ -12,6 +12,8 @@ const DELIMITER_SAMPLE_LENGTH = 20_000;
 const MAX_SAMPLE_COLUMNS = 100;
 // Enough for the delimiter sample, at up to three bytes for each UTF-16 code unit.
 const MIN_CHUNK_BYTES = 64 * 1024;
+// Papa parses an unfinished row again with each chunk, which takes quadratic time in a long one.
+const MAX_CHUNKS_PER_ROW = 32;
 const BYTE_ORDER_MARKS = /^\ufeff+/;
 // Excel obeys this first line and does not show it as a row.
 const SEPARATOR_HINT = /^"?sep=."?\n/i;
@@ -21,6 +23,12 @@ function validateEncoding(buffer) {
   const message =
     'This file is neither an .xlsx workbook nor UTF-8 text. In Excel, choose Save As, then “Excel Workbook” or “CSV UTF-8”.';
   throw new RuleError('not_utf8', message);
+}
+
+/** An unclosed quotation mark merges the rows after it, so none of them can be trusted. */
+function createQuoteError(rowNumber) {
+  const message = `Row ${rowNumber} has a quotation mark (") that is not closed properly. Remove it, or save the file as .xlsx.`;
+  return new RuleError('unclosed_quote', message);
 }
 
 /** Yields the text in chunks that end at a line feed, so that no character or CRLF is split. */
@@ -49,19 +57,26 @@ export async function readCsv(buffer) {
   const [firstChunk = ''] = decodeChunks(buffer);
   const { rows, addRow } = createRowCollector();
   let rowNumber = 0;
+  let rowChunkCount = 0;
+
+  function* readChunks() {
+    for (const chunk of decodeChunks(buffer)) {
+      rowChunkCount += 1;
+      if (rowChunkCount > MAX_CHUNKS_PER_ROW) throw createQuoteError(rowNumber + 1);
+      yield chunk;
+    }
+  }
+
   await new Promise((resolve, reject) => {
-    Papa.parse(Readable.from(decodeChunks(buffer)), {
+    Papa.parse(Readable.from(readChunks(), { highWaterMark: 1 }), {
       delimiter: findDelimiter(firstChunk),
       newline: '\n',
       // Fast mode splits a whole chunk into lines before the row limit can stop it.
       fastMode: false,
       step({ data, errors }) {
         rowNumber += 1;
-        if (errors.length > 0) {
-          // An unclosed quotation mark merges the rows after it, so none of them can be trusted.
-          const message = `Row ${rowNumber} has a quotation mark (") that is not closed properly. Remove it, or save the file as .xlsx.`;
-          throw new RuleError('unclosed_quote', message);
-        }
+        rowChunkCount = 0;
+        if (errors.length > 0) throw createQuoteError(rowNumber);
         addRow(data, rowNumber);
       },
       complete: resolve,

@@ -68,6 +68,17 @@ test('reads quoted line breaks and Urdu letters across the chunks of a long file
   );
 });
 
+test('refuses a quotation mark that stays open for megabytes', async () => {
+  const csv = `${buildRegisterCsv({})}\n7,"Akram\n${'8,Aslam\n'.repeat(400_000)}9,LED 43"`;
+  await assert.rejects(readRegisterFile(csv), { code: 'unclosed_quote', message: /^Row 3 / });
+});
+
+test('reads every row of a file of several megabytes', async () => {
+  const rows = range(300).map(() => ({ Name: 'Imran Yousaf'.padEnd(10_000) }));
+  const { entries } = await readRegisterFile(buildRegisterCsv(...rows));
+  assert.equal(entries.length, 300);
+});
+
 test('reports a row that an unquoted comma has shifted', async () => {
   const { problems } = await readRegisterFile(
     buildRegisterCsv({}, { Balance: '31000' }).replace('31000', '31,000'),
