@@ -1,4 +1,5 @@
 import { fork } from 'node:child_process';
+import { once } from 'node:events';
 import { createTooLargeError } from '@qistwar/core/register/limits.js';
 import { MINUTE_MS } from '../durations.js';
 import { HttpError } from '../http/errors.js';
@@ -20,17 +21,19 @@ const killProcess = (child) => child.kill('SIGKILL');
 // A failed write means that the child has terminated, which its exit event reports.
 const ignoreWriteError = () => {};
 
-function startProcess() {
+async function startProcess() {
   const child = fork(PROCESS_URL, {
     execArgv: HEAP_FLAGS,
     serialization: 'advanced',
     stdio: ['pipe', 'ignore', 'ignore', 'ipc'],
   });
+  // A process that could not start emits an error instead, and may have no stdin.
+  await once(child, 'spawn');
   child.stdin.on('error', ignoreWriteError);
   return child;
 }
 
-function acquireProcess() {
+async function acquireProcess() {
   const { child, timer } = idleProcess ?? {};
   idleProcess = null;
   clearTimeout(timer);
@@ -80,7 +83,7 @@ function requestReply(child, task, fileChunks, readTimeoutMs) {
  * not read the file within `readTimeoutMs`. Without `reusesProcess` it ends after the task.
  */
 export async function runInProcess(task, fileChunks, { readTimeoutMs, reusesProcess }) {
-  const child = acquireProcess();
+  const child = await acquireProcess();
   const reply = await requestReply(child, task, fileChunks, readTimeoutMs);
   if (reusesProcess && child.connected && !child.killed && !idleProcess) cacheIdleProcess(child);
   else killProcess(child);
