@@ -81,6 +81,11 @@ export function addMonths(day, monthCount, dayOfMonth = getDayOfMonth(day)) {
   return `${year}-${padTwoDigits(monthIndex + 1)}-${padTwoDigits(Math.min(dayOfMonth, lastDayOfMonth))}`;
 }
 
+export function compareDays(firstDay, secondDay) {
+  if (firstDay === secondDay) return 0;
+  return firstDay < secondDay ? -1 : 1;
+}
+
 /** Negative when `toDay` is before `fromDay`. */
 export function countDaysBetween(fromDay, toDay) {
   return (Date.parse(toDay) - Date.parse(fromDay)) / DAY_MS;

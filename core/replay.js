@@ -1,4 +1,5 @@
 import { allocatePayment } from './allocation.js';
+import { compareDays } from './days.js';
 import {
   describeInstallments,
   getInstallmentTotal,
@@ -55,7 +56,7 @@ function addBalances(plan) {
 /** Sets `allocations` on each payment and `paidOn` on each installment that a payment completed. */
 function allocateInDateOrder(payments, installments, openingAmount) {
   // The sort is stable, so payments of one date stay in entry order.
-  const sorted = [...payments].sort((a, b) => Date.parse(a.date) - Date.parse(b.date));
+  const sorted = [...payments].sort((a, b) => compareDays(a.date, b.date));
   let paidBefore = openingAmount;
   for (const payment of sorted) {
     payment.allocations = allocatePayment(installments, paidBefore, payment.amount);

@@ -1,3 +1,4 @@
+import times from 'lodash/times.js';
 import { addMonths, countDaysBetween, countMonthsBetween } from './days.js';
 
 /** The sum of a plan's installments. */
@@ -32,7 +33,7 @@ const countInstallments = (terms) => (getInstallmentTotal(terms) === 0 ? 0 : ter
 
 /** Returns `[{ seq, dueDate, amount }]`. */
 export function buildSchedule(terms) {
-  return Array.from({ length: countInstallments(terms) }, (_, index) =>
+  return times(countInstallments(terms), (index) =>
     buildInstallment(terms, index),
   );
 }
@@ -70,7 +71,7 @@ export function describeInstallment(plan, index, today) {
 }
 
 export function describeInstallments(plan, today) {
-  return Array.from({ length: countInstallments(plan) }, (_, index) =>
+  return times(countInstallments(plan), (index) =>
     describeInstallment(plan, index, today),
   );
 }
