@@ -95,12 +95,14 @@ const EVENT_FIELDS = [
 export const ACCOUNT_FIELD_SETS = {
   all: {
     customer: CUSTOMER_FIELDS,
+    includesBlacklist: true,
     plan: PLAN_FIELDS,
     payment: PAYMENT_FIELDS,
     event: EVENT_FIELDS,
   },
   replay: {
     customer: ['id', 'name'],
+    includesBlacklist: false,
     plan: ['id', 'customerId', 'productName', 'saleDate', 'openingAmount', ...SCHEDULE_FIELDS],
     payment: ['amount', 'date', 'deletedAt'],
     event: ['kind', 'date'],

@@ -48,8 +48,14 @@ const selectPlans = (fields) => `
   FROM plans p
   WHERE p.business_id = c.business_id AND p.customer_id = c.id ORDER BY p.entry_number`;
 
+// PostgreSQL skips the blacklist's join when none of its columns is selected.
+function selectCustomer({ customer, includesBlacklist }) {
+  const columns = selectFields('c', customer);
+  return selectObject(includesBlacklist ? `${columns}, ${BLACKLIST_COLUMNS}` : columns);
+}
+
 const selectAccounts = (fields) => `
-  SELECT ${selectObject(`${selectFields('c', fields.customer)}, ${BLACKLIST_COLUMNS}`)} AS customer,
+  SELECT ${selectCustomer(fields)} AS customer,
          ${selectObject(selectFields('a', STORED_ACCOUNT_FIELDS))} AS stored,
          ${selectArray(CUSTOMER_GUARANTOR_LINKS)} AS guarantor_links,
          ${selectArray(selectPlans(fields))} AS plans
