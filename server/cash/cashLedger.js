@@ -2,14 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { prepareStatement, queryRow } from '../database/query.js';
 
 const INSERT_ENTRY = prepareStatement(`
-  WITH entry AS (
-    INSERT INTO cash_entries (business_id, id, member_id, kind, method, amount, is_owed, entered_on,
-                              date, plan_id, reference, awaits_verification, created_at)
-    VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13)
-    RETURNING business_id, member_id, entered_on, amount, method, is_owed
-  )
-  INSERT INTO cash_days (business_id, member_id, day, amount)
-  SELECT business_id, member_id, entered_on, amount FROM entry WHERE method = 'cash' AND is_owed`);
+  INSERT INTO cash_entries (business_id, id, member_id, kind, method, amount, is_owed, entered_on,
+                            date, plan_id, reference, awaits_verification, created_at)
+  VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13)`);
+
+const INSERT_CASH_DELTA = prepareStatement(
+  'INSERT INTO cash_days (business_id, member_id, day, amount) VALUES ($1, $2, $3, $4)',
+);
 
 const SELECT_PAYMENT_ENTRY = `
   SELECT amount, plan_id FROM cash_entries WHERE business_id = $1 AND id = $2`;
@@ -57,6 +56,9 @@ export function addCashEntry(db, { businessId, now, today }, entry) {
     now,
   ];
   db.defer(db.query(INSERT_ENTRY, values));
+  if (isOwed && method === 'cash') {
+    db.defer(db.query(INSERT_CASH_DELTA, [businessId, memberId, today, amount]));
+  }
 }
 
 /** Records that the acting member took `payment`. `kind` is `payment` or `held`. */

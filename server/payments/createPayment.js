@@ -5,6 +5,7 @@ import { v7 as createOrderedUuid } from 'uuid';
 import { findPlan, loadAccount } from '../accounts/loadAccount.js';
 import { saveAccount } from '../accounts/saveAccount.js';
 import { addPaymentEntry } from '../cash/cashLedger.js';
+import { combineWrites } from '../database/combineWrites.js';
 import { insertRow } from '../database/rows.js';
 import { createClientIdConflictError } from '../http/errors.js';
 import { runWrite } from '../writes/runWrite.js';
@@ -57,9 +58,12 @@ export function createPayment(context) {
       return describePayment(db, context, account, findRepeatedPayment(account, planId, body).id);
     },
     apply({ db, account }) {
-      addPayment(db, context, findPlan(account, planId), body);
-      const plan = findPlan(saveAccount(db, context, account), planId);
-      addPaymentEntry(db, context, 'payment', body);
+      const state = combineWrites(db, (batch) => {
+        addPayment(batch, context, findPlan(account, planId), body);
+        addPaymentEntry(batch, context, 'payment', body);
+        return saveAccount(batch, context, account);
+      });
+      const plan = findPlan(state, planId);
       return {
         record: presentPayment(plan.payments.at(-1), plan, { [member.id]: member }),
         summary: `Received ${formatRupees(body.amount)} from ${account.customer.name}`,

@@ -1,0 +1,55 @@
+import assert from 'node:assert/strict';
+import { after, beforeEach, test } from 'node:test';
+import times from 'lodash/times.js';
+import { combineWrites, MAX_COMBINED_WRITES } from '../../server/database/combineWrites.js';
+import { queryRows } from '../../server/database/query.js';
+import { insertRow } from '../../server/database/rows.js';
+import { runTransaction } from '../../server/database/runTransaction.js';
+import { startTestServer } from '../support/testServer.js';
+
+const CHECK_VIOLATION = '23514';
+
+const { pool, stop } = await startTestServer();
+after(stop);
+await pool.query('CREATE TABLE items (amount integer CHECK (amount >= 0), note text, tags text[])');
+beforeEach(() => pool.query('DELETE FROM items'));
+
+const buildItems = (count) =>
+  times(count, (index) => ({ amount: index, note: `$${index}`, tags: ['a', `b${index}`] }));
+const loadItems = () => queryRows(pool, 'SELECT * FROM items ORDER BY amount');
+
+function insertItems(items) {
+  return runTransaction(pool, (db) =>
+    combineWrites(db, (batch) => {
+      for (const item of items) batch.defer(insertRow(batch, 'items', item));
+    }),
+  );
+}
+
+for (const count of [0, 1, MAX_COMBINED_WRITES, MAX_COMBINED_WRITES + 1]) {
+  test(`each of ${count} writes stores its own values`, async () => {
+    await insertItems(buildItems(count));
+
+    assert.deepEqual(await loadItems(), buildItems(count));
+  });
+}
+
+test('the writes are one command of the transaction', async () => {
+  await insertItems(buildItems(3));
+
+  assert.equal((await queryRows(pool, 'SELECT DISTINCT cmin::text FROM items')).length, 1);
+});
+
+test('a write that fails rejects the transaction and stores nothing', async () => {
+  const items = [...buildItems(2), { amount: -1 }];
+
+  await assert.rejects(insertItems(items), { code: CHECK_VIOLATION });
+
+  assert.deepEqual(await loadItems(), []);
+});
+
+test('a statement that is not prepared is refused', () => {
+  const deleteItems = (batch) => batch.query('DELETE FROM items', []);
+
+  assert.throws(() => combineWrites(pool, deleteItems), /only prepared statements/);
+});
