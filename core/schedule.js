@@ -33,9 +33,7 @@ const countInstallments = (terms) => (getInstallmentTotal(terms) === 0 ? 0 : ter
 
 /** Returns `[{ seq, dueDate, amount }]`. */
 export function buildSchedule(terms) {
-  return times(countInstallments(terms), (index) =>
-    buildInstallment(terms, index),
-  );
+  return times(countInstallments(terms), (index) => buildInstallment(terms, index));
 }
 
 function getInstallmentStatus({ amount, paid, dueDate }, today) {
@@ -71,9 +69,7 @@ export function describeInstallment(plan, index, today) {
 }
 
 export function describeInstallments(plan, today) {
-  return times(countInstallments(plan), (index) =>
-    describeInstallment(plan, index, today),
-  );
+  return times(countInstallments(plan), (index) => describeInstallment(plan, index, today));
 }
 
 /** Each month has one installment, so only the one in the month of `day` needs its date compared. */
