@@ -31,11 +31,15 @@ const getCombinedStatement = memoize(buildCombinedStatement, (writes) =>
  */
 export function combineWrites(db, work) {
   const writes = [];
+  let isOpen = true;
   function addWrite(statement, values) {
+    // The write would never be sent, and the transaction would commit without it.
+    if (!isOpen) throw new Error('A statement was issued after combineWrites returned');
     if (!statement.name) throw new Error('combineWrites takes only prepared statements');
     writes.push({ statement, values });
   }
   const result = work({ query: addWrite, defer: noop });
+  isOpen = false;
 
   if (writes.length > 1 && writes.length <= MAX_COMBINED_WRITES) {
     const values = writes.flatMap((write) => write.values);

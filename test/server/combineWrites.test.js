@@ -53,3 +53,14 @@ test('a statement that is not prepared is refused', () => {
 
   assert.throws(() => combineWrites(pool, deleteItems), /only prepared statements/);
 });
+
+test('a write after an await rejects the transaction and stores nothing', async () => {
+  async function insertAcrossAwait(batch) {
+    for (const item of buildItems(2)) await insertRow(batch, 'items', item);
+  }
+
+  const transaction = runTransaction(pool, (db) => combineWrites(db, insertAcrossAwait));
+
+  await assert.rejects(transaction, /after combineWrites returned/);
+  assert.deepEqual(await loadItems(), []);
+});
