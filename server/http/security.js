@@ -15,6 +15,21 @@ const CONTENT_POLICY = {
   frameAncestors: ["'none'"],
 };
 
+// An API response is never shown as a page. It gets a policy that allows nothing, and none of the
+// headers that concern only pages.
+const API_HEADER_OPTIONS = {
+  contentSecurityPolicy: {
+    useDefaults: false,
+    directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
+  },
+  crossOriginOpenerPolicy: false,
+  originAgentCluster: false,
+  referrerPolicy: false,
+  xDnsPrefetchControl: false,
+  xDownloadOptions: false,
+  xXssProtection: false,
+};
+
 /** Returns the middleware that sets the security headers and keeps clients on HTTPS. */
 export function createSecurityMiddleware({ publicUrl }) {
   const isHttps = publicUrl.startsWith('https:');
@@ -24,10 +39,18 @@ export function createSecurityMiddleware({ publicUrl }) {
     return response.redirect(308, publicUrl + request.originalUrl);
   }
 
-  const setHeaders = helmet({
+  const pageOptions = {
     contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },
     strictTransportSecurity: isHttps,
     xFrameOptions: { action: 'deny' },
-  });
+  };
+  const setPageHeaders = helmet(pageOptions);
+  const setApiHeaders = helmet({ ...pageOptions, ...API_HEADER_OPTIONS });
+
+  function setHeaders(request, response, next) {
+    const middleware = request.url.startsWith('/api/') ? setApiHeaders : setPageHeaders;
+    middleware(request, response, next);
+  }
+
   return isHttps ? [setHeaders, redirectToHttps] : [setHeaders];
 }

@@ -55,6 +55,17 @@ test("the content policy allows only the portal's own scripts", async () => {
   assert.match(await getHeader('/', 'content-security-policy'), /;script-src 'self';/);
 });
 
+test("an API response's content policy allows nothing", async () => {
+  assert.equal(
+    await getHeader('/api/health', 'content-security-policy'),
+    "default-src 'none';frame-ancestors 'none'",
+  );
+});
+
+test('an API response forbids content type sniffing', async () => {
+  assert.equal(await getHeader('/api/health', 'x-content-type-options'), 'nosniff');
+});
+
 test('an HTTPS deployment sends HSTS', async () => {
   assert.match(await getHeader('/api/health', 'strict-transport-security'), /^max-age=31536000/);
 });
