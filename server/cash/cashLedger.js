@@ -63,12 +63,9 @@ export function addCashEntry(db, { businessId, now, today }, entry) {
 
 /** Records that the acting member took `payment`. `kind` is `payment` or `held`. */
 export function addPaymentEntry(db, context, kind, payment) {
-  addCashEntry(db, context, {
-    kind,
-    ...payment,
-    ...describeHolder(context.member),
-    id: payment.clientId,
-  });
+  const { clientId: id, method, amount, date, planId, reference } = payment;
+  const holder = describeHolder(context.member);
+  addCashEntry(db, context, { id, kind, method, amount, date, planId, reference, ...holder });
 }
 
 /** Returns `{ amount, planId }` of the payment or held payment with this `clientId`, as taken. */

@@ -1,3 +1,4 @@
+import flatMap from 'lodash/flatMap.js';
 import memoize from 'lodash/memoize.js';
 import noop from 'lodash/noop.js';
 import { prepareStatement } from './query.js';
@@ -42,7 +43,7 @@ export function combineWrites(db, work) {
   isOpen = false;
 
   if (writes.length > 1 && writes.length <= MAX_COMBINED_WRITES) {
-    const values = writes.flatMap((write) => write.values);
+    const values = flatMap(writes, 'values');
     db.defer(db.query(getCombinedStatement(writes), values));
   } else {
     for (const { statement, values } of writes) db.defer(db.query(statement, values));

@@ -5,19 +5,21 @@ const convertToCamelCase = memoize(camelCase);
 
 let statementCount = 0;
 
+// pg copies a config's own properties on every query, which is slow, and keeps its prototype.
+const createQueryConfig = (text, name) => Object.create({ text, name, rowMode: 'array' });
+
 /** Names a statement, so that each connection parses it once. Use it for lookups by key. */
-export const prepareStatement = memoize((text) => ({
-  name: `statement_${++statementCount}`,
-  text,
-}));
+export const prepareStatement = memoize((text) =>
+  createQueryConfig(text, `statement_${++statementCount}`),
+);
 
 /**
  * Runs SQL text or a prepared statement on `db` (a pool or a transaction) and returns its rows
  * with camelCase keys.
  */
 export async function queryRows(db, statement, values) {
-  const config = typeof statement === 'string' ? { text: statement } : statement;
-  const { fields, rows } = await db.query({ rowMode: 'array', ...config }, values);
+  const config = typeof statement === 'string' ? createQueryConfig(statement) : statement;
+  const { fields, rows } = await db.query(config, values);
   const keys = fields.map((field) => convertToCamelCase(field.name));
   return rows.map((row) => {
     const record = {};

@@ -14,7 +14,7 @@ const ROLLBACK = 'ROLLBACK; SELECT pg_advisory_unlock_all()';
  * failure still fails the transaction. Defer only work that issues all its statements at once,
  * because one issued after an `await` could land behind the COMMIT.
  */
-export async function runTransaction(pool, work, openingStatements = [BEGIN]) {
+export async function runTransaction(pool, work, openingStatements = [{ statement: BEGIN }]) {
   const client = await pool.connect();
   const deferred = [];
   let isOpen = true;
@@ -30,7 +30,7 @@ export async function runTransaction(pool, work, openingStatements = [BEGIN]) {
     },
   };
   try {
-    for (const statement of openingStatements) db.defer(db.query(statement));
+    for (const { statement, values } of openingStatements) db.defer(db.query(statement, values));
     const result = await work(db);
     db.defer(db.query('COMMIT'));
     isOpen = false;
@@ -49,5 +49,5 @@ export async function runTransaction(pool, work, openingStatements = [BEGIN]) {
 
 /** Runs several reads against one snapshot, so that their figures agree with each other. */
 export function readSnapshot(pool, work) {
-  return runTransaction(pool, work, [BEGIN_SNAPSHOT]);
+  return runTransaction(pool, work, [{ statement: BEGIN_SNAPSHOT }]);
 }

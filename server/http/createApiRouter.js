@@ -34,12 +34,20 @@ function parsePathParameters(params) {
   return parsed;
 }
 
+/** `response.json` would also parse and rebuild the content type, and check for a fresh cache. */
+function sendJson(response, status, value) {
+  const body = JSON.stringify(value);
+  response.setHeader('Content-Type', 'application/json; charset=utf-8');
+  response.setHeader('Content-Length', Buffer.byteLength(body));
+  response.status(status).end(body);
+}
+
 function sendResult(response, status, result) {
   if (response.headersSent) return;
   if (result instanceof WriteOutcome)
     sendResult(response, result.isRepeat ? 200 : status, result.record);
   else if (result === undefined) response.status(204).end();
-  else response.status(status).json(result);
+  else sendJson(response, status, result);
 }
 
 function createRouteHandler(route, dependencies) {

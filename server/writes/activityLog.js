@@ -26,9 +26,9 @@ export function readLogSnapshot(pool, businessId, work) {
   const values = [businessId];
   // PostgreSQL takes the snapshot as the first statement after BEGIN starts, before it unlocks.
   return runTransaction(pool, work, [
-    { ...LOCK_LOG, values },
-    BEGIN_SNAPSHOT,
-    { ...UNLOCK_LOG, values },
+    { statement: LOCK_LOG, values },
+    { statement: BEGIN_SNAPSHOT },
+    { statement: UNLOCK_LOG, values },
   ]);
 }
 
