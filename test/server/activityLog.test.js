@@ -82,7 +82,11 @@ test('a write commits during a log snapshot, which does not see it', async () =>
 });
 
 test('a session lock is released if a later opening statement fails', async () => {
-  const openingStatements = ['SELECT pg_advisory_lock(1)', 'BEGIN', 'SELECT 1 / 0'];
+  const openingStatements = [
+    { statement: 'SELECT pg_advisory_lock(1)' },
+    { statement: 'BEGIN' },
+    { statement: 'SELECT 1 / 0' },
+  ];
 
   await assert.rejects(
     runTransaction(server.pool, () => {}, openingStatements),
