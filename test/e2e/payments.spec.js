@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '../../server/durations.js';
 import { expectAccessible, getButton, getField, signIn } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
 import { expectPlanBalance, getInstallmentRows } from './support/planActions.js';
@@ -52,4 +53,30 @@ test('a payment is taken from the keyboard alone', { tag: '@desktop' }, async ({
 
   await expect(getButton(page, 'Send receipt on WhatsApp')).toBeFocused();
   expect((await shop.owner.get(`/plans/${plan.id}`)).balance).toBe(52_500);
+});
+
+test('digits typed straight after the focus replace the amount', async ({ page, shop }) => {
+  const plan = await shop.addPlan();
+  await page.clock.install();
+  await signIn(page, shop.owner, `/payments/new?planId=${plan.id}`);
+  await expect(getField(page, 'Amount')).toHaveValue('10,000');
+  // A busy browser handles keys before timers.
+  await page.clock.pauseAt(Date.now() + MINUTE_MS);
+
+  await getField(page, 'Amount').focus();
+  await page.keyboard.type('7');
+  await page.clock.runFor(10);
+  await page.keyboard.type('500');
+
+  await expect(getField(page, 'Amount')).toHaveValue('7,500');
+});
+
+test('digits typed after a click replace the amount', async ({ page, shop }) => {
+  const plan = await shop.addPlan();
+  await signIn(page, shop.owner, `/payments/new?planId=${plan.id}`);
+
+  await getField(page, 'Amount').click();
+  await page.keyboard.type('7500');
+
+  await expect(getField(page, 'Amount')).toHaveValue('7,500');
 });

@@ -1,5 +1,5 @@
 import { useContext, useEffect, useId, useImperativeHandle, useRef, useState } from 'react';
-import { TextInput } from 'react-native';
+import { Platform, TextInput } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { colors } from '../../styles/theme.js';
 import { Icon } from '../Icon.js';
@@ -8,6 +8,8 @@ import { MAX_FONT_SCALE, Text } from '../Text.js';
 import { View } from '../View';
 import { FieldFrame, getBoxClasses } from './FieldFrame.js';
 import { preserveCaret } from './preserveCaret';
+
+const IS_WEB = Platform.OS === 'web';
 
 const keepText = (text) => text;
 
@@ -25,6 +27,7 @@ function useInputRef(forwardedRef, autoFocus) {
 export function TextBox({
   ref,
   autoFocus,
+  selectTextOnFocus = false,
   label,
   isOptional,
   hint,
@@ -75,7 +78,10 @@ export function TextBox({
             preserveCaret(event.target, formatText(event.nativeEvent.text, text))
           }
           onChangeText={(typedText) => onChangeText(formatText(typedText, text))}
+          // react-native-web selects in a timer. Keys typed before it fires would be overwritten.
+          selectTextOnFocus={selectTextOnFocus && !IS_WEB}
           onFocus={(event) => {
+            if (selectTextOnFocus && IS_WEB) event.target.select();
             setIsFocused(true);
             onFocus?.(event);
           }}
