@@ -10,6 +10,7 @@ import { createBackgroundTasks } from './jobs/createBackgroundTasks.js';
 import { createPortalRouter } from './portal/createPortalRouter.js';
 import { routeTable } from './routeTable.js';
 import { createChangeFeed } from './sync/changeFeed.js';
+import { createWriteBatcher } from './writes/createWriteBatcher.js';
 
 // A smaller response fits a few packets, and compressing it costs more time than it saves.
 const MIN_COMPRESSED_BYTES = 4096;
@@ -32,6 +33,7 @@ export function createServer({ pool, mailer, clock, config, logger }) {
     changeFeed,
     pdfRenderer,
     loadIdentity: createIdentityLoader(pool),
+    runBatchedWrite: createWriteBatcher({ pool, changeFeed }),
   };
 
   const app = express();

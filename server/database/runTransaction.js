@@ -1,7 +1,7 @@
 import { prepareStatement } from './query.js';
 
 // pg would send plain text without parameters at once, ahead of BatchingSocket's batch.
-const BEGIN = prepareStatement('BEGIN');
+export const BEGIN = prepareStatement('BEGIN');
 export const BEGIN_SNAPSHOT = 'BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY';
 // A session lock that an opening statement took must not return to the pool.
 const ROLLBACK = 'ROLLBACK; SELECT pg_advisory_unlock_all()';

@@ -8,7 +8,6 @@ import { addPaymentEntry } from '../cash/cashLedger.js';
 import { combineWrites } from '../database/combineWrites.js';
 import { insertRow } from '../database/rows.js';
 import { createClientIdConflictError } from '../http/errors.js';
-import { runWrite } from '../writes/runWrite.js';
 import { presentPayment } from './presentPayment.js';
 import { describePayment } from './readPayment.js';
 
@@ -45,9 +44,9 @@ export function findRepeatedPayment(account, planId, { clientId, amount }) {
 }
 
 export function createPayment(context) {
-  const { body, member } = context;
+  const { body, member, runBatchedWrite } = context;
   const { planId, clientId } = body;
-  return runWrite(context, {
+  return runBatchedWrite(context, {
     action: 'payment.create',
     lock: { planId },
     fieldSet: 'replay',

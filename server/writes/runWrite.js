@@ -1,3 +1,4 @@
+import sortBy from 'lodash/sortBy.js';
 import { lockAccount } from '../accounts/loadAccount.js';
 import { prepareStatement } from '../database/query.js';
 import { runTransaction } from '../database/runTransaction.js';
@@ -21,6 +22,59 @@ function findEarlierWrite(db, businessId, clientId) {
   return findEntryByClientId(db, businessId, clientId);
 }
 
+async function lockWrite(db, { context, write }) {
+  const { lock, fieldSet, clientId } = write;
+  const [earlierWrite, account] = await Promise.all([
+    clientId && findEarlierWrite(db, context.businessId, clientId),
+    lock && lockAccount(db, context.businessId, lock, fieldSet),
+  ]);
+  return { context, write, earlierWrite, account };
+}
+
+/** A transaction does not wait for its own lock, so both writes would start from the same state. */
+function requireDistinctAccounts(lockedWrites) {
+  const customerIds = lockedWrites.flatMap(({ account }) => account?.customer.id ?? []);
+  if (new Set(customerIds).size < customerIds.length) {
+    throw new Error('Two writes in one transaction lock the same account');
+  }
+}
+
+/** Returns `{ context, outcome }` and, if something changed, the `entry` for the activity log. */
+async function applyWrite(db, { context, write, earlierWrite, account }) {
+  const { action, lock, clientId, repeatActions = [action] } = write;
+  if (earlierWrite) {
+    if (!repeatActions.includes(earlierWrite.action)) throw createClientIdConflictError();
+    const record = await write.repeat({ db, account, ...earlierWrite });
+    return { context, outcome: new WriteOutcome(record, true) };
+  }
+  if (lock) requireRecord(account, RECORD_NAME_BY_LOCK_KEY[Object.keys(lock)[0]]);
+
+  const { record, ...fields } = await write.apply({ db, account });
+  const defaults = { recordId: record?.id, customerIds: account ? [account.customer.id] : [] };
+  const entry = fields.summary && { action, clientId, ...defaults, ...fields };
+  return { context, outcome: new WriteOutcome(record, false), entry };
+}
+
+/** Runs `requests` of `{ context, write }` (see runWrite) in one transaction. Returns their outcomes. */
+export async function runWrites({ pool, changeFeed }, requests, openingStatements) {
+  async function applyAndLogWrites(db) {
+    const lockedWrites = await Promise.all(requests.map((request) => lockWrite(db, request)));
+    requireDistinctAccounts(lockedWrites);
+    const results = await Promise.all(lockedWrites.map((locked) => applyWrite(db, locked)));
+    // Each entry locks its business's log, and a fixed order cannot deadlock.
+    for (const { context, entry } of sortBy(results, (result) => result.context.businessId)) {
+      if (entry) db.defer(appendEntry(db, context, entry));
+    }
+    return results;
+  }
+
+  const results = await runTransaction(pool, applyAndLogWrites, openingStatements);
+  for (const { context, entry } of results) {
+    if (entry) changeFeed.publish(context.businessId);
+  }
+  return results.map((result) => result.outcome);
+}
+
 /**
  * The one path for a business's writes: begin, check `clientId`, lock, apply, log, commit.
  *
@@ -37,30 +91,6 @@ function findEarlierWrite(db, businessId, clientId) {
  *   `rebuildsBook`. Without a `summary`, nothing changed and nothing is logged.
  */
 export async function runWrite(context, write) {
-  const { action, lock, fieldSet, clientId, repeatActions = [action] } = write;
-  const { pool, businessId, changeFeed } = context;
-  let isLogged = false;
-
-  const outcome = await runTransaction(pool, async (db) => {
-    const [earlierWrite, account] = await Promise.all([
-      clientId && findEarlierWrite(db, businessId, clientId),
-      lock && lockAccount(db, businessId, lock, fieldSet),
-    ]);
-    if (earlierWrite) {
-      if (!repeatActions.includes(earlierWrite.action)) throw createClientIdConflictError();
-      return new WriteOutcome(await write.repeat({ db, account, ...earlierWrite }), true);
-    }
-    if (lock) requireRecord(account, RECORD_NAME_BY_LOCK_KEY[Object.keys(lock)[0]]);
-
-    const { record, ...entry } = await write.apply({ db, account });
-    isLogged = Boolean(entry.summary);
-    if (isLogged) {
-      const defaults = { recordId: record?.id, customerIds: account ? [account.customer.id] : [] };
-      db.defer(appendEntry(db, context, { action, clientId, ...defaults, ...entry }));
-    }
-    return new WriteOutcome(record, false);
-  });
-
-  if (isLogged) changeFeed.publish(businessId);
+  const [outcome] = await runWrites(context, [{ context, write }]);
   return outcome;
 }
