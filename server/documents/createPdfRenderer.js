@@ -33,7 +33,9 @@ export function createPdfRenderer({ chromiumPath, logger, timeoutMs = RENDER_TIM
 
   async function ensureSession() {
     if (session?.browser.connected) return session;
-    session = { browser: await launchChromium(chromiumPath), idlePages: [] };
+    const abortController = new AbortController();
+    const browser = await launchChromium(chromiumPath, abortController.signal);
+    session = { browser, abortController, idlePages: [] };
     return session;
   }
 
@@ -42,6 +44,8 @@ export function createPdfRenderer({ chromiumPath, logger, timeoutMs = RENDER_TIM
     try {
       return await pTimeout(printPage(currentSession, html), { milliseconds: timeoutMs });
     } catch (error) {
+      // A frozen browser would not answer the request to close.
+      currentSession.abortController.abort();
       await runExclusively(() => currentSession.browser.close());
       throw error;
     }

@@ -17,7 +17,8 @@ export function findChromium(chromiumPath) {
   return candidates.map((candidate) => which.sync(candidate, { nothrow: true })).find(Boolean);
 }
 
-export async function launchChromium(chromiumPath) {
+/** Aborting `signal` kills the browser's processes. */
+export async function launchChromium(chromiumPath, signal) {
   const executablePath = findChromium(chromiumPath);
   if (!executablePath) {
     const message =
@@ -28,6 +29,7 @@ export async function launchChromium(chromiumPath) {
   const { launch } = await import('puppeteer-core');
   return launch({
     executablePath,
+    signal,
     args: CHROMIUM_FLAGS,
     // Any local user could connect to a debugging port. A pipe also ends Chromium with the server.
     pipe: true,

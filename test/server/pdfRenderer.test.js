@@ -5,6 +5,7 @@ import { createServer } from 'node:http';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { test } from 'node:test';
+import { setImmediate } from 'node:timers/promises';
 import pino from 'pino';
 import { createPdfRenderer } from '../../server/documents/createPdfRenderer.js';
 import { createChromiumRecorder } from '../support/chromiumRecorder.js';
@@ -56,6 +57,26 @@ test('a render that exceeds the timeout is refused', async (t) => {
   const { renderTitle } = await createObservedRenderer(t, { timeoutMs: 1 });
   await assert.rejects(renderTitle('<title>Slow</title>'), { status: 503, code: 'pdf_failed' });
 });
+
+test(
+  'a frozen Chromium is replaced as soon as a render times out',
+  { timeout: 60_000 },
+  async (t) => {
+    const timeoutMs = 20_000;
+    const { renderTitle, readPids } = await createObservedRenderer(t, { timeoutMs });
+    await renderTitle('<title>Before</title>');
+    process.kill((await readPids())[0], 'SIGSTOP');
+
+    t.mock.timers.enable({ apis: ['setTimeout'] });
+    const frozenRender = renderTitle('<title>Frozen</title>');
+    await setImmediate();
+    t.mock.timers.tick(timeoutMs);
+    await assert.rejects(frozenRender, { status: 503, code: 'pdf_failed' });
+    t.mock.timers.reset();
+
+    assert.equal(await renderTitle('<title>After</title>'), 'After');
+  },
+);
 
 test('renders beyond the queue limit are refused', async () => {
   const renderer = createPdfRenderer({ chromiumPath: '/nonexistent/chromium', logger });
