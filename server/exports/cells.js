@@ -1,14 +1,8 @@
-import { formatDateTime, getBusinessDay } from '@qistwar/core/days.js';
-
 // Excel drops a leading zero, rounds an IMEI to 3.57E+14, and reads 12E3 and 12/3 as values.
 const CONVERTED_BY_EXCEL = /^(0\d+|\d{12,}|\d+e[+-]?\d+|\d+\.\d*0|\d{1,4}([/:-]\d{1,4}){1,2})$/i;
 
 /** For khata numbers, serials and references: an apostrophe keeps Excel from converting them. */
 export const formatIdentifierCell = (text) => (CONVERTED_BY_EXCEL.test(text) ? `'${text}` : text);
-
-/** `yyyy-MM-dd HH:mm` in Pakistan time, which Excel reads the same way in every locale. */
-export const formatTimeCell = (instant) =>
-  `${getBusinessDay(instant)} ${formatDateTime(instant).slice(-'HH:mm'.length)}`;
 
 export const formatFlagCell = (flag) => (flag ? 'Yes' : 'No');
 

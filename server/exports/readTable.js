@@ -1,5 +1,6 @@
 import { createParameters } from '../database/query.js';
 import { BYTE_ORDER_MARK, formatCsvRows } from './csv.js';
+import { prefetchBatches } from './prefetchBatches.js';
 
 // Small enough that formatting one batch does not hold up other requests.
 const DEFAULT_BATCH_SIZE = 500;
@@ -42,7 +43,7 @@ function formatRow(row, columns) {
 /** Yields `table` as the text of a CSV file, a batch at a time. */
 export async function* readCsvChunks(db, businessId, table) {
   yield BYTE_ORDER_MARK + formatCsvRows([table.columns.map(([heading]) => heading)]);
-  for await (const rows of readBatches(db, businessId, table)) {
+  for await (const rows of prefetchBatches(readBatches(db, businessId, table))) {
     yield formatCsvRows(rows.map((row) => formatRow(row, table.columns)));
   }
 }

@@ -4,6 +4,7 @@ import { buffer as readBuffer } from 'node:stream/consumers';
 import { after, beforeEach, test } from 'node:test';
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { createZipStream } from '../../server/exports/createZipStream.js';
+import { prefetchBatches } from '../../server/exports/prefetchBatches.js';
 import { readCsvChunks } from '../../server/exports/readTable.js';
 import { PAYMENTS } from '../../server/exports/tables/money.js';
 import { saveFile } from '../../server/files/fileStore.js';
@@ -86,6 +87,17 @@ test('batches that end within one day neither skip nor repeat a row', async () =
     parseCsv(await readBuffer(chunks)).map((row) => row.Amount),
     ['1', '2', '3', '4'],
   );
+});
+
+test('a batch that fails while the reader is paused fails its next read', async () => {
+  async function* generateBatches() {
+    yield ['first row'];
+    throw new Error('Connection lost');
+  }
+  const batches = prefetchBatches(generateBatches());
+  await batches.next();
+  await yieldToEventLoop();
+  await assert.rejects(batches.next(), /Connection lost/);
 });
 
 test('the archive leaves out what is saved while it downloads', async () => {

@@ -1,7 +1,7 @@
 import { ROLE_LABELS } from '@qistwar/core/labels.js';
 import { formatPhone } from '@qistwar/core/phone.js';
-import { createLabelFormatter, formatFlagCell, formatTimeCell } from '../cells.js';
-import { selectFilePath, selectMemberName } from './expressions.js';
+import { createLabelFormatter, formatFlagCell } from '../cells.js';
+import { selectFilePath, selectMemberName, selectTime } from './expressions.js';
 
 export const BUSINESS = {
   source: 'businesses t WHERE t.id = $1',
@@ -28,7 +28,7 @@ export const TEAM = {
     ['Email', '(SELECT email FROM users WHERE id = t.user_id AND t.active)'],
     ['Role', 't.role', createLabelFormatter(ROLE_LABELS)],
     ['In the team', 't.active', formatFlagCell],
-    ['Joined', 't.created_at', formatTimeCell],
+    ['Joined', selectTime('t.created_at')],
   ],
 };
 
@@ -36,7 +36,7 @@ export const ACTIVITY = {
   source: 'activity t WHERE t.business_id = $1',
   sortKeys: ['t.position'],
   columns: [
-    ['When', 't.created_at', formatTimeCell],
+    ['When', selectTime('t.created_at')],
     ['Who', selectMemberName('t.member_id')],
     ['What', 't.summary'],
   ],

@@ -1,13 +1,8 @@
 import { PAYMENT_METHOD_LABELS } from '@qistwar/core/labels.js';
 import { formatReceiptReference } from '@qistwar/core/receipt.js';
 import startCase from 'lodash/startCase.js';
-import {
-  createLabelFormatter,
-  formatFlagCell,
-  formatIdentifierCell,
-  formatTimeCell,
-} from '../cells.js';
-import { joinById, selectMemberName } from './expressions.js';
+import { createLabelFormatter, formatFlagCell, formatIdentifierCell } from '../cells.js';
+import { joinById, selectMemberName, selectTime } from './expressions.js';
 import { SALE_COLUMNS } from './plans.js';
 
 const METHOD_COLUMNS = [
@@ -28,9 +23,9 @@ export const PAYMENTS = {
     ...METHOD_COLUMNS,
     ['Note', 'y.note'],
     ['Received by', selectMemberName('y.received_by')],
-    ['Entered', 'y.created_at', formatTimeCell],
+    ['Entered', selectTime('y.created_at')],
     ['Deleted amount', 'CASE WHEN y.deleted_at IS NOT NULL THEN y.amount END'],
-    ['Deleted', 'y.deleted_at', formatTimeCell],
+    ['Deleted', selectTime('y.deleted_at')],
     ['Deleted by', selectMemberName('y.deleted_by')],
     ['Reason for deleting', 'y.delete_reason'],
     ['Plan ID', 'y.plan_id'],
@@ -48,7 +43,7 @@ export const HELD_PAYMENTS = {
     ['Note', 'y.note'],
     ['Received by', selectMemberName('y.received_by')],
     ['Why it was held', 'y.reason'],
-    ['Resolved', 'y.resolved_at', formatTimeCell],
+    ['Resolved', selectTime('y.resolved_at')],
     ['Resolved by', selectMemberName('y.resolved_by')],
     ['Applied', 'y.applied_amount'],
     ['Returned', 'y.returned_amount'],
@@ -61,7 +56,7 @@ export const CASH_ENTRIES = {
   source: 'cash_entries y WHERE y.business_id = $1',
   sortKeys: ['y.entered_on', 'y.entry_number'],
   columns: [
-    ['Entered', 'y.created_at', formatTimeCell],
+    ['Entered', selectTime('y.created_at')],
     ['Date', 'y.date'],
     ['Team member', selectMemberName('y.member_id')],
     ['Kind', 'y.kind', startCase],
@@ -75,13 +70,13 @@ export const HANDOVERS = {
   source: 'handovers t WHERE t.business_id = $1',
   sortKeys: ['t.entry_number'],
   columns: [
-    ['Handed over', 't.created_at', formatTimeCell],
+    ['Handed over', selectTime('t.created_at')],
     ['Team member', selectMemberName('t.member_id')],
     ['Amount', 't.amount'],
     ['Given back by the shop', 't.is_return', formatFlagCell],
     ['Status', 't.status', startCase],
     ['Reason for rejecting', 't.reject_reason'],
     ['Decided by', selectMemberName('t.decided_by')],
-    ['Decided', 't.decided_at', formatTimeCell],
+    ['Decided', selectTime('t.decided_at')],
   ],
 };

@@ -1,7 +1,6 @@
 import { formatCnic } from '@qistwar/core/cnic.js';
 import { formatPhone } from '@qistwar/core/phone.js';
-import { formatTimeCell } from '../cells.js';
-import { selectFilePath, selectMemberName } from './expressions.js';
+import { selectFilePath, selectMemberName, selectTime } from './expressions.js';
 
 const PERSON_COLUMNS = [
   ['Name', 't.name'],
@@ -38,7 +37,7 @@ export const CUSTOMERS = {
     ['Next due date', 'a.next_due_date'],
     ['Risk score', 'a.risk_score'],
     ['Blacklist reason', 'b.reason'],
-    ['Added', 't.created_at', formatTimeCell],
+    ['Added', selectTime('t.created_at')],
     ['Customer ID', 't.id'],
   ],
 };
@@ -67,7 +66,7 @@ export const BLACKLIST = {
     ['CNIC', 't.cnic', formatCnic],
     ['Reason', 't.reason'],
     ['Added by', selectMemberName('t.created_by')],
-    ['Added', 't.created_at', formatTimeCell],
+    ['Added', selectTime('t.created_at')],
     ['Customer ID', 't.customer_id'],
   ],
 };

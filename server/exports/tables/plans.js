@@ -6,13 +6,8 @@ import {
   PLAN_STATUS_LABELS,
 } from '@qistwar/core/labels.js';
 import { formatPhone } from '@qistwar/core/phone.js';
-import {
-  createLabelFormatter,
-  formatFlagCell,
-  formatIdentifierCell,
-  formatTimeCell,
-} from '../cells.js';
-import { joinById, selectFilePath, selectMemberName } from './expressions.js';
+import { createLabelFormatter, formatFlagCell, formatIdentifierCell } from '../cells.js';
+import { joinById, selectFilePath, selectMemberName, selectTime } from './expressions.js';
 
 /** Says whose sale a row is about, for a query on `plans p` and `customers c`. */
 export const SALE_COLUMNS = [
@@ -104,8 +99,8 @@ export const AGREEMENTS = {
   sortKeys: ['t.number'],
   columns: [
     ['Agreement', 't.number'],
-    ['Made', 't.generated_at', formatTimeCell],
-    ['Signed', 't.signed_at', formatTimeCell],
+    ['Made', selectTime('t.generated_at')],
+    ['Signed', selectTime('t.signed_at')],
     ['Signed copy', selectFilePath('t.signed_photo_file_id')],
     ['PDF', selectFilePath('t.pdf_file_id')],
     ['Plan ID', 't.plan_id'],

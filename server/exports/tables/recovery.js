@@ -1,13 +1,13 @@
 import { formatPhone } from '@qistwar/core/phone.js';
 import { VISIT_OUTCOME_LABELS } from '@qistwar/core/rounds/visits.js';
-import { createLabelFormatter, formatTimeCell } from '../cells.js';
-import { selectMemberName } from './expressions.js';
+import { createLabelFormatter } from '../cells.js';
+import { selectMemberName, selectTime } from './expressions.js';
 
 export const REMINDERS = {
   source: 'reminders t WHERE t.business_id = $1',
   sortKeys: ['t.entry_number'],
   columns: [
-    ['Sent', 't.sent_at', formatTimeCell],
+    ['Sent', selectTime('t.sent_at')],
     ['Sent by', selectMemberName('t.sent_by')],
     ['Kind', 't.kind'],
     ['Channel', 't.channel'],
@@ -21,7 +21,7 @@ export const VISITS = {
   source: 'visits t WHERE t.business_id = $1',
   sortKeys: ['t.customer_id', 't.visited_at', 't.entry_number'],
   columns: [
-    ['Visited', 't.visited_at', formatTimeCell],
+    ['Visited', selectTime('t.visited_at')],
     ['Visited by', selectMemberName('t.visited_by')],
     ['Outcome', 't.outcome', createLabelFormatter(VISIT_OUTCOME_LABELS)],
     ['Note', 't.note'],
