@@ -19,7 +19,7 @@ function couldBeSamePerson(person, profile) {
 function validateRepeat(entry, customer, sale) {
   const { khataNumber } = entry.plan;
   const createError = (message) => new RuleError('repeated_account', message);
-  if (sale.row && khataNumber && sale.khataNumber) {
+  if (sale.row && khataNumber && sale.khataKey) {
     throw createError(`Khata ${khataNumber} is also in row ${sale.row}. Give each its own number.`);
   }
   if (sale.row) {
@@ -33,11 +33,11 @@ function validateRepeat(entry, customer, sale) {
 }
 
 /** Returns a function from an entry to its agent's member id. It warns once for an unknown name. */
-function createAgentMatcher(members, warnings) {
+function createAgentMatcher(members, warnings, hashKey) {
   const memberIdByName = new Map();
   return ({ row, agentName }) => {
     if (!agentName) return null;
-    const key = normalizeForSearch(agentName);
+    const key = hashKey(normalizeForSearch(agentName));
     if (!memberIdByName.has(key)) {
       const namesakes = members.filter((member) => hasSameName(member, { name: agentName }));
       memberIdByName.set(key, namesakes.length === 1 ? namesakes[0].id : null);
@@ -55,27 +55,29 @@ function createAgentMatcher(members, warnings) {
  * Matches a register's entries against each other and against what the shop has. Call
  * `matchBatch(entries, { customers, guarantors, sales })` with each batch and the shop's records
  * that it could match. The entries' profiles are reused: one that becomes a new person gets
- * `id: createId()` and `isNew: true`.
+ * `id: createId()` and `isNew: true`. The indexes hold `hashKey(text)` in place of each key, so
+ * their size does not depend on the length of names.
  *
- * `result` has `repeatedCount`, `problems` and `warnings`, and:
- * - `customers`, `guarantors` and `sales`: lists from `createList()`, with `length`, `push`, `set` and
- *   a `get` that may return a copy. A sale is `{ row, customerListIndex, plan, guarantorLinks }`.
+ * `result` has `repeatedCount`, and:
+ * - `customers`, `guarantors`, `sales`, `problems` and `warnings`: lists from `createList()`, with
+ *   `length`, `push`, `set` and a `get` that may return a copy. A sale is
+ *   `{ row, customerListIndex, plan, guarantorLinks }`.
  * - `saleIndexesByCustomer`: the indexes in `sales` for each customer's `listIndex`.
  */
-export function createEntryMatcher(members, { createId, createList }) {
+export function createEntryMatcher(members, { createId, createList, hashKey }) {
   const result = {
     customers: createList(),
     guarantors: createList(),
     sales: createList(),
     saleIndexesByCustomer: new MultiMap(),
     repeatedCount: 0,
-    problems: [],
-    warnings: [],
+    problems: createList(),
+    warnings: createList(),
   };
-  const customerIndex = createPersonIndex(result.customers);
-  const guarantorIndex = createPersonIndex(result.guarantors);
-  const saleIndex = createSaleIndex();
-  const findAgentId = createAgentMatcher(members, result.warnings);
+  const customerIndex = createPersonIndex(result.customers, hashKey);
+  const guarantorIndex = createPersonIndex(result.guarantors, hashKey);
+  const saleIndex = createSaleIndex(hashKey);
+  const findAgentId = createAgentMatcher(members, result.warnings, hashKey);
 
   function resolvePerson(index, profile, row, customerId) {
     const match = index.findPerson(profile, customerId);

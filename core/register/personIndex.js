@@ -17,7 +17,7 @@ const buildContactKey = (person, customerId) =>
  *
  * Added people are kept only in the list `people`, and each has its position there as `listIndex`.
  */
-export function createPersonIndex(people) {
+export function createPersonIndex(people, hashKey) {
   const listIndexByCnic = new Map();
   const listIndexesByContact = new MultiMap();
   // Reading a person from `people` is slow, so namesakes are ruled out by these two first.
@@ -40,7 +40,7 @@ export function createPersonIndex(people) {
     hasCnicByListIndex[listIndex] = Boolean(cnic);
     if (cnic) listIndexByCnic.set(cnic, listIndex);
     if (cnic && !person.isNew && !storedByCnic.has(cnic)) storedIdsWithFilledCnic.add(person.id);
-    const key = buildContactKey(person, customerId);
+    const key = hashKey(buildContactKey(person, customerId));
     if (!listIndexesByContact.get(key).includes(listIndex))
       listIndexesByContact.add(key, listIndex);
   }
@@ -51,7 +51,7 @@ export function createPersonIndex(people) {
     const canMatch = (hasCnic) => !profile.cnic || !hasCnic;
     const unsaved = unsavedPeople.filter((person) => buildContactKey(person, customerId) === key);
     const added = listIndexesByContact
-      .get(key)
+      .get(hashKey(key))
       .filter((listIndex) => canMatch(hasCnicByListIndex[listIndex]))
       .slice(0, 2)
       .map((listIndex) => people.get(listIndex));

@@ -9,9 +9,9 @@ import { validateRepeatedHeader } from './readTable.js';
 
 const MAX_SKIPPED_TEXT_LENGTH = 100;
 
-function separateRows({ rows, columns }) {
+function separateRows({ rows, columns }, createList) {
   const accountRows = [];
-  const skippedRows = [];
+  const skippedRows = createList();
   for (const row of rows) {
     const { cells } = row;
     const kind = classifyRow(cells, getCellsByField(cells, columns));
@@ -45,15 +45,17 @@ function validateRowWidth(cells, columns) {
  * Reads the rows of a table from readTable. Returns `entries` (see readEntry, plus `row`),
  * `problems` and `skippedRows` (each `{ row, message }`), the `dateOrders` tried, the
  * `suspectedDateOrder`, and `questions`: the options whose answer changes how this file is read.
- * The entries are pushed onto `entries`, for which the server passes a compressed list.
+ * The three lists come from `createList()`, with which the server keeps them out of memory.
  */
-export function readRegister(table, options, today, entries = []) {
+export function readRegister(table, options, today, createList = () => []) {
   const { columns, headerRow } = table;
-  const { accountRows, skippedRows } = separateRows(table);
+  const { accountRows, skippedRows } = separateRows(table, createList);
+  const entries = createList();
+  const problems = createList();
   const missingColumns = listMissingColumns(columns);
   if (missingColumns.length > 0) {
-    const problem = { row: headerRow, message: `No column holds ${missingColumns.join('; ')}.` };
-    return { entries, problems: [problem], skippedRows: [], questions: [] };
+    problems.push({ row: headerRow, message: `No column holds ${missingColumns.join('; ')}.` });
+    return { entries, problems, skippedRows: createList(), questions: [] };
   }
 
   const suspectedDateOrder = findSuspectedDateOrder(listDateCells(accountRows, columns));
@@ -63,7 +65,6 @@ export function readRegister(table, options, today, entries = []) {
   const questions = new Set(suspectedDateOrder ? ['dateOrder'] : []);
   const addQuestion = (optionName) => questions.add(optionName);
   const settings = { ...options, dateOrders, today };
-  const problems = [];
   for (const { number, cells } of accountRows) {
     try {
       validateRowWidth(cells, columns);

@@ -53,19 +53,18 @@ function protectCell(cell, field, dateOrders) {
   return field === 'serial' ? cell.replace(/^(\d{8})(\d{4,})$/, '$1 $2') : cell;
 }
 
-/** Returns the heading row and the rows of `table` that have a problem, each with its message. */
-export function buildProblemRows(table, problems, dateOrders) {
-  const messageByRow = new Map(problems.map(({ row, message }) => [row, message]));
+/** Yields the heading row and the rows of `table` that have a problem, each with its message. */
+export function* iterateProblemRows(table, sortedProblems, dateOrders) {
   // A file that was corrected once already has the note columns.
   const isKept = (_, index) => !NOTE_HEADINGS.includes(table.columns[index]?.heading);
-  const rows = table.rows
-    .filter(({ number }) => messageByRow.has(number))
-    .map(({ number, cells }) => [
-      messageByRow.get(number),
-      number,
-      ...cells
-        .map((cell, index) => protectCell(cell, table.columns[index]?.field ?? '', dateOrders))
-        .filter(isKept),
-    ]);
-  return [[...NOTE_HEADINGS, ...table.columns.map(buildHeading).filter(isKept)], ...rows];
+  yield [...NOTE_HEADINGS, ...table.columns.map(buildHeading).filter(isKept)];
+  const rowByNumber = new Map(table.rows.map((row) => [row.number, row]));
+  for (const { row: rowNumber, message } of sortedProblems) {
+    // A missing column is a problem of the header, which is not among the rows.
+    if (!rowByNumber.has(rowNumber)) continue;
+    const cells = rowByNumber
+      .get(rowNumber)
+      .cells.map((cell, index) => protectCell(cell, table.columns[index]?.field ?? '', dateOrders));
+    yield [message, rowNumber, ...cells.filter(isKept)];
+  }
 }

@@ -9,58 +9,62 @@ const buildKhataKey = (khataNumber) =>
 const buildSaleKey = (customerId, { productName, saleDate }) =>
   [customerId, saleDate, normalizeIdentifier(productName)].join(' ');
 
-function hasOtherSerial(plan, other) {
-  if (!plan.serial || !other.serial) return false;
-  return normalizeIdentifier(plan.serial) !== normalizeIdentifier(other.serial);
-}
-
 const createLookup = () => ({ saleByKhata: new Map(), salesByKey: new MultiMap() });
-
-function addToLookup({ saleByKhata, salesByKey }, customerId, plan, sale) {
-  if (plan.khataNumber) saleByKhata.set(buildKhataKey(plan.khataNumber), sale);
-  salesByKey.add(buildSaleKey(customerId, plan), sale);
-}
 
 /**
  * Finds a sale by khata number, or else by person, product and sale date, among those added from the
  * file and the stored ones of the current batch. Two sales with different khata numbers or serials
- * are never the same one. A found sale has `khataNumber` and `serial`, and either the `row` that
+ * are never the same one. A found sale has `khataKey` and `serialKey`, and either the `row` that
  * added it or its stored `planId` and `customer`.
  */
-export function createSaleIndex() {
+export function createSaleIndex(hashKey) {
   const added = createLookup();
   let stored = createLookup();
   // Stored plans without a khata number that a numbered row has matched, and so no other one can.
   const claimedPlanIds = new Set();
 
+  const hashKhata = ({ khataNumber }) => khataNumber && hashKey(buildKhataKey(khataNumber));
+  const hashSerial = ({ serial }) => serial && hashKey(normalizeIdentifier(serial));
+
+  function addToLookup({ saleByKhata, salesByKey }, customerId, plan, sale) {
+    if (sale.khataKey) saleByKhata.set(sale.khataKey, sale);
+    salesByKey.add(hashKey(buildSaleKey(customerId, plan)), sale);
+  }
+
   function setStoredSales(sales) {
     stored = createLookup();
     for (const { customer, plan } of sales) {
-      const { id: planId, khataNumber, serial } = plan;
-      addToLookup(stored, customer.id, plan, { khataNumber, serial, planId, customer });
+      const sale = {
+        khataKey: hashKhata(plan),
+        serialKey: hashSerial(plan),
+        planId: plan.id,
+        customer,
+      };
+      addToLookup(stored, customer.id, plan, sale);
     }
   }
 
   function addSale(customerId, plan, row) {
-    const { khataNumber, serial } = plan;
-    addToLookup(added, customerId, plan, { khataNumber, serial, row });
+    const sale = { khataKey: hashKhata(plan), serialKey: hashSerial(plan), row };
+    addToLookup(added, customerId, plan, sale);
   }
 
   function findSale(customerId, plan) {
-    const khataKey = plan.khataNumber && buildKhataKey(plan.khataNumber);
+    const khataKey = hashKhata(plan);
     const sameKhata = stored.saleByKhata.get(khataKey) ?? added.saleByKhata.get(khataKey);
-    if (sameKhata) return sameKhata;
-    const key = buildSaleKey(customerId, plan);
+    if (sameKhata || !customerId) return sameKhata;
+    const key = hashKey(buildSaleKey(customerId, plan));
+    const serialKey = hashSerial(plan);
     const candidates = [stored, added].flatMap(({ salesByKey }) => salesByKey.get(key));
     return candidates.find((other) => {
-      const hasOtherKhata =
-        plan.khataNumber && (other.khataNumber || claimedPlanIds.has(other.planId));
-      return !hasOtherKhata && !hasOtherSerial(plan, other);
+      const hasOtherKhata = khataKey && (other.khataKey || claimedPlanIds.has(other.planId));
+      const hasOtherSerial = serialKey && other.serialKey && serialKey !== other.serialKey;
+      return !hasOtherKhata && !hasOtherSerial;
     });
   }
 
   function markRepeated(storedSale, plan) {
-    if (plan.khataNumber && !storedSale.khataNumber) claimedPlanIds.add(storedSale.planId);
+    if (plan.khataNumber && !storedSale.khataKey) claimedPlanIds.add(storedSale.planId);
   }
 
   return { setStoredSales, addSale, findSale, markRepeated };

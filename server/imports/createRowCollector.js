@@ -1,34 +1,52 @@
 import { buildSheetRow } from '@qistwar/core/register/cells.js';
-import { createTooManyRowsError, MAX_SHEET_ROWS } from '@qistwar/core/register/limits.js';
-import { CompressedList } from './CompressedList.js';
+import {
+  createTooManyRowsError,
+  MAX_COLUMNS,
+  MAX_SHEET_ROWS,
+} from '@qistwar/core/register/limits.js';
+import { FileBackedList } from './FileBackedList.js';
 
-class CompressedRow {
-  #cellLists;
+class FileBackedRow {
+  #readCells;
   #index;
 
-  constructor(number, cellLists, index) {
+  constructor(number, readCells, index) {
     this.number = number;
-    this.#cellLists = cellLists;
+    this.#readCells = readCells;
     this.#index = index;
   }
 
   get cells() {
-    return this.#cellLists.get(this.#index);
+    return this.#readCells(this.#index);
   }
 }
 
-/** `addRow(values, number)` appends `{ number, cells }` to `rows`, unless all the values are blank. */
-export function createRowCollector() {
+/**
+ * `addRow(values, number)` appends `{ number, cells }` to `rows`, unless all the values are blank.
+ * `padRows(columnCount)` extends the shorter rows with empty cells.
+ */
+export function createRowCollector(maxRowCount = MAX_SHEET_ROWS) {
   const rows = [];
-  const cellLists = new CompressedList();
+  const cellLists = new FileBackedList();
+  let minColumnCount = 0;
+
+  function readCells(index) {
+    const cells = cellLists.get(index);
+    while (cells.length < minColumnCount) cells.push('');
+    return cells;
+  }
 
   function addRow(values, number) {
     const row = buildSheetRow(values, number);
     if (!row) return;
-    if (rows.length === MAX_SHEET_ROWS) throw createTooManyRowsError();
-    rows.push(new CompressedRow(number, cellLists, cellLists.length));
+    if (rows.length === maxRowCount) throw createTooManyRowsError();
+    rows.push(new FileBackedRow(number, readCells, cellLists.length));
     cellLists.push(row.cells);
   }
 
-  return { rows, addRow };
+  function padRows(columnCount) {
+    minColumnCount = Math.min(columnCount, MAX_COLUMNS);
+  }
+
+  return { rows, addRow, padRows };
 }

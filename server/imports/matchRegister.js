@@ -1,9 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import { createEntryMatcher } from '@qistwar/core/register/createEntryMatcher.js';
 import { normalizeIdentifier } from '@qistwar/core/search.js';
 import { queryRows } from '../database/query.js';
-import { CompressedList } from './CompressedList.js';
 import { iterateBatches } from './iterateBatches.js';
+import { MATCHER_OPTIONS } from './matcherOptions.js';
 
 const BATCH_SIZE = 1000;
 
@@ -54,10 +53,7 @@ async function loadStoredRecords(db, businessId, entries) {
 /** Returns the result of core's entry matcher against the business's current records. */
 export async function matchRegister(db, businessId, entries) {
   const members = await queryRows(db, SELECT_MEMBERS, [businessId]);
-  const matcher = createEntryMatcher(members, {
-    createId: randomUUID,
-    createList: () => new CompressedList(),
-  });
+  const matcher = createEntryMatcher(members, MATCHER_OPTIONS);
   for (const batch of iterateBatches(entries, BATCH_SIZE)) {
     matcher.matchBatch(batch, await loadStoredRecords(db, businessId, batch));
   }

@@ -1,16 +1,19 @@
 import { listMissingColumns } from '@qistwar/core/register/fields.js';
 import { getInstallmentTotal } from '@qistwar/core/schedule.js';
-import sortBy from 'lodash/sortBy.js';
 import times from 'lodash/times.js';
+import { iterateBatches } from './iterateBatches.js';
+import { iterateProblems } from './iterateProblems.js';
 
 // The problem-rows file has every problem.
 const MAX_LISTED_ROWS = 1000;
 const SAMPLE_ACCOUNT_COUNT = 3;
 
 const getBalance = ({ plan }) => getInstallmentTotal(plan) - plan.openingAmount;
-const listFirstRows = (notes) => sortBy(notes, 'row').slice(0, MAX_LISTED_ROWS);
 
-export const listProblems = (register, match) => [...register.problems, ...match.problems];
+function listFirstRows(sortedNotes) {
+  const [firstNotes = []] = iterateBatches(sortedNotes, MAX_LISTED_ROWS);
+  return firstNotes;
+}
 
 function summarizeSales({ sales, customers }) {
   let balance = 0;
@@ -28,7 +31,6 @@ function listSampleAccounts({ sales, customers }) {
 
 /** The response of a preview or an import. `layout` is core's readTable result without its rows. */
 export function presentReport(layout, register, match) {
-  const problems = listProblems(register, match);
   return {
     ...layout,
     missingColumns: listMissingColumns(layout.columns),
@@ -37,8 +39,8 @@ export function presentReport(layout, register, match) {
     ...summarizeSales(match),
     alreadyImported: match.repeatedCount,
     sampleAccounts: listSampleAccounts(match),
-    problems: listFirstRows(problems),
-    problemCount: problems.length,
+    problems: listFirstRows(iterateProblems(register, match)),
+    problemCount: register.problems.length + match.problems.length,
     warnings: listFirstRows(match.warnings),
     warningCount: match.warnings.length,
     skippedRows: listFirstRows(register.skippedRows),

@@ -3,6 +3,7 @@ import { Readable } from 'node:stream';
 import { RuleError } from '@qistwar/core/errors.js';
 import { buildSheetRow } from '@qistwar/core/register/cells.js';
 import { findHeader } from '@qistwar/core/register/findHeader.js';
+import { BYTES_PER_MB, createTooLargeError } from '@qistwar/core/register/limits.js';
 import maxBy from 'lodash/maxBy.js';
 import Papa from 'papaparse';
 import { createRowCollector } from './createRowCollector.js';
@@ -14,6 +15,9 @@ const MAX_SAMPLE_COLUMNS = 100;
 const MIN_CHUNK_BYTES = 64 * 1024;
 // Papa parses an unfinished row again with each chunk, which takes quadratic time in a long one.
 const MAX_CHUNKS_PER_ROW = 32;
+const MAX_LINE_MB = 1;
+const LINE_FEED = 0x0a;
+const CARRIAGE_RETURN = 0x0d;
 const BYTE_ORDER_MARKS = /^\ufeff+/;
 // Excel obeys this first line and does not show it as a row.
 const SEPARATOR_HINT = /^"?sep=."?\n/i;
@@ -31,11 +35,22 @@ function createQuoteError(rowNumber) {
   return new RuleError('unclosed_quote', message);
 }
 
-/** Yields the text in chunks that end at a line feed, so that no character or CRLF is split. */
+/** Returns the offset after the first line break at or after `offset`, or the buffer's length. */
+function findLineEnd(buffer, offset) {
+  for (let index = offset; index < buffer.length; index += 1) {
+    const isLoneReturn = buffer[index] === CARRIAGE_RETURN && buffer[index + 1] !== LINE_FEED;
+    if (buffer[index] === LINE_FEED || isLoneReturn) return index + 1;
+    if (index - offset > MAX_LINE_MB * BYTES_PER_MB) {
+      throw createTooLargeError(`This file has a line of more than ${MAX_LINE_MB} MB`);
+    }
+  }
+  return buffer.length;
+}
+
+/** Yields the text in chunks that end at a line break, so that no character or CRLF is split. */
 function* decodeChunks(buffer) {
   for (let start = 0; start < buffer.length;) {
-    const lineFeedIndex = buffer.indexOf('\n', start + MIN_CHUNK_BYTES);
-    const end = lineFeedIndex === -1 ? buffer.length : lineFeedIndex + 1;
+    const end = findLineEnd(buffer, start + MIN_CHUNK_BYTES);
     const text = buffer.toString('utf8', start, end).replace(/\r\n?/g, '\n');
     yield start === 0 ? text.replace(BYTE_ORDER_MARKS, '').replace(SEPARATOR_HINT, '') : text;
     start = end;

@@ -17,6 +17,6 @@ export async function readSheets(bytes) {
   }
   if (signature !== ZIP_SIGNATURE) return readCsv(buffer);
   // Imported here, so that a CSV file does not hold the workbook libraries in memory.
-  const { readWorkbook } = await import('./readWorkbook.js');
+  const { readWorkbook } = await import('./workbook/readWorkbook.js');
   return readWorkbook(buffer);
 }

@@ -1,18 +1,25 @@
+import { readSync } from 'node:fs';
 import { createPool } from '../database/createPool.js';
 import { convertToHttpError } from '../http/handleError.js';
 import { registerTasks } from './registerTasks.js';
+import { FILE_PIPE_DESCRIPTOR } from './runInProcess.js';
+import { closeSpillFile } from './spillFile.js';
 
 // The entry point of the child process that runInProcess starts. It gets one task at a time.
 
-const inputChunks = process.stdin[Symbol.asyncIterator]();
 let unreadByteCount = 0;
 
-/** Reads the task's file from standard input. Only the caller holds the bytes, so they can be freed. */
-async function readFileBytes() {
+/**
+ * Reads the task's file from the pipe. A stream would allocate it a second time, as chunks. Only the
+ * caller holds the bytes, so they can be freed.
+ */
+function readFileBytes() {
   const buffer = Buffer.alloc(unreadByteCount);
   while (unreadByteCount > 0) {
-    const { value: chunk } = await inputChunks.next();
-    unreadByteCount -= chunk.copy(buffer, buffer.length - unreadByteCount);
+    const offset = buffer.length - unreadByteCount;
+    const byteCount = readSync(FILE_PIPE_DESCRIPTOR, buffer, { offset });
+    if (byteCount === 0) throw new Error(`File pipe closed with ${unreadByteCount} bytes unread`);
+    unreadByteCount -= byteCount;
   }
   return buffer;
 }
@@ -42,7 +49,8 @@ async function runTask({ taskName, databaseUrl, context, fileByteCount }) {
     }
   }
   // The next task, which may be another business's, must not find this file's bytes.
-  await readFileBytes();
+  readFileBytes();
+  closeSpillFile();
   await pool.end();
   process.send({ reply });
 }

@@ -1,8 +1,10 @@
+import { createGunzip } from 'node:zlib';
 import { MAX_REGISTER_BYTES } from '@qistwar/core/register/limits.js';
 import { TEMPLATE_HEADINGS } from '@qistwar/core/register/registerFiles.js';
 import { pageQuerySchema } from '@qistwar/core/schemas/list.js';
 import { importSchema } from '@qistwar/core/schemas/register.js';
 import { buildCsvFile } from '../exports/csv.js';
+import { sendAttachment } from '../exports/sendAttachment.js';
 import { createUploadReader } from '../files/createUploadReader.js';
 import { WriteOutcome } from '../writes/runWrite.js';
 import { readProgress } from './importProgress.js';
@@ -26,8 +28,8 @@ async function importRegister(context) {
 }
 
 async function sendProblemFile(context) {
-  const csv = await runRegisterTask('buildProblemFile', context);
-  context.response.attachment('rows-to-mend.csv').send(csv);
+  const gzippedCsv = await runRegisterTask('buildProblemFile', context);
+  await sendAttachment(context.response, 'rows-to-mend.csv', createGunzip().end(gzippedCsv));
 }
 
 function sendTemplate({ response }) {

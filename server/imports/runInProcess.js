@@ -5,6 +5,7 @@ import { MINUTE_MS } from '../durations.js';
 import { HttpError } from '../http/errors.js';
 
 const PROCESS_URL = new URL('./registerProcess.js', import.meta.url);
+export const FILE_PIPE_DESCRIPTOR = 3;
 const HEAP_FLAGS = [
   '--max-old-space-size=160',
   '--max-semi-space-size=4',
@@ -17,6 +18,7 @@ const IDLE_TIMEOUT_MS = 2 * MINUTE_MS;
 // `{ child, timer }`, or null. One idle process is kept, because starting one outlasts a small task.
 let idleProcess = null;
 
+const getFilePipe = (child) => child.stdio[FILE_PIPE_DESCRIPTOR];
 const killProcess = (child) => child.kill('SIGKILL');
 // A failed write means that the child has terminated, which its exit event reports.
 const ignoreWriteError = () => {};
@@ -25,11 +27,11 @@ async function startProcess() {
   const child = fork(PROCESS_URL, {
     execArgv: HEAP_FLAGS,
     serialization: 'advanced',
-    stdio: ['pipe', 'ignore', 'ignore', 'ipc'],
+    stdio: ['ignore', 'ignore', 'ignore', 'pipe', 'ipc'],
   });
-  // A process that could not start emits an error instead, and may have no stdin.
+  // A process that could not start emits an error instead, and may have no pipe.
   await once(child, 'spawn');
-  child.stdin.on('error', ignoreWriteError);
+  getFilePipe(child).on('error', ignoreWriteError);
   return child;
 }
 
@@ -44,7 +46,7 @@ function cacheIdleProcess(child) {
   // An idle process must not keep the server's event loop alive.
   child.unref();
   child.channel.unref();
-  child.stdin.unref();
+  getFilePipe(child).unref();
   idleProcess = { child, timer: setTimeout(killProcess, IDLE_TIMEOUT_MS, child).unref() };
 }
 
@@ -70,7 +72,7 @@ function requestReply(child, task, fileChunks, readTimeoutMs) {
     child.on('error', reject);
     child.send(task, ignoreWriteError);
     // In a message, the file would be copied twice in each process.
-    for (const chunk of fileChunks) child.stdin.write(chunk);
+    for (const chunk of fileChunks.splice(0)) getFilePipe(child).write(chunk);
   }).finally(() => {
     clearTimeout(readTimer);
     clearTimeout(taskTimer);
@@ -81,6 +83,7 @@ function requestReply(child, task, fileChunks, readTimeoutMs) {
 /**
  * Sends `task` and its file to a registerProcess and returns the reply. The process is killed if it has
  * not read the file within `readTimeoutMs`. Without `reusesProcess` it ends after the task.
+ * It empties `fileChunks`, so that the upload can be freed while the task runs.
  */
 export async function runInProcess(task, fileChunks, { readTimeoutMs, reusesProcess }) {
   const child = await acquireProcess();

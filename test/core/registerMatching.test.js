@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
-import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { createEntryMatcher } from '@qistwar/core/register/createEntryMatcher.js';
 import range from 'lodash/range.js';
-import { CompressedList } from '../../server/imports/CompressedList.js';
+import { FileBackedList } from '../../server/imports/FileBackedList.js';
+import { MATCHER_OPTIONS } from '../../server/imports/matcherOptions.js';
 import { buildRegisterCsv, readRegisterFile } from '../support/registers.js';
 
 const CNIC = '3520200001011';
@@ -13,10 +13,7 @@ const STORED_CUSTOMER = { id: 'stored', name: 'Imran Yousaf', cnic: null, mobile
 /** Matches each row as a batch of its own, against fresh copies of the stored records. */
 async function matchRows(rows, storedPlan, storedCustomer = STORED_CUSTOMER) {
   const { entries } = await readRegisterFile(buildRegisterCsv(...rows));
-  const matcher = createEntryMatcher([], {
-    createId: randomUUID,
-    createList: () => new CompressedList(),
-  });
+  const matcher = createEntryMatcher([], MATCHER_OPTIONS);
   for (const entry of entries) {
     const plan = { id: 'plan', productName: 'LED 43', saleDate: '2026-03-05', ...storedPlan };
     const sales = storedPlan ? [{ customer: { ...storedCustomer }, plan }] : [];
@@ -27,7 +24,13 @@ async function matchRows(rows, storedPlan, storedCustomer = STORED_CUSTOMER) {
     });
   }
   const { result } = matcher;
-  return { ...result, customers: [...result.customers], sales: [...result.sales] };
+  return {
+    ...result,
+    customers: [...result.customers],
+    sales: [...result.sales],
+    problems: [...result.problems],
+    warnings: [...result.warnings],
+  };
 }
 
 test('joins rows by name and mobile, and keeps the CNIC that one of them gives', async () => {
@@ -52,7 +55,7 @@ test('reports a row without a CNIC that fits two people', async () => {
 });
 
 test('reads no namesake back from the list when their CNICs differ', async (t) => {
-  const getRecord = t.mock.method(CompressedList.prototype, 'get');
+  const getRecord = t.mock.method(FileBackedList.prototype, 'get');
   const { customers } = await matchRows(
     range(10).map((digit) => ({ CNIC: `352020000101${digit}` })),
   );

@@ -152,3 +152,12 @@ test('an installment falling overdue does not block undo', async (context) => {
   await shop.owner.post('/sync/overdue-check');
   assert.equal((await requestUndo(shop, report)).status, 200);
 });
+
+test('problems of reading and of matching are listed in the order of their rows', async () => {
+  const csv = buildRegisterCsv({}, {}, { Name: '' }, {}, { Mobile: '' }, {});
+  const { problems } = await importRegister(await createShop(server), csv);
+  assert.deepEqual(
+    problems.map(({ row }) => row),
+    [3, 4, 5, 6, 7],
+  );
+});

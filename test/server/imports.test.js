@@ -172,7 +172,7 @@ test('every heading of the blank template is recognized', async () => {
 
 const REFUSALS = [
   [
-    'a row that exhausts the heap',
+    'a line of many megabytes',
     413,
     'too_large',
     () => buildRegisterForm(','.repeat(MAX_REGISTER_BYTES - 1)),

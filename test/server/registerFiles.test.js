@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { FIELD_LABELS } from '@qistwar/core/register/fields.js';
 import { guessColumns } from '@qistwar/core/register/guessColumns.js';
-import { buildProblemRows } from '@qistwar/core/register/registerFiles.js';
+import { iterateProblemRows } from '@qistwar/core/register/registerFiles.js';
 import fc from 'fast-check';
 import range from 'lodash/range.js';
 import Papa from 'papaparse';
@@ -17,7 +17,8 @@ import {
 } from '../support/registers.js';
 
 const CLEAN_CSV = readSampleRegister('clean.csv').toString();
-const LOCAL_HEADER_SIZE_OFFSET = 22;
+const DIRECTORY_ENTRY_SIGNATURE = 'PK\x01\x02';
+const DIRECTORY_ENTRY_SIZE_OFFSET = 24;
 
 async function readAccounts(content, options) {
   const { entries, problems } = await readRegisterFile(content, options);
@@ -27,7 +28,7 @@ async function readAccounts(content, options) {
 
 async function buildProblemFile(content, options) {
   const { table, problems, dateOrders } = await readRegisterFile(content, options);
-  return buildCsvFile(buildProblemRows(table, problems, dateOrders));
+  return buildCsvFile([...iterateProblemRows(table, problems, dateOrders)]);
 }
 
 test('reads the same accounts from the register as a shop keeps it', async () => {
@@ -76,6 +77,12 @@ test('refuses a quotation mark that stays open for megabytes', async () => {
 test('reads every row of a file of several megabytes', async () => {
   const rows = range(300).map(() => ({ Name: 'Imran Yousaf'.padEnd(10_000) }));
   const { entries } = await readRegisterFile(buildRegisterCsv(...rows));
+  assert.equal(entries.length, 300);
+});
+
+test('reads a long file whose lines end in a carriage return alone', async () => {
+  const rows = range(300).map(() => ({ Name: 'Imran Yousaf'.padEnd(10_000) }));
+  const { entries } = await readRegisterFile(buildRegisterCsv(...rows).replaceAll('\r\n', '\r'));
   assert.equal(entries.length, 300);
 });
 
@@ -153,7 +160,8 @@ const REFUSED_FILES = [
     'too_large',
     async () => {
       const workbook = await buildWorkbook();
-      workbook.writeUInt32LE(2 ** 30, LOCAL_HEADER_SIZE_OFFSET);
+      const entryOffset = workbook.indexOf(DIRECTORY_ENTRY_SIGNATURE);
+      workbook.writeUInt32LE(2 ** 30, entryOffset + DIRECTORY_ENTRY_SIZE_OFFSET);
       return workbook;
     },
   ],
@@ -181,7 +189,7 @@ test('a problem file keeps any assignment of the columns', () => {
     fc.shuffledSubarray([...Object.keys(FIELD_LABELS), null]),
     (fields) => {
       const columns = fields.map((field) => ({ field, heading: 'Balance' }));
-      const [headings] = buildProblemRows({ columns, rows: [] }, []);
+      const [headings] = iterateProblemRows({ columns, rows: [] }, []);
       assert.deepEqual(guessColumns(headings.map((heading) => ({ heading, samples: [] }))), [
         null,
         null,

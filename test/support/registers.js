@@ -61,21 +61,26 @@ export function convertToWorkbook(csvBySheetName) {
   return writeXlsxFile(sheets).toBuffer();
 }
 
-/** Returns `workbook` with the XML of its first sheet passed through `editXml`. */
-export async function editSheetXml(workbook, editXml) {
+/** Returns `workbook` with the XML of the part named `fileName` passed through `editXml`. */
+export async function editPartXml(workbook, fileName, editXml) {
   const archive = new ZipStream();
   const editedWorkbook = readBuffer(archive);
   for (const file of (await Open.buffer(workbook)).files) {
     const xml = String(await file.buffer());
-    const content = file.path.endsWith('sheet1.xml') ? editXml(xml) : xml;
+    const content = file.path.endsWith(fileName) ? editXml(xml) : xml;
     await promisify(archive.entry).call(archive, content, { name: file.path });
   }
   archive.finish();
   return editedWorkbook;
 }
 
-/** Returns a register of `rowCount` customers, each with a 12-month plan that still owes 60,000. */
-export function buildLargeRegisterCsv(rowCount) {
+export const editSheetXml = (workbook, editXml) => editPartXml(workbook, 'sheet1.xml', editXml);
+
+/**
+ * Returns a register of `rowCount` customers, each with a 12-month plan that still owes 60,000.
+ * `buildOverrides(suffix)` returns further cells, given a row's number in seven digits.
+ */
+export function buildLargeRegisterCsv(rowCount, buildOverrides = () => ({})) {
   const rows = Array.from({ length: rowCount }, (_, index) => {
     const suffix = String(index + 1).padStart(7, '0');
     return {
@@ -94,6 +99,7 @@ export function buildLargeRegisterCsv(rowCount) {
       Balance: 60_000,
       Zamin: `ضامن ${index + 1}`,
       'Zamin Phone': `0321${suffix}`,
+      ...buildOverrides(suffix),
     };
   });
   return Papa.unparse(rows);

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { CompressedList } from '../../server/imports/CompressedList.js';
+import { FileBackedList } from '../../server/imports/FileBackedList.js';
 
 const writeArbitrary = fc.tuple(
   fc.nat(),
@@ -12,7 +12,7 @@ const writeArbitrary = fc.tuple(
 test('returns what an array returns after any pushes and replacements', () => {
   fc.assert(
     fc.property(fc.array(writeArbitrary, { minLength: 100 }), (writes) => {
-      const list = new CompressedList();
+      const list = new FileBackedList();
       const expectedRecords = [];
       for (const [number, isPush, text] of writes) {
         const index = isPush ? list.length : number % (list.length + 1);

@@ -1,0 +1,70 @@
+import { StringDecoder } from 'node:string_decoder';
+import mapKeys from 'lodash/mapKeys.js';
+import mapValues from 'lodash/mapValues.js';
+import { decode as decodeEntities, Parser } from 'saxen';
+
+// Excel allows 32,767 characters in a cell. The parser scans unfinished text again with each chunk.
+const MAX_TEXT_BYTES = 256 * 1024;
+// How a workbook writes a character that XML cannot hold: _x000D_ is a carriage return.
+const ESCAPED_CHARACTER = /_x([0-9A-Fa-f]{4})_/g;
+
+const removePrefix = (name) => name.slice(name.indexOf(':') + 1);
+
+const unescapeCharacters = (text) =>
+  text.replace(ESCAPED_CHARACTER, (_, hex) => String.fromCharCode(parseInt(hex, 16)));
+
+/** Returns raw `attributes` without namespace prefixes, and with their values decoded. */
+export function decodeAttributes(attributes) {
+  const decoded = mapValues(attributes, (value) => unescapeCharacters(decodeEntities(value)));
+  return mapKeys(decoded, (_, name) => removePrefix(name));
+}
+
+/**
+ * Streams the bytes of a workbook's part to `onOpenTag(name, getAttributes)` and
+ * `onCloseTag(name, takeText)`. Names have no namespace prefix. `takeText()` returns the content of
+ * the `v` and `t` elements since its last call, which joins the runs of formatted text.
+ */
+export async function parseXml(chunks, { onOpenTag, onCloseTag }) {
+  let text = '';
+  let isInText = false;
+  let isInPhoneticHint = false;
+
+  function takeText() {
+    const result = unescapeCharacters(text);
+    text = '';
+    return result;
+  }
+
+  const parser = new Parser();
+  parser.on('openTag', (qualifiedName, getAttributes) => {
+    const name = removePrefix(qualifiedName);
+    if (name === 'rPh') isInPhoneticHint = true;
+    // Some programs write a value before a cell's inline string, which takes precedence.
+    if (name === 'is') text = '';
+    isInText = (name === 'v' || name === 't') && !isInPhoneticHint;
+    onOpenTag?.(name, getAttributes);
+  });
+  parser.on('closeTag', (qualifiedName) => {
+    const name = removePrefix(qualifiedName);
+    if (name === 'rPh') isInPhoneticHint = false;
+    isInText = false;
+    onCloseTag?.(name, takeText);
+  });
+  parser.on('text', (content) => {
+    if (isInText) text += decodeEntities(content);
+  });
+  parser.on('cdata', (content) => {
+    if (isInText) text += content;
+  });
+
+  const decoder = new StringDecoder();
+  let textByteCount = 0;
+  for await (const chunk of chunks) {
+    textByteCount = chunk.includes('<') ? 0 : textByteCount + chunk.length;
+    if (textByteCount > MAX_TEXT_BYTES) {
+      throw new Error(`Text node exceeds ${MAX_TEXT_BYTES} bytes`);
+    }
+    parser.write(decoder.write(chunk));
+  }
+  parser.end();
+}
