@@ -40,17 +40,21 @@ function isDoneToday({ todaysPayments, lastVisit, promise }, reason, today) {
   return (todaysPayments.length > 0 || isVisitedToday) && !needsSecondVisit;
 }
 
-const hasBrokenPromise = ({ reason }) => reason === 'broken_promise';
+export const hasBrokenPromise = ({ reason }) => reason === 'broken_promise';
 
-/** Returns `{ account, reason, isDone }` for each account on the round, in the round's order. */
-function rankAccounts(accounts, today) {
-  const entries = accounts
+/** Returns `{ account, reason, isDone }` for each of `accounts` that is on the round. */
+export function listRoundEntries(accounts, today) {
+  return accounts
     .map((account) => {
       const reason = findReason(account, today);
       return { account, reason, isDone: isDoneToday(account, reason, today) };
     })
     .filter(({ reason, isDone }) => reason || isDone);
-  return sortBy(entries, [
+}
+
+/** The server reads candidates in an order that relies on this one: see roundCandidates.js. */
+function rankAccounts(accounts, today) {
+  return sortBy(listRoundEntries(accounts, today), [
     (entry) => !hasBrokenPromise(entry),
     ({ account }) => getAreaKey(account.customer.area),
     ({ isDone }) => isDone,

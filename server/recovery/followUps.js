@@ -18,8 +18,14 @@ const selectLastVisit = (fields, condition) => `
   WHERE v.business_id = $1 AND v.customer_id = c.id AND ${condition}
   ORDER BY v.visited_at DESC, v.entry_number DESC LIMIT 1`;
 
-// The day on which the latest promise was made or, without one, today.
-const RECENT_FROM_DAY = `least($3::date, (promise."visitedAt" AT TIME ZONE 'Asia/Karachi')::date)`;
+/** The latest promise of the customer `c`. */
+export const LATEST_PROMISE = selectLastVisit(PROMISE_FIELDS, "v.outcome = 'promised'");
+
+/** The day on which `promise`, a row of LATEST_PROMISE, was made. */
+export const PROMISE_VISIT_DAY = `(promise."visitedAt" AT TIME ZONE 'Asia/Karachi')::date`;
+
+// Today, for a customer without a promise.
+const RECENT_FROM_DAY = `least($3::date, ${PROMISE_VISIT_DAY})`;
 
 const RECENT_PAYMENTS = `
   SELECT json_agg(payment) FROM plans p, LATERAL (
@@ -43,7 +49,7 @@ export const FOLLOW_UP_COLUMN = `(
     (${RECENT_PAYMENTS}) AS payments`)}
   FROM (SELECT) one_row
   LEFT JOIN (${selectLastVisit(LAST_VISIT_FIELDS, 'true')}) visit ON true
-  LEFT JOIN (${selectLastVisit(PROMISE_FIELDS, "v.outcome = 'promised'")}) promise ON true)`;
+  LEFT JOIN (${LATEST_PROMISE}) promise ON true)`;
 
 /** Returns a follow-up (see core/rounds/followUp.js), or undefined if all its fields are null. */
 export function buildFollowUp(fields) {

@@ -9,7 +9,7 @@ import { buildPage, decodeCursor } from '../database/paging.js';
 import { createParameters, queryRows } from '../database/query.js';
 import { readSnapshot } from '../database/runTransaction.js';
 import { requireRecord } from '../http/errors.js';
-import { loadRecoveryAccounts } from './loadRecoveryAccounts.js';
+import { loadRecoveryAccounts, loadRecoveryAccountsInParallel } from './loadRecoveryAccounts.js';
 import { buildUnpaidSelect } from './recoveryFilter.js';
 
 const CURSOR_KEY_TYPES = ['day', 'uuid'];
@@ -53,9 +53,9 @@ function findListedInstallment(plan, dueDate, { query, today }) {
 }
 
 /** Adds `{ account, plan, installment }` to each key. A key that is out of date has no installment. */
-async function loadUnpaidEntries(db, context) {
+async function loadUnpaidEntries(db, context, loadAccounts) {
   const keys = await selectUnpaidKeys(db, context);
-  const accounts = await loadRecoveryAccounts(db, context, uniq(keys.map((key) => key.customerId)));
+  const accounts = await loadAccounts(db, context, uniq(keys.map((key) => key.customerId)));
   const accountsByCustomerId = new Map(accounts.map((account) => [account.customer.id, account]));
   return keys.map(({ dueDate, planId, customerId }) => {
     const account = accountsByCustomerId.get(customerId);
@@ -69,9 +69,11 @@ async function listUnpaidInstallments(context) {
   const { pool, query, today } = context;
   // One statement reads all the figures of a row, so the slower snapshot is needed only if a write
   // has taken an installment off the list since its key was read.
-  let entries = await loadUnpaidEntries(pool, context);
+  let entries = await loadUnpaidEntries(pool, context, loadRecoveryAccountsInParallel);
   if (entries.some(({ installment }) => !installment)) {
-    entries = await readSnapshot(pool, (db) => loadUnpaidEntries(db, context));
+    entries = await readSnapshot(pool, (db) =>
+      loadUnpaidEntries(db, context, loadRecoveryAccounts),
+    );
   }
   return buildPage(entries, query.limit, getSortKeys, (entry) => buildInstallmentRow(entry, today));
 }

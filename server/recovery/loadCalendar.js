@@ -4,7 +4,12 @@ import { sumOwedByDay } from '@qistwar/core/book/figures.js';
 import { SCHEDULE_FIELDS } from '../accounts/accountFields.js';
 import { createParameters, queryRows } from '../database/query.js';
 import { selectFields } from '../database/rows.js';
-import { buildOpenPlansSelect, buildUnpaidScan, selectsManyCustomers } from './recoveryFilter.js';
+import {
+  buildOpenPlansSelect,
+  buildUnpaidScan,
+  hasFilter,
+  selectsFewCustomers,
+} from './recoveryFilter.js';
 
 const SELECT_SHOP_DAYS = `
   SELECT due_date AS date, sum(unpaid_count) AS count, sum(outstanding) AS amount FROM due_totals
@@ -36,11 +41,11 @@ async function sumPlanSchedules({ pool, businessId, today, query }, range) {
 
 async function loadDayTotals(context, range) {
   const { pool, businessId, query } = context;
-  if (!query.area && !query.memberId) {
+  if (!hasFilter(query)) {
     return queryRows(pool, SELECT_SHOP_DAYS, [businessId, range.from, range.to]);
   }
-  const isManyCustomers = await selectsManyCustomers(pool, context);
-  return isManyCustomers ? sumInstallmentRows(context, range) : sumPlanSchedules(context, range);
+  const isFewCustomers = await selectsFewCustomers(pool, context);
+  return isFewCustomers ? sumPlanSchedules(context, range) : sumInstallmentRows(context, range);
 }
 
 export async function loadCalendar(context) {

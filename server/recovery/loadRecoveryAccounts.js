@@ -5,7 +5,7 @@ import { prepareStatement, queryRows } from '../database/query.js';
 import { selectArray, selectFields, selectObject } from '../database/rows.js';
 import { buildFollowUp, CUSTOMERS_WITH_ACCOUNTS, FOLLOW_UP_COLUMN } from './followUps.js';
 
-// A pool runs batches on separate connections at once. With more of them, Node is the bottleneck.
+// With more batches at once, Node is the bottleneck.
 const MAX_BATCH_COUNT = 2;
 export const MIN_BATCH_SIZE = 15;
 
@@ -37,18 +37,21 @@ const SELECT_RECOVERY_ACCOUNTS = prepareStatement(`
 
 /** Returns the result of core's describeRecoveryAccount for each of these customers that exists. */
 export async function loadRecoveryAccounts(db, { businessId, today }, customerIds) {
-  const batchSize = Math.max(MIN_BATCH_SIZE, Math.ceil(customerIds.length / MAX_BATCH_COUNT));
-  const batches = await Promise.all(
-    chunk(customerIds, batchSize).map((ids) =>
-      queryRows(db, SELECT_RECOVERY_ACCOUNTS, [businessId, ids, today]),
+  if (customerIds.length === 0) return [];
+  const rows = await queryRows(db, SELECT_RECOVERY_ACCOUNTS, [businessId, customerIds, today]);
+  return rows.map((row) =>
+    describeRecoveryAccount(
+      { customer: row, followUp: buildFollowUp(row.followUp), ...row.debts },
+      today,
     ),
   );
-  return batches
-    .flat()
-    .map((row) =>
-      describeRecoveryAccount(
-        { customer: row, followUp: buildFollowUp(row.followUp), ...row.debts },
-        today,
-      ),
-    );
+}
+
+/** loadRecoveryAccounts on several connections at once, and so not from one snapshot. */
+export async function loadRecoveryAccountsInParallel(pool, context, customerIds) {
+  const batchSize = Math.max(MIN_BATCH_SIZE, Math.ceil(customerIds.length / MAX_BATCH_COUNT));
+  const batches = await Promise.all(
+    chunk(customerIds, batchSize).map((ids) => loadRecoveryAccounts(pool, context, ids)),
+  );
+  return batches.flat();
 }

@@ -1,5 +1,6 @@
 import { UNASSIGNED } from '@qistwar/core/rounds/areas.js';
-import { createParameters, queryRow } from '../database/query.js';
+import { NIL as NIL_UUID } from 'uuid';
+import { prepareStatement, queryRow } from '../database/query.js';
 
 // For more customers than this, reading the shop's installments by due date is quicker.
 export const MAX_CUSTOMERS_FOR_LOOKUPS = 4000;
@@ -17,11 +18,19 @@ const SELECT_UNPAID = `
   SELECT due_date, plan_id, seq, outstanding FROM installments
   WHERE business_id = $1 AND outstanding > 0`;
 
-export async function selectsManyCustomers(db, { businessId, query }) {
-  const { values, bind } = createParameters(businessId);
-  const statement = `SELECT FROM customers c WHERE ${buildCustomerCondition(query, bind)}
-                     OFFSET ${MAX_CUSTOMERS_FOR_LOOKUPS} LIMIT 1`;
-  return Boolean(await queryRow(db, statement, values));
+const COUNT_CUSTOMERS = prepareStatement(`
+  SELECT coalesce(sum(count), 0) AS count FROM area_totals
+  WHERE business_id = $1 AND ($2::uuid IS NULL OR member_id = $2)
+    AND ($3::text IS NULL OR get_area_key(area) = get_area_key($3))`);
+
+export const hasFilter = ({ area, memberId }) => Boolean(area || memberId);
+
+/** True if `query` has a filter, and it selects few enough customers to look up each one's rows. */
+export async function selectsFewCustomers(db, { businessId, query }) {
+  if (!hasFilter(query)) return false;
+  const memberId = query.memberId === UNASSIGNED ? NIL_UUID : query.memberId;
+  const { count } = await queryRow(db, COUNT_CUSTOMERS, [businessId, memberId, query.area]);
+  return count <= MAX_CUSTOMERS_FOR_LOOKUPS;
 }
 
 /** For many customers: SQL that reads the shop's unpaid installments and keeps those of `query`. */
@@ -49,8 +58,8 @@ export function buildOpenPlansSelect(query, { lastDueDate, bind }) {
  */
 export async function buildUnpaidSelect(db, context, { lastDueDate, bind }) {
   const { query } = context;
-  if (!query.area && !query.memberId) return SELECT_UNPAID;
-  if (await selectsManyCustomers(db, context)) return buildUnpaidScan(query, bind);
+  if (!hasFilter(query)) return SELECT_UNPAID;
+  if (!(await selectsFewCustomers(db, context))) return buildUnpaidScan(query, bind);
   return `
     SELECT unpaid.* FROM (${buildOpenPlansSelect(query, { lastDueDate, bind })}) p,
       LATERAL (${SELECT_UNPAID} AND plan_id = p.id OFFSET 0) unpaid`;

@@ -1,51 +1,65 @@
-import { addDays, getDayStart } from '@qistwar/core/days.js';
-import { buildRound, MAX_ROUND_ACCOUNTS } from '@qistwar/core/rounds/round.js';
-import uniq from 'lodash/uniq.js';
-import { INDEXED_DUE_DATE } from '../accounts/accountQuery.js';
-import { createParameters, queryRows } from '../database/query.js';
+import {
+  buildRound,
+  hasBrokenPromise,
+  listRoundEntries,
+  MAX_ROUND_ACCOUNTS,
+} from '@qistwar/core/rounds/round.js';
+import { getCollectorId } from '../dashboard/collections.js';
 import { readSnapshot } from '../database/runTransaction.js';
 import { loadRecoveryAccounts } from '../recovery/loadRecoveryAccounts.js';
-import { buildCustomerCondition } from '../recovery/recoveryFilter.js';
-import { loadCollectedAmount } from './loadCollectedAmount.js';
+import { MAX_CUSTOMERS_FOR_LOOKUPS, selectsFewCustomers } from '../recovery/recoveryFilter.js';
+import { loadCollectedAmount, sumCustomerPayments } from './loadCollectedAmount.js';
+import { openRowReader } from './openRowReader.js';
+import { buildCandidateQueries } from './roundCandidates.js';
 
-// An older broken promise is still found, through the amount that its account has due.
-const RECENT_PROMISE_DAYS = 30;
+// A few candidates turn out to rank later than they were listed. This saves reading again for them.
+const SPARE_CANDIDATE_COUNT = 8;
 
-// Each returns a condition for the `customers c` who may be on the round. Core decides who is.
-const CANDIDATE_CONDITIONS = [
-  (today, bind) => `c.id IN (
-    SELECT customer_id FROM accounts a WHERE business_id = $1 AND ${INDEXED_DUE_DATE} <= ${bind(today)})`,
-  (today, bind) => `c.id IN (
-    SELECT customer_id FROM visits WHERE business_id = $1 AND promised_date
-      BETWEEN ${bind(addDays(today, -RECENT_PROMISE_DAYS))} AND ${bind(today)})`,
-  // With OR, the scan in area order stops at the limit. A UNION would look up everyone who has paid.
-  (today, bind) => `(
-    c.id IN (SELECT customer_id FROM visits
-             WHERE business_id = $1 AND visited_at >= ${bind(getDayStart(today))})
-    OR c.id IN (SELECT customer_id FROM accounts
-                WHERE business_id = $1 AND last_paid_on = ${bind(today)}))`,
-];
+/** True if core ranks `account` where it was listed, and so ahead of every unread candidate. */
+function isRankedAsListed(candidate, account, today) {
+  const [entry] = listRoundEntries([account], today);
+  if (!entry || candidate.mayRankByPromise) return false;
+  return hasBrokenPromise(entry) === candidate.mayHaveBrokenPromise;
+}
 
-async function selectCandidateIds(db, { businessId, today, query }, buildCondition) {
-  const { values, bind } = createParameters(businessId);
-  const rows = await queryRows(
-    db,
-    `SELECT c.id FROM customers c
-     WHERE ${buildCustomerCondition(query, bind)} AND ${buildCondition(today, bind)}
-     ORDER BY c.area_key, c.id LIMIT ${MAX_ROUND_ACCOUNTS + 1}`,
-    values,
-  );
-  return rows.map((row) => row.id);
+/** Loads candidates' accounts until none are left, or more than a round holds rank ahead of the rest. */
+async function loadLeadingAccounts(db, context, readCandidates) {
+  const accountsById = new Map();
+  const leadingIds = new Set();
+  while (leadingIds.size <= MAX_ROUND_ACCOUNTS) {
+    const missingCount = MAX_ROUND_ACCOUNTS - leadingIds.size;
+    const candidates = await readCandidates(missingCount + SPARE_CANDIDATE_COUNT);
+    if (candidates.length === 0) break;
+    const newIds = candidates.map(({ id }) => id).filter((id) => !accountsById.has(id));
+    for (const account of await loadRecoveryAccounts(db, context, newIds)) {
+      accountsById.set(account.customer.id, account);
+    }
+    for (const candidate of candidates) {
+      const account = accountsById.get(candidate.id);
+      if (isRankedAsListed(candidate, account, context.today)) leadingIds.add(candidate.id);
+    }
+  }
+  return [...accountsById.values()];
+}
+
+async function sumUnreadPayments(db, context, readCandidates) {
+  const candidates = await readCandidates(MAX_CUSTOMERS_FOR_LOOKUPS);
+  const payerIds = candidates.filter(({ hasPaidToday }) => hasPaidToday).map(({ id }) => id);
+  return payerIds.length > 0 ? sumCustomerPayments(db, context, payerIds) : 0;
 }
 
 export function loadRound(context) {
-  return readSnapshot(context.pool, async (db) => {
-    const idLists = await Promise.all(
-      CANDIDATE_CONDITIONS.map((buildCondition) => selectCandidateIds(db, context, buildCondition)),
-    );
-    const accounts = await loadRecoveryAccounts(db, context, uniq(idLists.flat()));
-    const round = buildRound(accounts, context.today, await loadCollectedAmount(db, context));
-    const hasMoreCandidates = idLists.some((ids) => ids.length > MAX_ROUND_ACCOUNTS);
-    return { ...round, isTruncated: round.isTruncated || hasMoreCandidates };
+  const { pool, member, today } = context;
+  return readSnapshot(pool, async (db) => {
+    const isFewCustomers = await selectsFewCustomers(db, context);
+    const readCandidates = openRowReader(db, buildCandidateQueries(context, isFewCustomers));
+    const accounts = await loadLeadingAccounts(db, context, readCandidates);
+    if (!isFewCustomers || getCollectorId(member)) {
+      return buildRound(accounts, today, await loadCollectedAmount(db, context));
+    }
+    // The loaded accounts hold their own payments, so only the other candidates' are looked up.
+    const round = buildRound(accounts, today);
+    round.collectedAmount += await sumUnreadPayments(db, context, readCandidates);
+    return round;
   });
 }
