@@ -1,17 +1,30 @@
 import { hasPermission } from '@qistwar/core/roles.js';
 import { loadBusiness } from '../business/loadBusiness.js';
-import { createForbiddenError, requireRecord } from '../http/errors.js';
+import { createBusinessQueue } from '../http/createBusinessQueue.js';
+import { createForbiddenError, HttpError, requireRecord } from '../http/errors.js';
 import { createUploadReader, MEGABYTE } from './createUploadReader.js';
 import { loadFile, saveFile } from './fileStore.js';
 import { buildFileUrl } from './fileUrl.js';
 import { sanitizeUpload } from './sanitizeUpload.js';
 
 const MAX_UPLOAD_BYTES = 10 * MEGABYTE;
+const MAX_QUEUED_UPLOADS = 100;
+export const MAX_QUEUED_UPLOADS_PER_BUSINESS = 20;
 
-async function uploadFile(context) {
+// One at a time, because decoding a camera's photo takes tens of megabytes.
+const enqueueUpload = createBusinessQueue({
+  maxCount: MAX_QUEUED_UPLOADS,
+  maxCountPerBusiness: MAX_QUEUED_UPLOADS_PER_BUSINESS,
+  createBusyError: () =>
+    new HttpError(429, 'upload_busy', 'Many photos are being saved. Try again in a moment.'),
+});
+
+async function saveUpload(context) {
   const file = await sanitizeUpload(Buffer.concat(context.request.file.chunks));
   return { url: buildFileUrl(await saveFile(context.pool, context, file)) };
 }
+
+const uploadFile = (context) => enqueueUpload(context.businessId, () => saveUpload(context));
 
 /** Every file but the logo is a CNIC photo or an agreement. */
 async function canViewFile({ pool, businessId, member }, fileId) {

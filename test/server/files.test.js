@@ -1,8 +1,11 @@
 import assert from 'node:assert/strict';
 import { after, describe, test } from 'node:test';
+import times from 'lodash/times.js';
 import sharp from 'sharp';
+import { runTransaction } from '../../server/database/runTransaction.js';
 import { DAY_MS } from '../../server/durations.js';
 import { listFileColumns, purgeUnusedFiles } from '../../server/files/purgeUnusedFiles.js';
+import { MAX_QUEUED_UPLOADS_PER_BUSINESS } from '../../server/files/routes.js';
 import { assertRefusal } from '../support/assertRefusal.js';
 import { startTestServer } from '../support/testServer.js';
 import { createShop } from '../support/testShop.js';
@@ -28,6 +31,17 @@ describe('an upload', () => {
       'invalid_input',
       'logoUrl',
     );
+  });
+
+  test("is refused while the business's queue is full, and the queued ones are saved", async () => {
+    let uploads;
+    await runTransaction(server.pool, async (db) => {
+      await db.query('LOCK TABLE files');
+      uploads = times(MAX_QUEUED_UPLOADS_PER_BUSINESS + 1, () => sendUpload(jpeg));
+      assertRefusal(await Promise.race(uploads), 429, 'upload_busy');
+    });
+    const savedUploads = (await Promise.all(uploads)).filter(({ status }) => status === 201);
+    assert.equal(savedUploads.length, MAX_QUEUED_UPLOADS_PER_BUSINESS);
   });
 
   test('loses its EXIF data', async () => {
