@@ -5,6 +5,8 @@ import { BatchingZipStream } from './BatchingZipStream.js';
 // A ZIP's directory stays in memory until its end, so the number of entries in one is limited.
 const MAX_ENTRY_COUNT = 5000;
 
+const writeEntry = promisify(BatchingZipStream.prototype.entry);
+
 function startZipStream(appendEntries) {
   const zip = new BatchingZipStream();
   appendEntries(zip)
@@ -24,7 +26,7 @@ export function createZipStream(entries, modifiedAt, maxEntryCount = MAX_ENTRY_C
   function appendEntry(zip, { name, content, isCompressed = false }) {
     // zip-stream applies back-pressure to a stream, but not to a Buffer.
     const source = Readable.from(content, { objectMode: false });
-    return promisify(zip.entry).call(zip, source, { name, date: modifiedAt, store: isCompressed });
+    return writeEntry.call(zip, source, { name, date: modifiedAt, store: isCompressed });
   }
 
   async function appendBatch(zip) {
