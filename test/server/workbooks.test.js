@@ -39,6 +39,7 @@ const READABLE_CELLS = [
     ['Imran'],
   ],
   ['an inline string after a value', '<c t="inlineStr"><v>7</v><is><t>007</t></is></c>', ['007']],
+  ['a number without its extension', '<c><v>7</v><extLst><v>99</v></extLst></c>', ['7']],
   ['an escaped line break', '<c t="str"><v>LED_x000D_43</v></c>', ['LED 43']],
   ['the result of a formula', '<c><f>B1*2</f><v>1.5E4</v></c>', ['15000']],
   ['a boolean', '<c t="b"><v>1</v></c>', ['true']],

@@ -8,6 +8,9 @@ const MAX_TEXT_BYTES = 256 * 1024;
 // How a workbook writes a character that XML cannot hold: _x000D_ is a carriage return.
 const ESCAPED_CHARACTER = /_x([0-9A-Fa-f]{4})_/g;
 
+// Phonetic hints and extensions hold text that is no part of a cell's value.
+const isAnnotation = (name) => name === 'rPh' || name === 'extLst';
+
 const removePrefix = (name) => name.slice(name.indexOf(':') + 1);
 
 const unescapeCharacters = (text) =>
@@ -27,7 +30,7 @@ export function decodeAttributes(attributes) {
 export async function parseXml(chunks, { onOpenTag, onCloseTag }) {
   let text = '';
   let isInText = false;
-  let isInPhoneticHint = false;
+  let isInAnnotation = false;
 
   function takeText() {
     const result = unescapeCharacters(text);
@@ -38,15 +41,15 @@ export async function parseXml(chunks, { onOpenTag, onCloseTag }) {
   const parser = new Parser();
   parser.on('openTag', (qualifiedName, getAttributes) => {
     const name = removePrefix(qualifiedName);
-    if (name === 'rPh') isInPhoneticHint = true;
+    if (isAnnotation(name)) isInAnnotation = true;
     // Some programs write a value before a cell's inline string, which takes precedence.
     if (name === 'is') text = '';
-    isInText = (name === 'v' || name === 't') && !isInPhoneticHint;
+    isInText = (name === 'v' || name === 't') && !isInAnnotation;
     onOpenTag?.(name, getAttributes);
   });
   parser.on('closeTag', (qualifiedName) => {
     const name = removePrefix(qualifiedName);
-    if (name === 'rPh') isInPhoneticHint = false;
+    if (isAnnotation(name)) isInAnnotation = false;
     isInText = false;
     onCloseTag?.(name, takeText);
   });
