@@ -1,9 +1,9 @@
 import { getRiskBand } from '@qistwar/core/risk.js';
 import sumBy from 'lodash/sumBy.js';
-import { GUARANTOR_COLUMNS, loadGuarantorsById } from '../accounts/loadAccountDetails.js';
+import { loadGuarantorsById, selectGuarantor } from '../accounts/loadAccountDetails.js';
 import { queryRows } from '../database/query.js';
 import { requireRecord } from '../http/errors.js';
-import { searchPeople } from '../people/searchPeople.js';
+import { prepareSearch, searchPeople } from '../people/searchPeople.js';
 import { presentGuarantor } from './presentGuarantor.js';
 
 // A guarantor is liable for the plans they stand on; a link to the customer alone stakes nothing.
@@ -24,6 +24,11 @@ const SELECT_GUARANTEED_CUSTOMERS = `
   JOIN customers c ON c.business_id = $1 AND c.id = s.customer_id
   JOIN accounts a ON a.business_id = $1 AND a.customer_id = s.customer_id
   ORDER BY s.at_stake DESC, c.sort_name`;
+
+const SEARCH_STATEMENTS = prepareSearch({
+  table: 'guarantors',
+  selectPerson: selectGuarantor('search.business_id', 'page.id'),
+});
 
 export function listGuaranteedCustomers(db, businessId, guarantorId) {
   return queryRows(db, SELECT_GUARANTEED_CUSTOMERS, [businessId, guarantorId]);
@@ -49,10 +54,7 @@ export async function readGuarantor(db, { businessId, member }, guarantorId) {
 
 export function listGuarantors(context) {
   return searchPeople(context, {
-    table: 'guarantors',
-    alias: 'g',
-    columns: `${GUARANTOR_COLUMNS}, b.reason AS "blacklistReason"`,
-    joins: 'LEFT JOIN blacklist_entries b ON b.business_id = $1 AND b.cnic = g.cnic',
+    statements: SEARCH_STATEMENTS,
     presentRow: (guarantor) => presentGuarantor(guarantor, context.member),
   });
 }

@@ -1,90 +1,129 @@
-import { getNamePrefix, parseSearchQuery } from '@qistwar/core/search.js';
-import { decodeCursor } from '../database/paging.js';
-import { buildTermCondition, listIndexConditions } from './searchConditions.js';
+import { NAME_RANGES } from './nameRanges.js';
 
-// Up to this many candidates are sorted. More are frequent enough to fill a page in name order.
-export const MAX_SORTED_CANDIDATES = 1000;
-// Higher, because a term that is rare in the first range of names may be far down a later one.
-const MAX_SORTED_CANDIDATES_OF_LATER_RANGE = 5000;
+// Up to this many candidates in a range of names are always sorted.
+const FEW_CANDIDATES = 200;
+// Sorting more than this takes longer than reading the whole range from the name index.
+export const MAX_SORTED_CANDIDATES = 1500;
+// A match among this many names suggests that reading on will soon fill the page.
+const SAMPLE_SIZE = 200;
+
+const MIN_UUID = '00000000-0000-0000-0000-000000000000';
+// The conditions of the two partial name indexes, of which the first includes search_text.
+const HAS_SHORT_TEXT = 'octet_length(search_text) <= 1500';
+const HAS_LONG_TEXT = 'octet_length(search_text) > 1500';
+const HAS_ALL_TERMS = 'search_text LIKE ALL (search.patterns)';
+
+const RANGE_START = 'name_range.start_name';
+const RANGE_END = 'coalesce(name_range.end_name, search.after_all_names) COLLATE "C"';
+
+// A person has the first rank that fits.
+const IS_NOT_FIRST = 'id <> ALL (search.first_ids)';
+const FIRST_RANK = { number: 0, condition: 'true' };
+const PREFIX_RANK = { number: 1, condition: IS_NOT_FIRST };
+const LAST_RANK = {
+  number: 2,
+  condition: `${IS_NOT_FIRST} AND starts_with(sort_name, search.name_prefix) IS NOT TRUE`,
+};
+
+/** Returns SQL for the name `start`, or for the cursor's name if that is further on in `rank`. */
+const selectStartName = (rank, start) => `greatest(
+  ${start} COLLATE "C", CASE WHEN search.cursor_rank = ${rank.number} THEN search.cursor_name END)`;
+
+// With two plain bounds, the planner expects one row and sees no gain in an index-only scan.
+const buildStartCondition = (rank, start) => `business_id = search.business_id
+  AND (sort_name, id) >= (${selectStartName(rank, start)}, '${MIN_UUID}')`;
 
 /**
- * Returns `{ rank, conditions }` for each rank from the cursor on. A person has the first rank that
- * fits. Names that start with the query are one range of the name index, so a common first name
- * fills a page without a scan through the names before it.
+ * Returns SQL for the first matches of `rank` after the cursor. `start` and `scope` are SQL for the
+ * first name to read and a condition that narrows the scan. Inside coalesce, the planner takes the
+ * filters to match every second row, so it reads in index order and stops at the limit.
  */
-function listRanks({ q, cursor }, firstIds, bind) {
-  const [cursorRank = 0, ...cursorKeys] = cursor
-    ? decodeCursor(cursor, ['integer', 'text', 'uuid'])
-    : [];
-  const namePrefix = getNamePrefix(q);
-  const ownConditions = [
-    firstIds.length > 0 && `id = ANY(${bind(firstIds)})`,
-    namePrefix && `starts_with(sort_name, ${bind(namePrefix)})`,
-    'true',
-  ];
-  // The result always has the last rank, even for a forged cursor beyond it.
-  const firstRank = Math.min(cursorRank, ownConditions.length - 1);
-  return ownConditions.flatMap((ownCondition, rank) => {
-    if (!ownCondition || rank < firstRank) return [];
-    const earlierConditions = ownConditions.slice(0, rank).filter(Boolean);
-    const conditions = [ownCondition, ...earlierConditions.map((condition) => `NOT ${condition}`)];
-    if (cursor && rank === cursorRank) {
-      conditions.push(`(sort_name, id) > (${cursorKeys.map(bind)})`);
-    }
-    return { rank, conditions };
-  });
+function selectMatches(rank, source, filter, { start = "''", scope = 'true' } = {}) {
+  const isAfterCursor = `(${rank.number}, sort_name, id)
+    > (search.cursor_rank, search.cursor_name, search.cursor_id)`;
+  return `(
+    SELECT ${rank.number} AS rank, sort_name, id FROM ${source} person
+    WHERE search.cursor_rank <= ${rank.number} AND ${buildStartCondition(rank, start)} AND ${scope}
+      AND coalesce(${HAS_ALL_TERMS} AND ${rank.condition} AND ${isAfterCursor} AND ${filter}, false)
+    ORDER BY sort_name, id LIMIT search.row_limit)`;
 }
 
-/**
- * Returns the WITH query `name` for the rows that one search index finds, and the condition
- * `areFew`, without which they are incomplete.
- */
-function buildCandidates(table, { nameRange, condition }, index) {
-  const name = `candidates_${index}`;
-  const maxCount = index === 0 ? MAX_SORTED_CANDIDATES : MAX_SORTED_CANDIDATES_OF_LATER_RANGE;
-  return {
-    name,
-    nameRange,
-    definition: `${name} AS (
+/** Returns SQL for the rows that the search index of the row `name_range` finds. */
+function selectCandidates(table) {
+  // A partial index serves only a query that has its condition in constants.
+  const rangeSelects = NAME_RANGES.map(({ start, end }, index) => {
+    const bounds = [start && `sort_name >= '${start}'`, end && `sort_name < '${end}'`];
+    return `
       SELECT business_id, sort_name, id, search_text FROM ${table}
-      WHERE business_id = $1 AND ${nameRange} AND ${condition} LIMIT ${maxCount + 1})`,
-    areFew: `(SELECT count(*) <= ${maxCount} FROM ${name})`,
-  };
+      WHERE name_range.index = ${index} AND ${bounds.filter(Boolean).join(' AND ')}
+        AND list_search_keys(search_text) || uuid_hash(business_id) @> search.index_keys`;
+  });
+  return rangeSelects.join(' UNION ALL ');
 }
 
 /**
- * Returns SQL for the `rank`, `sort_name` and `id` of a page. PostgreSQL runs the parts of the union
- * in order, and stops once the page is full.
+ * Returns SQL that chooses between sorting `candidates` and scanning their range, which give the
+ * same rows. PostgreSQL reads `candidates` only as far as each test needs. With a constant LIMIT
+ * above the average business's size, the planner would sort the whole business for the sample.
  */
-export function buildPageSelect(query, search, bind) {
-  const { alias, buildConditions, firstIds = [] } = search;
-  const table = search.subset ?? search.table;
-  const terms = parseSearchQuery(query.q ?? '');
-  const limit = bind(query.limit + 1);
-  const filters = [
-    'business_id = $1',
-    ...terms.map((term) => buildTermCondition(term, bind)),
-    ...(buildConditions?.(bind) ?? []),
-  ];
-  const buildRankSelect = ({ rank, conditions }, source = table, sourceCondition = 'true') => `(
-    SELECT ${rank} AS rank, sort_name, id FROM ${source} ${alias}
-    WHERE ${[...filters, ...conditions, sourceCondition].join(' AND ')}
-    ORDER BY sort_name, id LIMIT ${limit})`;
+const selectShouldSort = (table) => `
+  SELECT CASE
+    WHEN NOT EXISTS (SELECT FROM candidates OFFSET ${FEW_CANDIDATES}) THEN true
+    WHEN EXISTS (
+      SELECT FROM (
+        SELECT search_text FROM ${table}
+        WHERE ${buildStartCondition(LAST_RANK, RANGE_START)} AND ${HAS_SHORT_TEXT}
+        ORDER BY sort_name, id LIMIT (SELECT ${SAMPLE_SIZE})) sample
+      WHERE ${HAS_ALL_TERMS}) THEN false
+    ELSE NOT EXISTS (SELECT FROM candidates OFFSET ${MAX_SORTED_CANDIDATES})
+  END`;
 
-  const ranks = listRanks(query, firstIds, bind);
-  const lastRank = ranks.pop();
-  const earlierSelects = ranks.map((rank) => buildRankSelect(rank));
-  const buildUnion = (lastSelects) =>
-    `SELECT * FROM (${[...earlierSelects, ...lastSelects].join(' UNION ALL ')}) ranked LIMIT ${limit}`;
-  const indexConditions = search.subset ? [] : listIndexConditions(terms, bind);
-  if (indexConditions.length === 0) return buildUnion([buildRankSelect(lastRank)]);
+// OFFSET 0 keeps the filters, which look up other tables, from running on rows beyond the page.
+const SORTED_CANDIDATES = `(
+  SELECT * FROM candidates WHERE ${HAS_ALL_TERMS} ORDER BY sort_name, id OFFSET 0)`;
 
-  const candidateSets = indexConditions.map((condition, index) =>
-    buildCandidates(table, condition, index),
+/** Returns SQL for the matches of the last rank, read one range of names after another. */
+function selectMatchesByRange(table, filter) {
+  const rangeRows = NAME_RANGES.map(
+    ({ start, end }, index) => `(${index}, '${start}', ${end ? `'${end}'` : 'NULL'})`,
   );
-  const rangeSelects = candidateSets.flatMap(({ name, nameRange, areFew }) => [
-    buildRankSelect(lastRank, name, areFew),
-    buildRankSelect(lastRank, table, `${nameRange} AND NOT ${areFew}`),
-  ]);
-  return `WITH ${candidateSets.map(({ definition }) => definition)} ${buildUnion(rangeSelects)}`;
+  const scanRange = (lengthCondition) =>
+    selectMatches(LAST_RANK, table, filter, {
+      start: RANGE_START,
+      scope: `NOT (TABLE should_sort) AND sort_name < ${RANGE_END} AND ${lengthCondition}`,
+    });
+  return `(
+    SELECT matches.* FROM (VALUES ${rangeRows}) name_range (index, start_name, end_name),
+      LATERAL (
+        WITH candidates AS (${selectCandidates(table)}), should_sort AS (${selectShouldSort(table)})
+        ${selectMatches(LAST_RANK, SORTED_CANDIDATES, filter, { scope: '(TABLE should_sort)' })}
+        UNION ALL ${scanRange(HAS_SHORT_TEXT)}
+        UNION ALL ${scanRange(HAS_LONG_TEXT)}
+        ORDER BY sort_name, id) matches
+    WHERE ${selectStartName(LAST_RANK, RANGE_START)} < ${RANGE_END})`;
+}
+
+// LIMIT 1 makes it a lookup by key.
+const selectFirstPeople = (source) => `(
+  SELECT person.* FROM unnest(search.first_ids) first_id, LATERAL (
+    SELECT business_id, sort_name, id, search_text FROM ${source}
+    WHERE business_id = search.business_id AND id = first_id LIMIT 1) person)`;
+
+/**
+ * Returns SQL for the `rank`, `sort_name` and `id` of a page of `source`, which must be a table if
+ * `usesSearchIndexes`. PostgreSQL runs the parts of the union in order, and stops at a full page.
+ */
+export function buildPageSelect({ source, filter, usesSearchIndexes }) {
+  const prefixRange = {
+    start: 'search.name_prefix',
+    scope: 'sort_name < search.name_prefix || search.after_all_names',
+  };
+  const lastRankSelect = usesSearchIndexes
+    ? selectMatchesByRange(source, filter)
+    : selectMatches(LAST_RANK, source, filter);
+  return `
+    ${selectMatches(FIRST_RANK, selectFirstPeople(source), filter)}
+    UNION ALL ${selectMatches(PREFIX_RANK, source, filter, prefixRange)}
+    UNION ALL ${lastRankSelect}
+    LIMIT search.row_limit`;
 }

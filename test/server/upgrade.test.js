@@ -71,6 +71,14 @@ test("the blacklist has a renamed customer's current name", async () => {
   assert.equal((await owner.get('/blacklist')).items[0].name, 'Zahid Rana');
 });
 
+test("a search finds the release's customers", async () => {
+  const { items } = await owner.get('/customers?q=ran');
+  assert.deepEqual(
+    items.map(({ name }) => name),
+    ['Imran Yousaf', 'Zahid Rana'],
+  );
+});
+
 test("a device with the release's cursor rebuilds its book", async () => {
   const page = await owner.get(`/sync/changes?since=${RELEASE.ownerSyncCursor}`);
   assert.deepEqual([page.rebuild, page.accounts.length], [true, 3]);

@@ -1,0 +1,8 @@
+// The boundaries of the partial search indexes, as in the migration that creates them.
+const BOUNDARIES = ['b', 'h', 'k', 'muhammad', 'muhammad k', 'n', 's', 't', 'آ', 'محمد'];
+
+/** `{ start, end }` for each search index, in name order. The last `end` is null. */
+export const NAME_RANGES = ['', ...BOUNDARIES].map((start, index) => ({
+  start,
+  end: BOUNDARIES[index] ?? null,
+}));
