@@ -6,11 +6,12 @@ export const ENTRY_COLUMNS = `
   e.id, e.entry_number, e.member_id, m.name AS member_name, e.kind, e.method, e.amount, e.entered_on,
   e.date, p.id AS plan_id, c.name AS customer_name, e.reference, e.awaits_verification, e.created_at`;
 
-export const ENTRY_TABLES = `
-  cash_entries e
+export const ENTRY_JOINS = `
   JOIN members m ON m.business_id = $1 AND m.id = e.member_id
   LEFT JOIN plans p ON p.business_id = $1 AND p.id = e.plan_id
   LEFT JOIN customers c ON c.business_id = $1 AND c.id = p.customer_id`;
+
+export const ENTRY_TABLES = `cash_entries e ${ENTRY_JOINS}`;
 
 // What is left of an unverified entry after a part was returned or its advance was lowered. A cut
 // starts with the latest raise, so an advance entry keeps the lowest running sum from itself on.
