@@ -6,44 +6,13 @@ import sortBy from 'lodash/sortBy.js';
 import uniq from 'lodash/uniq.js';
 import { findPlan, loadAccount } from '../accounts/loadAccount.js';
 import { buildPage, decodeCursor } from '../database/paging.js';
-import { createParameters, queryRows } from '../database/query.js';
 import { readSnapshot } from '../database/runTransaction.js';
 import { requireRecord } from '../http/errors.js';
 import { loadRecoveryAccounts, loadRecoveryAccountsInParallel } from './loadRecoveryAccounts.js';
-import { buildUnpaidSelect } from './recoveryFilter.js';
-
-const CURSOR_KEY_TYPES = ['day', 'uuid'];
+import { CURSOR_KEY_TYPES, selectUnpaidKeys } from './selectUnpaidKeys.js';
 
 // A plan has at most one installment on a day, so these two keys are unique.
 const getSortKeys = ({ dueDate, planId }) => [dueDate, planId];
-
-async function selectUnpaidKeys(db, context) {
-  const { businessId, today, query } = context;
-  const { values, bind } = createParameters(businessId);
-  const lastDueDate = query.dueDate ?? (query.status === 'overdue' ? today : query.dueTo);
-  const unpaidSelect = await buildUnpaidSelect(db, context, { lastDueDate, bind });
-  const conditions = ['plan.business_id = $1'];
-  if (query.dueDate) conditions.push(`i.due_date = ${bind(query.dueDate)}`);
-  if (query.dueFrom) conditions.push(`i.due_date >= ${bind(query.dueFrom)}`);
-  if (query.dueTo) conditions.push(`i.due_date <= ${bind(query.dueTo)}`);
-  if (query.status === 'overdue') conditions.push(`i.due_date < ${bind(today)}`);
-  // Payments fill installments in order, so the oldest unpaid one has all before it covered.
-  if (query.oldestOnly)
-    conditions.push('plan.paid_amount >= (i.seq - 1) * plan.installment_amount');
-  if (query.cursor) {
-    const [dueDate, planId] = decodeCursor(query.cursor, CURSOR_KEY_TYPES);
-    conditions.push(`(i.due_date, i.plan_id) > (${bind(dueDate)}, ${bind(planId)})`);
-  }
-  return queryRows(
-    db,
-    `SELECT i.due_date, i.plan_id, plan.customer_id
-     FROM (${unpaidSelect}) i
-     JOIN plans plan ON plan.id = i.plan_id
-     WHERE ${conditions.join(' AND ')}
-     ORDER BY i.due_date, i.plan_id LIMIT ${bind(query.limit + 1)}`,
-    values,
-  );
-}
 
 /** Returns the installment that `plan` owes for `dueDate`. With `oldestOnly`, it must be the oldest. */
 function findListedInstallment(plan, dueDate, { query, today }) {

@@ -1,9 +1,17 @@
 import { UNASSIGNED } from '@qistwar/core/rounds/areas.js';
 import { NIL as NIL_UUID } from 'uuid';
+import { INDEXED_DUE_DATE } from '../accounts/accountQuery.js';
 import { prepareStatement, queryRow } from '../database/query.js';
 
-// For more customers than this, reading the shop's installments by due date is quicker.
+// For more customers than this, reading the shop's rows by due date is quicker.
 export const MAX_CUSTOMERS_FOR_LOOKUPS = 4000;
+
+const COUNT_CUSTOMERS = prepareStatement(`
+  SELECT coalesce(sum(count), 0) AS count FROM area_totals
+  WHERE business_id = $1 AND ($2::uuid IS NULL OR member_id = $2)
+    AND ($3::text IS NULL OR get_area_key(area) = get_area_key($3))`);
+
+export const hasFilter = ({ area, memberId }) => Boolean(area || memberId);
 
 /** Returns the SQL condition on `customers c` for a query's `area` and `memberId`. */
 export function buildCustomerCondition({ area, memberId }, bind) {
@@ -14,16 +22,15 @@ export function buildCustomerCondition({ area, memberId }, bind) {
   return conditions.join(' AND ');
 }
 
-const SELECT_UNPAID = `
-  SELECT due_date, plan_id, seq, outstanding FROM installments
-  WHERE business_id = $1 AND outstanding > 0`;
+/** Returns SQL for the ids of the customers that `query` selects. */
+export const buildCustomerIdSelect = (query, bind) =>
+  `SELECT c.id FROM customers c WHERE ${buildCustomerCondition(query, bind)}`;
 
-const COUNT_CUSTOMERS = prepareStatement(`
-  SELECT coalesce(sum(count), 0) AS count FROM area_totals
-  WHERE business_id = $1 AND ($2::uuid IS NULL OR member_id = $2)
-    AND ($3::text IS NULL OR get_area_key(area) = get_area_key($3))`);
-
-export const hasFilter = ({ area, memberId }) => Boolean(area || memberId);
+/** Returns SQL for the ids of those customers of `query` who owe something by `lastDueDate`. */
+export const buildDebtorIdSelect = (query, lastDueDate, bind) => `
+  SELECT customer_id FROM accounts a
+  WHERE business_id = $1 AND ${INDEXED_DUE_DATE} <= ${bind(lastDueDate)}
+    AND customer_id IN (${buildCustomerIdSelect(query, bind)})`;
 
 /** True if `query` has a filter, and it selects few enough customers to look up each one's rows. */
 export async function selectsFewCustomers(db, { businessId, query }) {
@@ -31,36 +38,4 @@ export async function selectsFewCustomers(db, { businessId, query }) {
   const memberId = query.memberId === UNASSIGNED ? NIL_UUID : query.memberId;
   const { count } = await queryRow(db, COUNT_CUSTOMERS, [businessId, memberId, query.area]);
   return count <= MAX_CUSTOMERS_FOR_LOOKUPS;
-}
-
-/** For many customers: SQL that reads the shop's unpaid installments and keeps those of `query`. */
-export function buildUnpaidScan(query, bind) {
-  return `${SELECT_UNPAID} AND plan_id IN (
-    SELECT p.id FROM customers c JOIN plans p ON p.business_id = $1 AND p.customer_id = c.id
-    WHERE ${buildCustomerCondition(query, bind)})`;
-}
-
-/** For few customers: SQL for the open plans of those who owe something by `lastDueDate`. */
-export function buildOpenPlansSelect(query, { lastDueDate, bind }) {
-  // OFFSET 0 makes the planner start from the customers and look up each one's rows.
-  return `
-    SELECT p.* FROM customers c,
-      LATERAL (SELECT * FROM plans
-               WHERE business_id = $1 AND customer_id = c.id AND balance > 0 OFFSET 0) p
-    WHERE ${buildCustomerCondition(query, bind)}
-      AND (SELECT next_due_date FROM accounts WHERE business_id = $1 AND customer_id = c.id)
-          <= ${bind(lastDueDate ?? 'infinity')}`;
-}
-
-/**
- * Returns SQL for the unpaid installments of the customers that `context.query` selects. It may
- * leave out those due after the optional `lastDueDate`.
- */
-export async function buildUnpaidSelect(db, context, { lastDueDate, bind }) {
-  const { query } = context;
-  if (!hasFilter(query)) return SELECT_UNPAID;
-  if (!(await selectsFewCustomers(db, context))) return buildUnpaidScan(query, bind);
-  return `
-    SELECT unpaid.* FROM (${buildOpenPlansSelect(query, { lastDueDate, bind })}) p,
-      LATERAL (${SELECT_UNPAID} AND plan_id = p.id OFFSET 0) unpaid`;
 }

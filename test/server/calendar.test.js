@@ -110,6 +110,29 @@ test('the overdue list pages from the most days late', async () => {
   assert.equal(new Set(rows.map((row) => row.id)).size, 5);
 });
 
+for (const query of ['status=overdue', 'status=overdue&oldestOnly=true', 'dueFrom=2027-01-11']) {
+  test(`an area pages through ${query} as the whole shop does`, async () => {
+    for (const dueDate of ['2026-11-10', ...times(4, () => '2027-01-10'), '2027-01-14']) {
+      await addAccount(shop, dueDate, { area: 'Ichhra' });
+    }
+
+    const rows = await readAllPages(`${query}&area=Ichhra`);
+
+    assert.equal(new Set(rows.map(({ planId }) => planId)).size, 6);
+    assert.deepEqual(rows, await readAllPages(query));
+  });
+}
+
+test("an area's calendar for a past month holds only what is still unpaid", async () => {
+  await addAccount(shop, '2026-12-31', { area: 'Ichhra' });
+  await addAccount(shop, '2026-12-31', { area: 'Township' });
+  await shop.addPayment(await addAccount(shop, '2026-12-10', { area: 'Ichhra' }), 10_000);
+
+  assert.deepEqual(await readDays('month=2026-12&area=Ichhra'), [
+    { date: '2026-12-31', due: 0, overdue: 1, amount: 10_000 },
+  ]);
+});
+
 test("oldestOnly gives one row with the plan's arrears", async () => {
   await shop.addPayment(await addAccount(shop, '2026-10-10'), 15_000);
 
