@@ -7,17 +7,21 @@ import { buildCustomerCondition } from '../recovery/recoveryFilter.js';
 // Core decides who is on the round, and where. These queries list everyone who may be, each no
 // later than core could rank them, so that their reader can stop once the round is full.
 
-// IS TRUE keeps the planner from making a join, which would read every area before the first row.
-const buildExists = (table, condition) =>
-  `EXISTS (SELECT FROM ${table} WHERE business_id = $1 AND customer_id = c.id AND ${condition}) IS TRUE`;
+// IS TRUE makes it a hash lookup. A join would read every area before it returned the first row.
+const buildRowTest = (table, condition) =>
+  `(c.id IN (SELECT customer_id FROM ${table} WHERE business_id = $1 AND ${condition})) IS TRUE`;
 
 const IS_DUE = `${INDEXED_DUE_DATE} <= $2`;
 const HAS_PAID_TODAY = 'a.last_paid_on = $2';
-const IS_VISITED_TODAY = buildExists('visits', 'visited_at >= $3');
+const IS_VISITED_TODAY = buildRowTest('visits', 'visited_at >= $3');
 const IS_PAID_OR_VISITED = `(${HAS_PAID_TODAY} OR ${IS_VISITED_TODAY}) IS TRUE`;
-const HAS_PAST_PROMISE = buildExists('visits', 'promised_date < $2');
-const HAS_PROMISE_FOR_TODAY = buildExists('visits', 'promised_date = $2');
-const HAS_LATER_PROMISE = buildExists('visits', 'promised_date > $2');
+const HAS_PAST_PROMISE = buildRowTest('visits', 'promised_date < $2');
+const HAS_PROMISE_FOR_TODAY = buildRowTest('visits', 'promised_date = $2');
+const HAS_LATER_PROMISE = buildRowTest('visits', 'promised_date > $2');
+
+// Unlike IN, EXISTS falls back to key lookups if the rows are too many to hash.
+const HAS_DUE_ACCOUNT = `EXISTS (
+  SELECT FROM accounts a WHERE business_id = $1 AND customer_id = c.id AND ${IS_DUE}) IS TRUE`;
 
 // Payments on the day of the visit are left to core, which knows whether they count.
 const PAID_SINCE_PROMISE = `
@@ -60,7 +64,7 @@ const listStatementsForMany = (customers) => [
   }),
   selectCandidates({
     customers,
-    condition: `${buildExists('accounts a', IS_DUE)} OR ${buildExists('accounts a', HAS_PAID_TODAY)}
+    condition: `${HAS_DUE_ACCOUNT} OR ${buildRowTest('accounts a', HAS_PAID_TODAY)}
       OR ${IS_VISITED_TODAY} OR ${HAS_PROMISE_FOR_TODAY}`,
     mayHaveBrokenPromise: 'false',
   }),
