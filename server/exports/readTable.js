@@ -3,7 +3,7 @@ import { BYTE_ORDER_MARK, formatCsvRows } from './csv.js';
 import { prefetchBatches } from './prefetchBatches.js';
 
 // Small enough that formatting one batch does not hold up other requests.
-const DEFAULT_BATCH_SIZE = 500;
+const DEFAULT_BATCH_SIZE = 200;
 
 /**
  * Yields the rows of `table` as batches of arrays: the values of its columns, then of its sort keys.

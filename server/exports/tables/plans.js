@@ -66,7 +66,7 @@ export const PLAN_GUARANTORS = {
 export const INSTALLMENTS = {
   source: 'installments t WHERE t.business_id = $1',
   sortKeys: ['t.plan_id', 't.seq'],
-  batchSize: 2000,
+  batchSize: 800,
   columns: [
     ['Plan ID', 't.plan_id'],
     ['Number', 't.seq'],
