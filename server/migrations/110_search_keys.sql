@@ -50,7 +50,7 @@ BEGIN
       index_name := table_name || '_search_' || range_index;
       EXECUTE format(
         'CREATE INDEX %I ON %I USING gin ((list_search_keys(search_text) || uuid_hash(business_id)))
-         WITH (gin_pending_list_limit = 128) WHERE %s',
+         WITH (gin_pending_list_limit = 256) WHERE %s',
         index_name,
         table_name,
         concat_ws(' AND ', 'sort_name >= ' || quote_literal(boundaries[range_index]),

@@ -4,7 +4,8 @@ import { NAME_RANGES } from './nameRanges.js';
 const FEW_CANDIDATES = 200;
 // Sorting more than this takes longer than reading the whole range from the name index.
 export const MAX_SORTED_CANDIDATES = 1500;
-// A match among this many names suggests that reading on will soon fill the page.
+// More matches than this among a range's first names suggest that a scan will soon fill the page.
+const FEW_SAMPLE_MATCHES = 2;
 const SAMPLE_SIZE = 200;
 
 const MIN_UUID = '00000000-0000-0000-0000-000000000000';
@@ -74,7 +75,7 @@ const selectShouldSort = (table) => `
         SELECT search_text FROM ${table}
         WHERE ${buildStartCondition(LAST_RANK, RANGE_START)} AND ${HAS_SHORT_TEXT}
         ORDER BY sort_name, id LIMIT (SELECT ${SAMPLE_SIZE})) sample
-      WHERE ${HAS_ALL_TERMS}) THEN false
+      WHERE ${HAS_ALL_TERMS} OFFSET ${FEW_SAMPLE_MATCHES}) THEN false
     ELSE NOT EXISTS (SELECT FROM candidates OFFSET ${MAX_SORTED_CANDIDATES})
   END`;
 
