@@ -31,7 +31,7 @@ export function Overlay({ label, onClose, onBackdropPress, className, children }
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
           <SafeAreaProvider>
             <SafeAreaView edges={['top']} style={styles.fill}>
-              <View className={twMerge('flex-1', className)}>
+              <View className={twMerge('relative z-0 flex-1', className)}>
                 <SlideIn offsetY={16} style={styles.panel}>
                   <IsPresentedContext value={isPresented}>{children}</IsPresentedContext>
                 </SlideIn>

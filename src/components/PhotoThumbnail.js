@@ -21,7 +21,7 @@ export function PhotoThumbnail({ label, url, className }) {
         aria-label={`View ${label}`}
         onPress={() => setIsOpen(true)}
         className={twMerge(
-          'h-24 w-36 items-center justify-center overflow-hidden rounded-xl border border-line bg-fill',
+          'relative h-24 w-36 items-center justify-center overflow-hidden rounded-xl border border-line bg-fill',
           className,
         )}
       >
@@ -35,7 +35,7 @@ export function PhotoThumbnail({ label, url, className }) {
         />
       </Touchable>
       <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={label} scroll={false}>
-        <View className="flex-1 bg-bar">
+        <View className="relative flex-1 bg-bar">
           <Image
             source={source}
             accessibilityLabel={label}

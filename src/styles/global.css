@@ -2,11 +2,12 @@
 @tailwind components;
 @tailwind utilities;
 
-/* React Native's defaults, for View.web.js, Touchable.web.js and BaseText.web.js. */
+/*
+ * React Native's defaults, for the portal's plain elements. `position: relative` is left out,
+ * because a browser paints each positioned element as a separate layer.
+ */
 @layer components {
   .view {
-    position: relative;
-    z-index: 0;
     display: flex;
     flex-direction: column;
     flex-shrink: 0;
@@ -17,9 +18,13 @@
   }
 
   .text {
-    position: relative;
     white-space: pre-wrap;
     overflow-wrap: break-word;
+  }
+
+  .glyph {
+    line-height: normal;
+    user-select: none;
   }
 }
 

@@ -30,7 +30,7 @@ export function DateInput({ value, onChange, minDay, maxDay, ...boxProps }) {
       inputMode="numeric"
       autoComplete="off"
       accessory={
-        <View className="-ml-2.5">
+        <View className="relative -ml-2.5">
           <input
             ref={pickerRef}
             type="date"
