@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OfflineBanner } from '../components/offline/OfflineBanner.js';
 import { PushNotice } from '../components/settings/PushNotice.js';
@@ -6,6 +6,17 @@ import { View } from '../components/View';
 import { useIsWide } from '../hooks/useIsWide.js';
 import { useSync } from '../hooks/useSync.js';
 import { NavigationRail } from './NavigationRail.js';
+import { SceneHost } from './Scene';
+
+// Memoized, because the layout renders on every navigation.
+const Banners = memo(function Banners({ navigation }) {
+  return (
+    <>
+      <OfflineBanner onPress={() => navigation.navigate('Outbox')} />
+      <PushNotice />
+    </>
+  );
+});
 
 /** Surrounds the member's stack, so that the rail and the banner stay on pushed screens too. */
 export function MemberLayout({ tabRoutes, state, navigation, children }) {
@@ -23,9 +34,8 @@ export function MemberLayout({ tabRoutes, state, navigation, children }) {
       {isWide && <NavigationRail routes={tabRoutes} stackState={state} navigation={navigation} />}
       <View className="flex-1">
         <SafeAreaInsetsContext value={screenInsets}>
-          <OfflineBanner onPress={() => navigation.navigate('Outbox')} />
-          <PushNotice />
-          {children}
+          <Banners navigation={navigation} />
+          <SceneHost>{children}</SceneHost>
         </SafeAreaInsetsContext>
       </View>
     </View>

@@ -2,28 +2,31 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
-import { Platform } from 'react-native';
 import { colors } from '../styles/theme.js';
 import { LazyScreen } from './LazyScreen.js';
 import { navigationRef } from './navigationRef.js';
-import { renderScene } from './Scene';
+import { renderScene, SceneHost } from './Scene';
+import { useDocumentTitle } from './useDocumentTitle';
 
 export const Stack = createStackNavigator();
 
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } };
-const DOCUMENT_TITLE = {
-  formatter: (options) => (options?.title ? `${options.title} · Qistwar` : 'Qistwar'),
-};
-const SCREEN_OPTIONS = {
-  headerShown: false,
-  // Without `flex: 1` a card grows with its content on web, and FlashList mounts every row.
-  cardStyle: { flex: 1 },
-  // On web, detaching sets `display: none`. Scene hides the previous screen instead.
-  detachPreviousScreen: Platform.OS !== 'web',
-};
+const DOCUMENT_TITLE = { enabled: false };
+const SCREEN_OPTIONS = { headerShown: false };
 
-/** A navigation container with a stack of `children` (Stack.Screen elements), then `routes`. */
-export function StackContainer({ routes, layout, children, ...containerProps }) {
+const renderPlainLayout = ({ children }) => <SceneHost>{children}</SceneHost>;
+
+/**
+ * A navigation container with a stack of `children` (Stack.Screen elements), then `routes`.
+ * A custom `layout` must put its children in a SceneHost.
+ */
+export function StackContainer({
+  routes,
+  layout = renderPlainLayout,
+  children,
+  ...containerProps
+}) {
+  useDocumentTitle();
   useEffect(() => {
     SplashScreen.hide();
   }, []);

@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '../components/Text.js';
 import { Touchable } from '../components/Touchable';
 import { View } from '../components/View';
@@ -33,10 +34,11 @@ const BarTab = memo(function BarTab({ navigation, route, title, icon, isSelected
 });
 
 /**
- * The tab navigator's `tabBar`. The default one renders every tab twice over on each navigation,
+ * The tab navigator's bar. The default one renders every tab twice over on each navigation,
  * and on web once more for each frame of its press animation.
  */
-export function TabBar({ tabRoutes, state, navigation, insets }) {
+export function TabBar({ tabRoutes, state, navigation }) {
+  const insets = useSafeAreaInsets();
   if (useIsKeyboardVisible()) return null;
   return (
     <View

@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsWide } from '../hooks/useIsWide.js';
 import { LazyScreen } from './LazyScreen.js';
-import { renderScene } from './Scene';
+import { renderScene, SceneHost } from './Scene';
 import { TabBar } from './TabBar.js';
 
 const Tab = createBottomTabNavigator();
@@ -16,7 +16,14 @@ export function TabNavigator({ routes }) {
       backBehavior="history"
       screenLayout={renderScene}
       screenOptions={SCREEN_OPTIONS}
-      tabBar={(props) => !isWide && <TabBar tabRoutes={routes} {...props} />}
+      tabBar={() => null}
+      // The bar is in the layout, because on web SceneHost shows only the screens.
+      layout={({ state, navigation, children }) => (
+        <>
+          <SceneHost>{children}</SceneHost>
+          {!isWide && <TabBar tabRoutes={routes} state={state} navigation={navigation} />}
+        </>
+      )}
     >
       {routes.map(({ name, title, loadScreen }) => (
         <Tab.Screen key={name} name={name} options={{ title }}>

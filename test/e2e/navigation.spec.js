@@ -80,3 +80,30 @@ test('the Tab key passes over the controls of a hidden tab', async ({ page, shop
 
   await expect(getButton(page, /^Active plans/)).toBeFocused();
 });
+
+test("each entry of the browser's history has its own screen's title", async ({ page, shop }) => {
+  const session = await page.context().newCDPSession(page);
+  async function listLastTitles() {
+    const { entries } = await session.send('Page.getNavigationHistory');
+    return entries.slice(-2).map(({ title }) => title);
+  }
+  await signIn(page, shop.owner);
+  await expect(page).toHaveTitle('Home · Qistwar');
+
+  await openTab(page, 'Settings');
+
+  await expect.poll(listLastTitles).toEqual(['Home · Qistwar', 'Settings · Qistwar']);
+});
+
+test('a tab keeps its scroll offset while another is shown', async ({ page, shop }) => {
+  await signIn(page, shop.owner, '/settings');
+  const button = getButton(page, 'Sign out');
+  await button.scrollIntoViewIfNeeded();
+  const buttonBounds = await button.boundingBox();
+
+  await openTab(page, 'Home');
+  await expect(button).toBeHidden();
+  await openTab(page, 'Settings');
+
+  await expect.poll(() => button.boundingBox()).toEqual(buttonBounds);
+});

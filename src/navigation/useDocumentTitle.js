@@ -1,0 +1,2 @@
+/** Does nothing on Android, which has no document. */
+export function useDocumentTitle() {}
