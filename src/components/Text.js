@@ -1,10 +1,10 @@
 import { bindAmounts, isLoneAmount } from '@qistwar/core/bindAmounts.js';
-import { Children, useContext } from 'react';
+import { Children, isValidElement, useContext } from 'react';
 import { twMerge } from 'tailwind-merge';
 import { TONES } from '../styles/tones.js';
-import { BaseText } from './BaseText';
 import { isolateText } from './bidiText.js';
 import { IsNestedTextContext } from './IsNestedTextContext.js';
+import { renderText } from './renderText';
 
 export const MAX_FONT_SCALE = 1.6;
 const BASE_CLASSES = 'text-left font-normal text-base text-ink';
@@ -24,32 +24,34 @@ function formatString(text) {
   return isLoneAmount(text) ? text : bindAmounts(text);
 }
 
+/** Returns one string unless `children` holds an element, because React mounts each part separately. */
 function formatChildren(children) {
-  if (!Array.isArray(children)) return children;
-  return Children.map(children, (child) =>
+  if (typeof children === 'string') return formatString(children);
+  const parts = Children.toArray(children).map((child) =>
     typeof child === 'string' ? isolateText(bindAmounts(child)) : child,
   );
+  return parts.some(isValidElement) ? parts : parts.join('');
 }
 
 /** Text in Inter. A nested Text inherits the styles that it does not set. */
 export function Text({ variant, tone, className, children, ...textProps }) {
   const isNested = useContext(IsNestedTextContext);
-  return (
-    <BaseText
-      className={twMerge(
-        !isNested && BASE_CLASSES,
-        VARIANT_CLASSES[variant],
-        TONES[tone]?.text,
-        className,
-      )}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
-      {...textProps}
-    >
-      {typeof children === 'string' ? (
-        formatString(children)
+  const content = formatChildren(children);
+  return renderText({
+    isNested,
+    className: twMerge(
+      !isNested && BASE_CLASSES,
+      VARIANT_CLASSES[variant],
+      TONES[tone]?.text,
+      className,
+    ),
+    maxFontSizeMultiplier: MAX_FONT_SCALE,
+    children:
+      typeof content === 'string' ? (
+        content
       ) : (
-        <IsNestedTextContext value>{formatChildren(children)}</IsNestedTextContext>
-      )}
-    </BaseText>
-  );
+        <IsNestedTextContext value>{content}</IsNestedTextContext>
+      ),
+    ...textProps,
+  });
 }

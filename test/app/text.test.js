@@ -10,3 +10,12 @@ test('a lone amount can break after its "Rs", so that its digits stay together',
   await renderAsync(<Text>Rs 12,500,000</Text>);
   expect(screen.toJSON().children).toEqual(['Rs 12,500,000']);
 });
+
+test('the strings and numbers of a Text are mounted as one string', async () => {
+  await renderAsync(
+    <Text>
+      {0} of {6} paid{false}
+    </Text>,
+  );
+  expect(screen.toJSON().children).toEqual(['0 of 6 paid']);
+});

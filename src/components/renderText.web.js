@@ -1,6 +1,3 @@
-import { useContext } from 'react';
-import { IsNestedTextContext } from './IsNestedTextContext.js';
-
 const ELLIPSIS_STYLE = { maxWidth: '100%', overflow: 'hidden', textOverflow: 'ellipsis' };
 const ONE_LINE_STYLE = { whiteSpace: 'nowrap', ...ELLIPSIS_STYLE };
 const MULTILINE_STYLE = { display: '-webkit-box', WebkitBoxOrient: 'vertical', ...ELLIPSIS_STYLE };
@@ -12,10 +9,11 @@ function addLineLimit(style, numberOfLines) {
 }
 
 /**
- * A `span` with the layout of React Native's Text. A browser scales and selects all text itself, so
+ * Returns a `span` with the layout of React Native's Text. A browser scales and selects all text itself, so
  * `allowFontScaling`, `maxFontSizeMultiplier` and `selectable` concern only Android.
  */
-export function BaseText({
+export function renderText({
+  isNested,
   className,
   style,
   numberOfLines,
@@ -24,7 +22,6 @@ export function BaseText({
   selectable,
   ...spanProps
 }) {
-  const isNested = useContext(IsNestedTextContext);
   if (isNested) return <span className={className} style={style} {...spanProps} />;
   return (
     <span

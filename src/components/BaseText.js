@@ -1,1 +1,0 @@
-export { Text as BaseText } from 'react-native';
