@@ -9,6 +9,8 @@ import { View } from './View';
 
 // FlashList anchors the first visible row by default, which hides a row added at the top.
 const SCROLL_ANCHORING = { disabled: true };
+// FlashList's default on Android. On web it is twice that, which doubles the rows to paint.
+const DRAW_DISTANCE = 250;
 
 const getItemId = (item) => item.id;
 
@@ -54,12 +56,17 @@ export function PagedList({
       ListFooterComponent={
         <View className="pb-2">
           {query.hasMore && (
-            <ActivityIndicator aria-label="Loading more" color={colors.primary.DEFAULT} />
+            <View className="h-5">
+              {query.isLoadingMore && (
+                <ActivityIndicator aria-label="Loading more" color={colors.primary.DEFAULT} />
+              )}
+            </View>
           )}
           {footer ? <View className={twMerge('gap-3 py-3', columnClasses)}>{footer}</View> : null}
         </View>
       }
       onEndReached={query.hasMore ? query.loadMore : undefined}
+      drawDistance={DRAW_DISTANCE}
       onEndReachedThreshold={1}
       onRefresh={query.refresh}
       refreshing={query.isRefreshing}

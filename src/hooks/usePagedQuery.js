@@ -21,12 +21,13 @@ export function usePagedQuery(path, params, options) {
   const data = useDataDuringSearch(query, buildQueryKey(path, { ...params, q: null }));
   const items = data?.items ?? NO_ITEMS;
   const hasMore = Boolean(query.data?.nextCursor) && !query.error;
+  // Counted from the rows, so that repeated calls of loadMore during one load request one page.
+  const loadedPageCount = Math.ceil(items.length / (params?.limit ?? DEFAULT_PAGE_SIZE));
+  const isLoadingMore = hasMore && pageCount > loadedPageCount;
 
   function loadMore() {
-    // Counted from the rows, so that repeated calls during one load request one page.
-    const loadedPageCount = Math.ceil(items.length / (params?.limit ?? DEFAULT_PAGE_SIZE));
     if (hasMore) setPaging({ key, pageCount: loadedPageCount + 1 });
   }
 
-  return { ...query, data, items, hasMore, loadMore };
+  return { ...query, data, items, hasMore, isLoadingMore, loadMore };
 }
