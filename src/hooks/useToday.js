@@ -6,14 +6,28 @@ import { useWorkspace } from './useWorkspace.js';
 // One timer set for midnight would be wrong after the phone sleeps or its clock is corrected.
 const CHECK_INTERVAL_MS = 10_000;
 
-function subscribeToDayChange(offlineBook, onChange) {
-  const timer = setInterval(onChange, CHECK_INTERVAL_MS);
-  const subscription = AppState.addEventListener('change', onChange);
-  // The book holds the clock's correction.
-  const unsubscribeFromBook = offlineBook.store.subscribe(onChange);
+// Every query and many list rows ask for the day, so they share one timer.
+const checkListeners = new Set();
+let stopChecks;
+
+function startChecks() {
+  const notifyListeners = () => checkListeners.forEach((listener) => listener());
+  const timer = setInterval(notifyListeners, CHECK_INTERVAL_MS);
+  const subscription = AppState.addEventListener('change', notifyListeners);
   return () => {
     clearInterval(timer);
     subscription.remove();
+  };
+}
+
+function subscribeToDayChange(offlineBook, onChange) {
+  if (checkListeners.size === 0) stopChecks = startChecks();
+  checkListeners.add(onChange);
+  // The book holds the clock's correction.
+  const unsubscribeFromBook = offlineBook.store.subscribe(onChange);
+  return () => {
+    checkListeners.delete(onChange);
+    if (checkListeners.size === 0) stopChecks();
     unsubscribeFromBook();
   };
 }
