@@ -1,5 +1,6 @@
 import { AfterFirstPaint } from '../../components/AfterFirstPaint.js';
 import { ProfileCard } from '../../components/customers/ProfileCard.js';
+import { PaintNearViewport } from '../../components/PaintNearViewport';
 import { QueryView } from '../../components/QueryView.js';
 import { CustomerRecoveryCard } from '../../components/recovery/CustomerRecoveryCard.js';
 import { CustomerTimeline } from '../../components/recovery/CustomerTimeline.js';
@@ -30,16 +31,20 @@ function CustomerSections({ customer, onDeleted }) {
             <CustomerPlansCard customer={customer} />
             <AfterFirstPaint>
               <CustomerPaymentsCard customer={customer} />
-              <CustomerGuarantorsCard customer={customer} />
-              <ProfileCard person={customer} />
+              <PaintNearViewport estimatedHeight={600}>
+                <CustomerGuarantorsCard customer={customer} />
+                <ProfileCard person={customer} />
+              </PaintNearViewport>
             </AfterFirstPaint>
           </View>
           <View className="gap-3 xl:flex-1">
             <AfterFirstPaint>
-              <RiskCard customer={customer} />
-              <CustomerRecoveryCard customer={customer} />
-              <CustomerTimeline customerId={customer.id} />
-              <CustomerOwnerActions customer={customer} onDeleted={onDeleted} />
+              <PaintNearViewport estimatedHeight={1200}>
+                <RiskCard customer={customer} />
+                <CustomerRecoveryCard customer={customer} />
+                <CustomerTimeline customerId={customer.id} />
+                <CustomerOwnerActions customer={customer} onDeleted={onDeleted} />
+              </PaintNearViewport>
             </AfterFirstPaint>
           </View>
         </View>
