@@ -126,6 +126,20 @@ test('a long list mounts only the rows near the viewport', async ({ page, shop }
   expect(await rows.count()).toBeLessThan(MAX_MOUNTED_ROW_COUNT);
 });
 
+test('a list shows its spinner only while the next page loads', async ({ page, shop }) => {
+  await shop.owner.post('/imports', buildRegisterForm(buildLargeRegisterCsv(60)));
+  // The request for the second page gets no response.
+  await page.route(/\/api\/customers\?.*cursor=/, () => {});
+  await signIn(page, shop.owner, '/customers');
+  const spinner = page.getByRole('progressbar', { name: 'Loading more' });
+  await page.getByRole('button', { name: /risk/ }).first().hover();
+  await expect(spinner).toBeHidden();
+
+  await page.mouse.wheel(0, 20_000);
+
+  await expect(spinner).toBeVisible();
+});
+
 test('the list is hidden beneath a customer and keeps its scroll offset', async ({
   page,
   shop,

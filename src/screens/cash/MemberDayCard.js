@@ -5,15 +5,20 @@ import { Avatar } from '../../components/Avatar.js';
 import { Card } from '../../components/Card.js';
 import { DetailRow } from '../../components/DetailRow.js';
 import { ListRow } from '../../components/ListRow.js';
+import { memoByValue } from '../../components/memoByValue.js';
 import { RowList } from '../../components/RowList.js';
 import { Text } from '../../components/Text.js';
 import { View } from '../../components/View';
+import { useDeferredItems } from '../../hooks/useDeferredItems.js';
 import { CashEntryRow } from './CashEntryRow.js';
 import { getMemberRoleLabel } from './memberRoleLabel.js';
 
-export function MemberDayCard({ member, date }) {
+const INITIAL_ENTRY_COUNT = 3;
+
+export const MemberDayCard = memoByValue(function MemberDayCard({ member, date }) {
   const navigation = useNavigation();
-  const { memberId, name, flaggedEntries } = member;
+  const { memberId, name } = member;
+  const flaggedEntries = useDeferredItems(member.flaggedEntries, INITIAL_ENTRY_COUNT);
   return (
     <Card>
       <ListRow
@@ -40,4 +45,4 @@ export function MemberDayCard({ member, date }) {
       )}
     </Card>
   );
-}
+});

@@ -6,7 +6,10 @@ import { Card } from '../../components/Card.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { ListRow } from '../../components/ListRow.js';
 import { Money } from '../../components/Money.js';
+import { useDeferredItems } from '../../hooks/useDeferredItems.js';
 import { getMemberRoleLabel } from './memberRoleLabel.js';
+
+const CARDS_PER_SCREEN = 6;
 
 function MemberCashCard({ balance, onSelect }) {
   const navigation = useNavigation();
@@ -42,6 +45,7 @@ function MemberCashCard({ balance, onSelect }) {
 /** The cash that each other member holds, for an owner. */
 export function TeamCashList({ balances, onSelect }) {
   const navigation = useNavigation();
+  const shownBalances = useDeferredItems(balances, CARDS_PER_SCREEN);
   if (balances.length === 0) {
     return (
       <EmptyState
@@ -53,7 +57,7 @@ export function TeamCashList({ balances, onSelect }) {
       />
     );
   }
-  return balances.map((balance) => (
+  return shownBalances.map((balance) => (
     <MemberCashCard key={balance.memberId} balance={balance} onSelect={onSelect} />
   ));
 }

@@ -11,17 +11,21 @@ import { ListRow } from '../../components/ListRow.js';
 import { QueryView } from '../../components/QueryView.js';
 import { Screen } from '../../components/Screen.js';
 import { SettingsGroup } from '../../components/SettingsGroup.js';
+import { useDeferredItems } from '../../hooks/useDeferredItems.js';
 import { usePagedQuery } from '../../hooks/usePagedQuery.js';
 import { useSessionStore } from '../../stores/sessionStore.js';
 import { InviteSheet } from './InviteSheet.js';
 import { MemberSheet } from './MemberSheet.js';
 import { NewInviteSheet } from './NewInviteSheet.js';
 
+const ROWS_PER_SCREEN = 12;
+
 function PagedGroup({ title, query, renderRow }) {
+  const items = useDeferredItems(query.items, ROWS_PER_SCREEN);
   const renderGroup = () =>
-    query.items.length > 0 && (
+    items.length > 0 && (
       <SettingsGroup title={title}>
-        {query.items.map(renderRow)}
+        {items.map(renderRow)}
         {query.hasMore && <Button variant="ghost" title="Show more" onPress={query.loadMore} />}
       </SettingsGroup>
     );
