@@ -24,6 +24,8 @@ try {
   );
   logger.info({ signal }, 'Finishing open requests');
   await server.stop();
+  // pino's own flush at exit retries forever if the log's reader has gone.
+  await new Promise((resolve) => logger.flush(resolve));
   process.exit(0);
 } catch (error) {
   if (!(error instanceof ConfigError)) throw error;

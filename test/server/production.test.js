@@ -27,6 +27,13 @@ test('it refuses to start with a short secret, and names the setting', async () 
   assert.ok(serverProcess.outputLines.includes('AUTH_SECRET must have at least 32 characters'));
 });
 
+test('it exits when the reader of its log stops with it', { timeout: 60_000 }, async (t) => {
+  const server = await startServerProcess(SETTINGS);
+  t.after(() => server.stop('SIGKILL'));
+  server.closeLogPipe();
+  assert.equal(await server.stop(), 0);
+});
+
 test('it serves HTTPS with TLS_CERT and TLS_KEY', async (t) => {
   const directory = await mkdtemp(path.join(tmpdir(), 'qistwar-tls-'));
   t.after(() => rm(directory, { recursive: true }));

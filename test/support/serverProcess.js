@@ -30,7 +30,9 @@ export function spawnServer(settings) {
     return exitCode;
   }
 
-  return { pid: child.pid, outputLines, exitCode, waitForLog, stop };
+  const closeLogPipe = () => child.stdout.destroy();
+
+  return { pid: child.pid, outputLines, exitCode, waitForLog, closeLogPipe, stop };
 }
 
 /** Starts the production server on a free loopback port. `settings` needs DATABASE_URL and SMTP_URL. */
