@@ -3,6 +3,7 @@ import { closeSync, openSync, readSync, unlinkSync, writeFileSync } from 'node:f
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { BYTES_PER_MB, createTooLargeError } from '@qistwar/core/register/limits.js';
+import { HttpError } from '../http/errors.js';
 
 // The temporary file that holds the records of this process's current task. The calls are
 // synchronous because the process has nothing else to do.
@@ -27,7 +28,11 @@ export function appendToSpillFile(text) {
   const offset = fileByteCount;
   const byteCount = Buffer.byteLength(text);
   if (offset + byteCount > MAX_FILE_BYTES) {
-    throw createTooLargeError('This file holds too much text to take in at once');
+    // Not a RuleError, which core would report as one row's problem, and then continue.
+    const { code, message } = createTooLargeError(
+      'This file holds too much text to take in at once',
+    );
+    throw new HttpError(413, code, message);
   }
   descriptor ??= openUnlinkedFile();
   writeFileSync(descriptor, text);

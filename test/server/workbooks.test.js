@@ -4,6 +4,7 @@ import { MAX_SHEET_ROWS } from '@qistwar/core/register/limits.js';
 import range from 'lodash/range.js';
 import writeXlsxFile from 'write-excel-file/node';
 import { readSheets } from '../../server/imports/readSheets.js';
+import { parseXml } from '../../server/imports/workbook/parseXml.js';
 import {
   buildRegisterCsv,
   convertToWorkbook,
@@ -39,6 +40,13 @@ const READABLE_CELLS = [
     ['Imran'],
   ],
   ['an inline string after a value', '<c t="inlineStr"><v>7</v><is><t>007</t></is></c>', ['007']],
+  ['an inline string before a value', '<c t="inlineStr"><is><t>007</t></is><v>7</v></c>', ['007']],
+  ['a value of spaces as blank, not 0', '<c><v> </v></c><c><v>1</v></c>', ['', '1']],
+  [
+    'character references',
+    '<c t="str"><v>&#1593;&#128241;&#x1F4F1;&#38;lt;</v></c>',
+    ['ع📱📱&lt;'],
+  ],
   ['a number without its extension', '<c><v>7</v><extLst><v>99</v></extLst></c>', ['7']],
   ['an escaped line break', '<c t="str"><v>LED_x000D_43</v></c>', ['LED 43']],
   ['the result of a formula', '<c><f>B1*2</f><v>1.5E4</v></c>', ['15000']],
@@ -59,18 +67,74 @@ const buildFormattedWorkbook = (format) =>
 
 for (const [format, expectedCell] of [
   ['[$-409]d-mmm-yy;@', '2026-03-05'],
+  ['[ENG][$-409]d-mmm-yy', '2026-03-05'],
   ['"Rs" #,##0', '46086'],
+  ['[=0]"";dd/mm/yyyy', '2026-03-05'],
+  ['Rs.0.00', '46086'],
+  ['00000-0000000-0', '46086'],
 ]) {
   test(`reads a number with the format ${format} as ${expectedCell}`, async () => {
     assert.deepEqual(await readCells(await buildFormattedWorkbook(format)), [[expectedCell]]);
   });
 }
 
-test('reads a number with a built-in date format as a date', async () => {
-  const workbook = await editPartXml(await buildFormattedWorkbook('0.000'), 'styles.xml', (xml) =>
-    xml.replace(/(<xf [^>]*numFmtId=)"\d+"/g, '$1"14"'),
-  );
-  assert.deepEqual(await readCells(workbook), [['2026-03-05']]);
+for (const [formatId, expectedCell] of [
+  [14, '2026-03-05'],
+  [81, '2026-03-05'],
+  [170, '46086'],
+]) {
+  test(`reads a number with the undeclared format id ${formatId} as ${expectedCell}`, async () => {
+    const workbook = await editPartXml(await buildFormattedWorkbook('0.000'), 'styles.xml', (xml) =>
+      xml.replace(/(<xf [^>]*numFmtId=)"\d+"/g, `$1"${formatId}"`),
+    );
+    assert.deepEqual(await readCells(workbook), [[expectedCell]]);
+  });
+}
+
+test('reads a date whose format comes from a named style', async () => {
+  const stylesXml = `<styleSheet>
+    <cellStyleXfs><xf numFmtId="0"/><xf numFmtId="14"/></cellStyleXfs>
+    <cellXfs><xf xfId="0"/><xf xfId="1"/></cellXfs>
+  </styleSheet>`;
+  const workbook = await buildWorkbookWithRow('<c s="1"><v>46086</v></c>');
+  assert.deepEqual(await readCells(await editPartXml(workbook, 'styles.xml', () => stylesXml)), [
+    ['2026-03-05'],
+  ]);
+});
+
+for (const partType of ['sharedStrings', 'styles']) {
+  test(`reads a workbook whose relationships omit ${partType}`, async () => {
+    const relationship = new RegExp(`<Relationship [^>]*${partType}[^>]*>`);
+    const workbook = await editPartXml(
+      await convertToWorkbook({ Qist: 'Imran,05/03/2026' }),
+      'workbook.xml.rels',
+      (xml) => xml.replace(relationship, ''),
+    );
+    assert.deepEqual(await readCells(workbook), [['Imran', '2026-03-05']]);
+  });
+
+  test(`reads a workbook that lacks its unused ${partType} part`, async () => {
+    const workbook = await editPartXml(
+      await convertToWorkbook({ Qist: '7' }),
+      'workbook.xml.rels',
+      (xml) => xml.replace(`${partType}.xml`, 'missing.xml'),
+    );
+    assert.deepEqual(await readCells(workbook), [['7']]);
+  });
+}
+
+test('numbers a row without an address by its cells', async () => {
+  const [{ rows }] = await readSheets(await buildWorkbookWithRow('<c r="A7"><v>1</v></c>'));
+  assert.equal(rows[0].number, 7);
+});
+
+test('parses an attribute value that is split after a ">"', async () => {
+  const chunks = ['<numFmt formatCode="[>=1', '00000]0"/>'].map((xml) => Buffer.from(xml));
+  const formatCodes = [];
+  await parseXml(chunks, {
+    onOpenTag: (_, getAttributes) => formatCodes.push(getAttributes().formatCode),
+  });
+  assert.deepEqual(formatCodes, ['[>=100000]0']);
 });
 
 test('reads a date in the 1904 date system', async () => {

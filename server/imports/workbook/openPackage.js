@@ -4,7 +4,10 @@ import { fromBufferPromise as openZipFile } from 'yauzl';
 
 const MAX_UNPACKED_MB = 64;
 
-/** Opens the ZIP container of a workbook. Returns `readPart(path)`, which yields a part's bytes. */
+/**
+ * Opens the ZIP container of a workbook. Returns `hasPart(path)`, and `readPart(path)`, which yields a
+ * part's bytes.
+ */
 export async function openPackage(buffer) {
   const zipFile = await openZipFile(buffer);
   const entryByPath = new Map();
@@ -18,7 +21,7 @@ export async function openPackage(buffer) {
     entryByPath.set(`/${entry.fileName}`, entry);
   }
 
-  return async function* readPart(path) {
+  async function* readPart(path) {
     const entry = entryByPath.get(path);
     if (!entry) throw new Error(`Part ${path} is missing`);
     let checksum = 0;
@@ -27,5 +30,7 @@ export async function openPackage(buffer) {
       yield chunk;
     }
     if (checksum !== entry.crc32) throw new Error(`Part ${path} fails its CRC-32 check`);
-  };
+  }
+
+  return { hasPart: (path) => entryByPath.has(path), readPart };
 }

@@ -20,7 +20,7 @@ function parseNumberOrDate(text, styleIndex, { isDateByStyleIndex, uses1904Dates
 
 /** Returns the string, number, boolean or Date of a `c` element with this text and attributes. */
 export function parseCellValue(text, { t: type = 'n', s: styleIndex }, workbook) {
-  if (text === '') return '';
+  if (text.trim() === '') return '';
   switch (type) {
     case 'n':
       return parseNumberOrDate(text, styleIndex, workbook);

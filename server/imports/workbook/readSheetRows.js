@@ -20,6 +20,8 @@ function parseColumnNumber(address) {
   return columnNumber;
 }
 
+const parseRowNumber = (address) => Number(address.replace(/^[A-Z]+/, ''));
+
 /** A row or cell without an address follows the one before it. */
 function resolvePosition(address, parseAddress, previousNumber) {
   const number = address ? parseAddress(address) : previousNumber + 1;
@@ -38,6 +40,7 @@ export async function readSheetRows(chunks, workbook, maxRowCount) {
   let rightmostCell = { columnNumber: 0 };
   let rowNumber = 0;
   let columnNumber = 0;
+  let hasRowAddress;
   let cellAttributes;
   let values;
 
@@ -56,10 +59,14 @@ export async function readSheetRows(chunks, workbook, maxRowCount) {
     onOpenTag(name, getAttributes) {
       if (name === 'row') {
         rowNumber = resolvePosition(getAttributes().r, Number, rowNumber);
+        hasRowAddress = Boolean(getAttributes().r);
         columnNumber = 0;
         values = [];
       } else if (name === 'c') {
         cellAttributes = getAttributes();
+        if (!hasRowAddress) {
+          rowNumber = resolvePosition(cellAttributes.r, parseRowNumber, rowNumber - 1);
+        }
         columnNumber = resolvePosition(cellAttributes.r, parseColumnNumber, columnNumber);
       }
     },

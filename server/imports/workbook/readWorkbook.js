@@ -5,8 +5,8 @@ import { readSheetRows } from './readSheetRows.js';
 import { readWorkbookParts } from './readWorkbookParts.js';
 
 async function readWorksheets(buffer) {
-  const readPart = await openPackage(buffer);
-  const workbook = await readWorkbookParts(readPart);
+  const { hasPart, readPart } = await openPackage(buffer);
+  const workbook = await readWorkbookParts({ hasPart, readPart });
   const sheets = [];
   let remainingRowCount = MAX_SHEET_ROWS;
   for (const { name, path } of workbook.sheets) {
@@ -23,7 +23,7 @@ export async function readWorkbook(buffer) {
     return await readWorksheets(buffer);
   } catch (error) {
     // A failed system call, such as a write to a full disk, is no fault of the workbook.
-    if (error instanceof RuleError || error.syscall) throw error;
+    if (error.code === 'too_large' || error.syscall) throw error;
     const message =
       'This file is damaged, or is not an Excel workbook. Open it in Excel and save it again as .xlsx.';
     throw new RuleError('damaged_workbook', message);

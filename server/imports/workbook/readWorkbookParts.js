@@ -1,7 +1,7 @@
 import { posix } from 'node:path';
-import { getFormatFromId, isDateFormat } from 'numfmt';
 import { FileBackedList } from '../FileBackedList.js';
 import { decodeAttributes, parseXml } from './parseXml.js';
+import { readDateStyles } from './readDateStyles.js';
 
 /** Returns the workbook's other parts as `{ id, type, path }`. */
 async function readRelationships(readPart) {
@@ -32,32 +32,6 @@ async function readSheetList(readPart, relationships) {
   return { sheets, uses1904Dates };
 }
 
-/** A date cell holds a number, and only the number format of its style makes it a date. */
-async function readDateStyles(chunks) {
-  const formatById = new Map();
-  const isDateByStyleIndex = [];
-  let isInCellStyles = false;
-  await parseXml(chunks, {
-    onOpenTag(name, getAttributes) {
-      if (name === 'cellXfs') {
-        isInCellStyles = true;
-      } else if (name === 'numFmt') {
-        const { numFmtId, formatCode } = decodeAttributes(getAttributes());
-        formatById.set(Number(numFmtId), formatCode);
-      } else if (name === 'xf' && isInCellStyles) {
-        const formatId = Number(getAttributes().numFmtId ?? 0);
-        isDateByStyleIndex.push(
-          isDateFormat(formatById.get(formatId) ?? getFormatFromId(formatId)),
-        );
-      }
-    },
-    onCloseTag(name) {
-      if (name === 'cellXfs') isInCellStyles = false;
-    },
-  });
-  return isDateByStyleIndex;
-}
-
 async function readSharedStrings(chunks) {
   const sharedStrings = new FileBackedList();
   await parseXml(chunks, {
@@ -72,13 +46,18 @@ async function readSharedStrings(chunks) {
  * Reads everything but the cells. Returns `sheets` (each `{ name, path }`), `uses1904Dates`,
  * `isDateByStyleIndex` and `sharedStrings`.
  */
-export async function readWorkbookParts(readPart) {
+export async function readWorkbookParts({ hasPart, readPart }) {
   const relationships = await readRelationships(readPart);
-  const styles = relationships.find(({ type }) => type === 'styles');
-  const strings = relationships.find(({ type }) => type === 'sharedStrings');
+  // The relationships may omit one of these two parts, or name one that the package lacks.
+  const findPath = (partType) =>
+    relationships.find(({ type }) => type === partType)?.path ?? `/xl/${partType}.xml`;
+  const stylesPath = findPath('styles');
+  const stringsPath = findPath('sharedStrings');
   return {
     ...(await readSheetList(readPart, relationships)),
-    isDateByStyleIndex: styles ? await readDateStyles(readPart(styles.path)) : [],
-    sharedStrings: strings ? await readSharedStrings(readPart(strings.path)) : new FileBackedList(),
+    isDateByStyleIndex: hasPart(stylesPath) ? await readDateStyles(readPart(stylesPath)) : [],
+    sharedStrings: hasPart(stringsPath)
+      ? await readSharedStrings(readPart(stringsPath))
+      : new FileBackedList(),
   };
 }
