@@ -16,6 +16,7 @@ import { signInDevice } from '../support/testDevice.js';
 import { createShop } from '../support/testShop.js';
 import { waitUntil } from '../support/waitUntil.js';
 import { startPaymentStream } from './deployment/paymentStream.js';
+import { createSharedCommitTrigger, interruptSharedCommit } from './deployment/sharedCommits.js';
 import { startDeployment } from './deployment/startDeployment.js';
 
 const TEST_OPTIONS = { timeout: 90_000 };
@@ -32,6 +33,7 @@ after(runCleanups);
 before(async () => {
   deployment = await startDeployment();
   servers = await Promise.all([deployment.startServer(), deployment.startServer()]);
+  await createSharedCommitTrigger(deployment.pool);
   shop = await createShop(servers[0]);
   plans = await Promise.all(times(PLAN_COUNT, () => shop.addPlan({ months: 60 })));
   const { session } = await shop.addMember('recovery');
@@ -40,7 +42,8 @@ before(async () => {
 
 /**
  * Runs `runFault(stream)` under a stream of payments. Both servers must then take payments again,
- * the stored payments must be exactly the acknowledged ones, and verify-books must pass.
+ * the stored payments must be exactly the acknowledged ones, and verify-books must pass. Returns
+ * the number of payments that a retry found already saved.
  */
 async function assertRecovery(t, runFault) {
   const { pool, databaseUrl } = deployment;
@@ -64,6 +67,7 @@ async function assertRecovery(t, runFault) {
   t.diagnostic(
     `${payments.length} payments, ${retriedCount} retried, ${repeatCount} already saved`,
   );
+  return repeatCount;
 }
 
 /** Blocks writes at their last statement, so that `injectFault` hits payments in mid-transaction. */
@@ -130,6 +134,35 @@ test('PostgreSQL terminates every session', TEST_OPTIONS, (t) => {
     "SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = 'qistwar'";
   const terminateSessions = () => deployment.cluster.runCommand(`psql --command "${statement}"`);
   return assertRecovery(t, (stream) => interruptPayments(stream, terminateSessions));
+});
+
+test('the servers are killed during a shared commit', TEST_OPTIONS, async (t) => {
+  // They restart before the commit ends, so that the retries can overlap it.
+  async function replaceServers() {
+    await Promise.all(servers.map((server) => server.stop('SIGKILL')));
+    servers = await Promise.all(servers.map((server) => deployment.restartServer(server)));
+  }
+  const repeatCount = await assertRecovery(t, (stream) =>
+    interruptSharedCommit({ pool: deployment.pool, servers, stream }, replaceServers),
+  );
+  assert.ok(repeatCount > 1, `repeatCount is ${repeatCount}`);
+});
+
+test('the network is cut during a shared commit', TEST_OPTIONS, async (t) => {
+  const { pool, databaseProxy } = deployment;
+  const repeatCount = await assertRecovery(t, async (stream) => {
+    await interruptSharedCommit({ pool, servers, stream }, databaseProxy.stop);
+    await databaseProxy.restart();
+  });
+  assert.ok(repeatCount > 1, `repeatCount is ${repeatCount}`);
+});
+
+test('PostgreSQL is stopped during a shared commit', TEST_OPTIONS, (t) => {
+  const { pool, cluster } = deployment;
+  return assertRecovery(t, async (stream) => {
+    await interruptSharedCommit({ pool, servers, stream }, cluster.stopImmediately);
+    await cluster.start();
+  });
 });
 
 test("a server's Chromium is killed", TEST_OPTIONS, async (t) => {
