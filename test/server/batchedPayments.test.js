@@ -3,10 +3,11 @@ import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { getBusinessDay } from '@qistwar/core/days.js';
 import fc from 'fast-check';
+import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 import times from 'lodash/times.js';
 import { lockAccount } from '../../server/accounts/loadAccount.js';
-import { queryRow } from '../../server/database/query.js';
+import { queryRow, queryRows } from '../../server/database/query.js';
 import { runTransaction } from '../../server/database/runTransaction.js';
 import { createPayment } from '../../server/payments/createPayment.js';
 import { verifyBooks } from '../../server/verify/verifyBooks.js';
@@ -59,10 +60,23 @@ async function countPaymentTransactions(plans) {
   return (await queryRow(server.pool, statement, [plans.map(({ id }) => id)])).count;
 }
 
+function loadLogEntries(outcomes) {
+  const statement = `
+    SELECT business_id, member_id, record_id, customer_ids FROM activity
+    WHERE record_id = ANY($1) ORDER BY position`;
+  return queryRows(server.pool, statement, [outcomes.map(({ record }) => record.id)]);
+}
+
 test('simultaneous payments share a transaction', async () => {
   const plans = await addPlans(MAX_BATCH_SIZE);
   await Promise.all(plans.map((plan) => sendPayment(plan)));
   assert.equal(await countPaymentTransactions(plans), 1);
+});
+
+test('a payment beyond MAX_BATCH_SIZE gets another transaction', async () => {
+  const plans = await addPlans(MAX_BATCH_SIZE + 1);
+  await Promise.all(plans.map((plan) => sendPayment(plan)));
+  assert.notEqual(await countPaymentTransactions(plans), 1);
 });
 
 test('payments of two shops each get their own record', async () => {
@@ -71,6 +85,28 @@ test('payments of two shops each get their own record', async () => {
   assert.deepEqual(
     outcomes.map(({ record }) => [record.planId, record.receivedBy]),
     plans.map((plan) => [plan.id, plan.shop.owner.member.id]),
+  );
+});
+
+test('a batch logs each payment under its own shop, member and customer', async () => {
+  const plans = [await addPlan(), await addPlan(otherShop)];
+  const outcomes = await Promise.all(plans.map((plan) => sendPayment(plan)));
+  const expectedEntries = plans.map((plan, index) => ({
+    businessId: plan.shop.business.id,
+    memberId: plan.shop.owner.member.id,
+    recordId: outcomes[index].record.id,
+    customerIds: [plan.customerId],
+  }));
+  assert.deepEqual(new Set(await loadLogEntries(outcomes)), new Set(expectedEntries));
+});
+
+test("a batch locks the shops' logs in the order of their ids", async () => {
+  const [firstShop, secondShop] = sortBy([shop, otherShop], 'business.id');
+  const plans = [await addPlan(secondShop), await addPlan(firstShop)];
+  const entries = await loadLogEntries(await Promise.all(plans.map((plan) => sendPayment(plan))));
+  assert.deepEqual(
+    entries.map(({ businessId }) => businessId),
+    [firstShop.business.id, secondShop.business.id],
   );
 });
 
@@ -122,6 +158,16 @@ test('a payment and its retry in one batch are recorded once', async () => {
   assert.deepEqual(await loadBalances([plan]), [59_000]);
 });
 
+test('a retry that shares a batch with a new payment gets its first record', async () => {
+  const [paidPlan, otherPlan] = await addPlans(2);
+  const clientId = randomUUID();
+  const { record } = await sendPayment(paidPlan, { clientId });
+  const payments = [sendPayment(otherPlan), sendPayment(paidPlan, { clientId })];
+  assert.deepEqual(await listOutcomeCodes(payments), ['created', 'repeat']);
+  assert.equal((await payments[1]).record.id, record.id);
+  assert.deepEqual(await loadBalances([paidPlan, otherPlan]), [59_000, 59_000]);
+});
+
 test('one clientId for two customers in a batch is a conflict', async () => {
   const clientId = randomUUID();
   const payments = (await addPlans(2)).map((plan) => sendPayment(plan, { clientId }));
@@ -140,6 +186,14 @@ test('a locked account holds up only its own payment', { timeout: 30_000 }, asyn
   });
 
   assert.equal((await waitingPayment).record.balanceAfter, 59_000);
+});
+
+test("a batch's lock_timeout does not stay on its connection", async () => {
+  await Promise.all((await addPlans(2)).map((plan) => sendPayment(plan)));
+  const rows = await Promise.all(
+    times(server.pool.totalCount, () => queryRow(server.pool, 'SHOW lock_timeout')),
+  );
+  assert.deepEqual(new Set(rows.map(({ lockTimeout }) => lockTimeout)), new Set(['0']));
 });
 
 test('a batch that cannot reach the database is not run again', async (t) => {
