@@ -65,7 +65,11 @@ test(
     const timeoutMs = 20_000;
     const { renderTitle, readPids } = await createObservedRenderer(t, { timeoutMs });
     await renderTitle('<title>Before</title>');
-    process.kill((await readPids())[0], 'SIGSTOP');
+    const [pid] = await readPids();
+    process.kill(pid, 'SIGSTOP');
+    // If this test timed out, the stopped process would hang its cleanup and outlive the run.
+    const killChromium = () => process.kill(pid, 'SIGKILL');
+    t.signal.addEventListener('abort', killChromium);
 
     t.mock.timers.enable({ apis: ['setTimeout'] });
     const frozenRender = renderTitle('<title>Frozen</title>');
@@ -73,6 +77,8 @@ test(
     t.mock.timers.tick(timeoutMs);
     await assert.rejects(frozenRender, { status: 503, code: 'pdf_failed' });
     t.mock.timers.reset();
+    t.signal.removeEventListener('abort', killChromium);
+    t.signal.throwIfAborted();
 
     assert.equal(await renderTitle('<title>After</title>'), 'After');
   },
