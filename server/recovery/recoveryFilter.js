@@ -26,11 +26,24 @@ export function buildCustomerCondition({ area, memberId }, bind) {
 export const buildCustomerIdSelect = (query, bind) =>
   `SELECT c.id FROM customers c WHERE ${buildCustomerCondition(query, bind)}`;
 
-/** Returns SQL for the ids of those customers of `query` who owe something by `lastDueDate`. */
-export const buildDebtorIdSelect = (query, lastDueDate, bind) => `
-  SELECT customer_id FROM accounts a
-  WHERE business_id = $1 AND ${INDEXED_DUE_DATE} <= ${bind(lastDueDate)}
-    AND customer_id IN (${buildCustomerIdSelect(query, bind)})`;
+/**
+ * Returns SQL for the ids of those customers of `query` who owe something by `lastDueDate`. A join
+ * takes quadratic time for a business that the statistics lack. LIMIT forces key lookups for an
+ * area's customers, and IS TRUE forces a hash of a member's, who are usually many more.
+ */
+export function buildDebtorIdSelect(query, lastDueDate, bind) {
+  const customerIds = buildCustomerIdSelect(query, bind);
+  const isDue = `${INDEXED_DUE_DATE} <= ${bind(lastDueDate)}`;
+  if (query.area) {
+    return `
+      SELECT customer_id FROM (${customerIds}) c,
+        LATERAL (SELECT * FROM accounts WHERE business_id = $1 AND customer_id = c.id LIMIT 1) a
+      WHERE ${isDue}`;
+  }
+  return `
+    SELECT customer_id FROM accounts a
+    WHERE business_id = $1 AND ${isDue} AND (customer_id IN (${customerIds})) IS TRUE`;
+}
 
 /** True if `query` has a filter, and it selects few enough customers to look up each one's rows. */
 export async function selectsFewCustomers(db, { businessId, query }) {
