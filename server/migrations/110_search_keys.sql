@@ -41,7 +41,10 @@ END $$;
 -- boundaries. The business is one more key, so that no other index can serve the same query.
 DO $$
 DECLARE
-  boundaries text[] := '{b, h, k, muhammad, muhammad k, n, s, t, آ, محمد}';
+  -- The last two are the first Urdu letter and Muhammad in Urdu. They are written as UTF-8 bytes,
+  -- because a database with a single-byte encoding, such as WIN1252, rejects the characters.
+  boundaries text[] := ARRAY['b', 'h', 'k', 'muhammad', 'muhammad k', 'n', 's', 't',
+                             E'\xd8\xa2', E'\xd9\x85\xd8\xad\xd9\x85\xd8\xaf'];
   table_name text;
   index_name text;
 BEGIN

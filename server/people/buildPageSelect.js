@@ -1,4 +1,4 @@
-import { NAME_RANGES } from './nameRanges.js';
+import { NAME_RANGES, quoteBoundary } from './nameRanges.js';
 
 // Up to this many candidates in a range of names are always sorted.
 const FEW_CANDIDATES = 200;
@@ -51,9 +51,13 @@ function selectMatches(rank, source, filter, { start = "''", scope = 'true' } = 
 
 /** Returns SQL for the rows that the search index of the row `name_range` finds. */
 function selectCandidates(table) {
-  // A partial index serves only a query that has its condition in constants.
+  // A partial index serves only a query that has its condition in constants. No B-tree serves ALL:
+  // given plain bounds, PostgreSQL 18 may skip-scan the name index and compute every row's keys.
   const rangeSelects = NAME_RANGES.map(({ start, end }, index) => {
-    const bounds = [start && `sort_name >= '${start}'`, end && `sort_name < '${end}'`];
+    const bounds = [
+      start && `sort_name >= ALL (ARRAY[${quoteBoundary(start)}])`,
+      end && `sort_name < ALL (ARRAY[${quoteBoundary(end)}])`,
+    ];
     return `
       SELECT business_id, sort_name, id, search_text FROM ${table}
       WHERE name_range.index = ${index} AND ${bounds.filter(Boolean).join(' AND ')}
@@ -86,7 +90,8 @@ const SORTED_CANDIDATES = `(
 /** Returns SQL for the matches of the last rank, read one range of names after another. */
 function selectMatchesByRange(table, filter) {
   const rangeRows = NAME_RANGES.map(
-    ({ start, end }, index) => `(${index}, '${start}', ${end ? `'${end}'` : 'NULL'})`,
+    ({ start, end }, index) =>
+      `(${index}, ${quoteBoundary(start)}, ${end ? quoteBoundary(end) : 'NULL'})`,
   );
   const scanRange = (lengthCondition) =>
     selectMatches(LAST_RANK, table, filter, {

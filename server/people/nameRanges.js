@@ -6,3 +6,11 @@ export const NAME_RANGES = ['', ...BOUNDARIES].map((start, index) => ({
   start,
   end: BOUNDARIES[index] ?? null,
 }));
+
+/**
+ * Returns `boundary` as an SQL literal of escaped UTF-8 bytes. A database with a single-byte
+ * encoding, such as WIN1252, rejects a statement that contains Urdu characters.
+ */
+export function quoteBoundary(boundary) {
+  return `E'${Buffer.from(boundary).toString('hex').replace(/../g, '\\x$&')}'`;
+}

@@ -6,16 +6,17 @@ import { decodeCursor } from '../database/paging.js';
 const INDEXED_SUFFIX_LENGTH = 7;
 // list_search_keys in the database leaves these out.
 const UNINDEXED_TERM = /^\d{1,2}$/;
-// The highest code point, repeated beyond the length of any name.
-const AFTER_ALL_NAMES = '\u{10ffff}'.repeat(101);
+// The highest character of the database's encoding, repeated beyond the length of any name.
+const AFTER_ALL_NAMES = `
+  repeat(chr(CASE getdatabaseencoding() WHEN 'UTF8' THEN ${0x10ffff} ELSE ${0xff} END), 101)`;
 const KEYS_BEFORE_ALL_ROWS = [-1, null, null];
 
 /** The columns of the row `search`, for the values of listSearchValues. */
 export const SEARCH_COLUMNS = `
   $1::uuid AS business_id, $2::integer AS row_limit, $3::text AS name_prefix,
   $4::text[] AS patterns, list_term_keys($5) || uuid_hash($1) AS index_keys,
-  $6::text AS after_all_names, $7::bigint AS cursor_rank, $8::text AS cursor_name,
-  $9::uuid AS cursor_id`;
+  $6::bigint AS cursor_rank, $7::text AS cursor_name, $8::uuid AS cursor_id,
+  ${AFTER_ALL_NAMES} AS after_all_names`;
 
 const buildLikePattern = (term) => `%${term.replace(/[\\%_]/g, '\\$&')}%`;
 
@@ -36,7 +37,6 @@ export function listSearchValues(businessId, query) {
     getNamePrefix(query.q) || null,
     parseSearchQuery(query.q ?? '').map(buildLikePattern),
     listIndexedTerms(query),
-    AFTER_ALL_NAMES,
     ...cursorKeys,
   ];
 }
