@@ -2,7 +2,8 @@ import { queryRow } from '../database/query.js';
 
 /** With this many rows in a table, the planner looks a row up by its primary key. */
 export const MIN_ROWS_FOR_KEY_LOOKUP = 200;
-const MIN_ACCOUNTS_FOR_FULL_ANALYZE = 1000;
+const MIN_ROWS_FOR_STABLE_PLANS = 1000;
+const MIN_ACCOUNTS_FOR_ANALYZE = 100;
 
 const SELECT_SMALLEST_ESTIMATE = `
   SELECT min(reltuples) AS row_count FROM pg_class
@@ -24,12 +25,12 @@ const ANALYZE_ALL_TABLES = `
  */
 export async function replanForeignKeyChecks(db) {
   const { rowCount } = await queryRow(db, SELECT_SMALLEST_ESTIMATE);
-  if (rowCount < MIN_ACCOUNTS_FOR_FULL_ANALYZE) await db.query(ANALYZE_REFERENCED_TABLES);
+  if (rowCount < MIN_ROWS_FOR_STABLE_PLANS) await db.query(ANALYZE_REFERENCED_TABLES);
 }
 
 /** Runs inside the transaction, so that no query plans for the new rows with the old statistics. */
 export async function analyzeImportedRows(db, accountCount) {
-  if (accountCount < MIN_ACCOUNTS_FOR_FULL_ANALYZE) return;
+  if (accountCount < MIN_ACCOUNTS_FOR_ANALYZE) return;
   await db.query(REDUCE_SAMPLE_SIZE);
   await db.query(ANALYZE_ALL_TABLES);
 }

@@ -41,3 +41,13 @@ for (const [description, filter] of [
     assert.equal(customerScan['Actual Loops'], 1);
   });
 }
+
+test('an import of 100 accounts puts its shop in the statistics', async () => {
+  const shop = await createImportedShop(100);
+  const { businessIds } = await queryRow(
+    server.pool,
+    `SELECT most_common_vals::text::text[] AS business_ids FROM pg_stats
+     WHERE tablename = 'customers' AND attname = 'business_id'`,
+  );
+  assert.ok(businessIds.includes(shop.business.id));
+});
