@@ -107,3 +107,19 @@ test('a tab keeps its scroll offset while another is shown', async ({ page, shop
 
   await expect.poll(() => button.boundingBox()).toEqual(buttonBounds);
 });
+
+test('the Tab key reaches every member on the day sheet, in order', async ({ page, shop }) => {
+  const plan = await shop.addPlan();
+  const names = [...'ABCDEFGHIJ'].map((letter) => `Salesman ${letter}`);
+  for (const name of names) {
+    await shop.addPayment(plan, 100, {}, await shop.addMember('staff', name));
+  }
+  await signIn(page, shop.owner, '/day-sheet');
+  await expect(getButton(page, /Salesman B/)).toBeAttached();
+  await getButton(page, 'Previous day').focus();
+
+  for (const name of names) {
+    await page.keyboard.press('Tab');
+    await expect(getButton(page, new RegExp(name))).toBeFocused();
+  }
+});

@@ -80,3 +80,25 @@ test('digits typed after a click replace the amount', async ({ page, shop }) => 
 
   await expect(getField(page, 'Amount')).toHaveValue('7,500');
 });
+
+test('a form left open past midnight saves the typed amount on the new day', async ({
+  page,
+  shop,
+  server,
+}) => {
+  server.clock.setTime('2027-01-15T23:58:00+05:00');
+  await page.clock.setSystemTime(server.clock.now());
+  const plan = await shop.addPlan();
+  await signIn(page, shop.owner, `/payments/new?planId=${plan.id}`);
+  await getField(page, 'Amount').fill('4000');
+  await expect(getField(page, 'Date')).toHaveValue('15/01/2027');
+
+  server.clock.setTime('2027-01-16T00:01:00+05:00');
+  await page.clock.fastForward('03:00');
+  await expect(getField(page, 'Date')).toHaveValue('16/01/2027');
+  await getButton(page, 'Save payment').click();
+
+  await expect
+    .poll(async () => (await shop.owner.get(`/plans/${plan.id}`)).payments)
+    .toMatchObject([{ amount: 4_000, date: '2027-01-16' }]);
+});

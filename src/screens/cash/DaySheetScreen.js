@@ -6,7 +6,8 @@ import { EmptyState } from '../../components/EmptyState.js';
 import { FigureCard } from '../../components/FigureCard.js';
 import { FigureGrid } from '../../components/FigureGrid.js';
 import { Notice } from '../../components/Notice.js';
-import { PagedList } from '../../components/PagedList.js';
+import { PaintNearViewport } from '../../components/PaintNearViewport';
+import { QueryView } from '../../components/QueryView.js';
 import { Screen } from '../../components/Screen.js';
 import { useDeferredItems } from '../../hooks/useDeferredItems.js';
 import { useQuery } from '../../hooks/useQuery.js';
@@ -16,34 +17,21 @@ import { MemberDayCard } from './MemberDayCard.js';
 import { PendingHandovers } from './PendingHandovers.js';
 import { UnverifiedEntriesCard } from './UnverifiedEntriesCard.js';
 
-function DaySummary({ sheet: { members, isTruncated }, isToday }) {
-  return (
-    <>
-      <FigureGrid wideColumnCount={2}>
-        {listSheetTotals(members).map(({ label, amount, isTotal }) => (
-          <FigureCard
-            key={label}
-            label={label}
-            value={formatRupees(amount)}
-            tone={isTotal ? 'warning' : 'primary'}
-          />
-        ))}
-      </FigureGrid>
-      {isTruncated && (
-        <Notice message="The totals are complete, but not every line to check is shown. Open a member to see all their entries." />
-      )}
-      {isToday && <PendingHandovers />}
-    </>
-  );
+/** Not a PagedList, whose recycled rows are out of order for the Tab key and screen readers. */
+function MemberDayCards({ members, date }) {
+  // The totals and one member's card fill the screen.
+  const shownMembers = useDeferredItems(members, 1);
+  return shownMembers.map((member) => (
+    <PaintNearViewport key={member.memberId} estimatedHeight={290}>
+      <MemberDayCard member={member} date={date} />
+    </PaintNearViewport>
+  ));
 }
 
 export function DaySheetScreen({ navigation }) {
   const date = useSelectedDay();
   const isToday = useToday() === date;
   const query = useQuery('/day-sheet', { date });
-  const sheet = query.data;
-  // The totals and one member's card fill the screen.
-  const members = useDeferredItems(sheet?.members ?? [], 1);
 
   return (
     <Screen
@@ -57,33 +45,41 @@ export function DaySheetScreen({ navigation }) {
           onPress={() => navigation.navigate('DaySheetPrint', { date })}
         />
       }
-      scroll={false}
+      onRefresh={query.refresh}
+      isRefreshing={query.isRefreshing}
     >
-      <PagedList
-        query={{ ...query, items: members }}
-        keyExtractor={(member) => member.memberId}
-        header={
+      <DayStepper />
+      <QueryView query={query} hasFigures>
+        {({ members, isTruncated }) => (
           <>
-            <DayStepper />
-            {sheet && <DaySummary sheet={sheet} isToday={isToday} />}
-          </>
-        }
-        footer={
-          sheet && (
+            <FigureGrid wideColumnCount={2}>
+              {listSheetTotals(members).map(({ label, amount, isTotal }) => (
+                <FigureCard
+                  key={label}
+                  label={label}
+                  value={formatRupees(amount)}
+                  tone={isTotal ? 'warning' : 'primary'}
+                />
+              ))}
+            </FigureGrid>
+            {isTruncated && (
+              <Notice message="The totals are complete, but not every line to check is shown. Open a member to see all their entries." />
+            )}
+            {isToday && <PendingHandovers />}
+            {members.length === 0 && (
+              <EmptyState
+                icon="reader-outline"
+                title="No money taken on this day"
+                message="Each member's payments, advances and hand-overs are listed here."
+              />
+            )}
+            <MemberDayCards key={date} members={members} date={date} />
             <AfterFirstPaint>
               <UnverifiedEntriesCard />
             </AfterFirstPaint>
-          )
-        }
-        empty={
-          <EmptyState
-            icon="reader-outline"
-            title="No money taken on this day"
-            message="Each member's payments, advances and hand-overs are listed here."
-          />
-        }
-        renderItem={(member) => <MemberDayCard member={member} date={date} />}
-      />
+          </>
+        )}
+      </QueryView>
     </Screen>
   );
 }
