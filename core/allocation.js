@@ -12,6 +12,7 @@ export function allocatePayment(installments, paidBefore, amount) {
   const allocations = [];
   let cumulativeEnd = 0;
   for (const { id, seq, dueDate, amount: installmentAmount } of installments) {
+    if (cumulativeEnd >= paidAfter) break;
     const cumulativeStart = cumulativeEnd;
     cumulativeEnd += installmentAmount;
     const share = Math.min(cumulativeEnd, paidAfter) - Math.max(cumulativeStart, paidBefore);

@@ -33,7 +33,7 @@ export function createServer({ pool, mailer, clock, config, logger }) {
     changeFeed,
     pdfRenderer,
     loadIdentity: createIdentityLoader(pool),
-    runBatchedWrite: createWriteBatcher({ pool, changeFeed }),
+    runPaymentWrite: createWriteBatcher({ pool, changeFeed }),
   };
 
   const app = express();

@@ -1,5 +1,6 @@
 import mapValues from 'lodash/mapValues.js';
 import { prepareStatement, queryRow, queryRows } from '../database/query.js';
+import { queryByKeys } from '../database/queryByKeys.js';
 import { SELECT_ACCOUNTS_BY_FIELD_SET } from './accountQuery.js';
 
 // SQL for the customer id behind each kind of selector, whose value is $2.
@@ -31,11 +32,19 @@ export function loadAccount(db, businessId, selector, fieldSet = 'all') {
   return queryRow(db, LOAD_STATEMENTS[fieldSet][key], [businessId, id]);
 }
 
-/** The load is a statement of its own, so that it sees what the lock's last holder committed. */
-export function lockAccount(db, businessId, selector, fieldSet) {
+/**
+ * Locks and returns the account of each `[businessId, id]` in `keys`, where `selectorKey` says what
+ * the ids are. The load is a statement of its own, so that it sees what a lock's last holder committed.
+ */
+export function lockAccountsByKeys(db, selectorKey, keys, fieldSet = 'all') {
+  db.defer(queryByKeys(db, LOCK_STATEMENTS[selectorKey], keys));
+  return queryByKeys(db, LOAD_STATEMENTS[fieldSet][selectorKey], keys);
+}
+
+export async function lockAccount(db, businessId, selector) {
   const [[key, id]] = Object.entries(selector);
-  db.defer(db.query(LOCK_STATEMENTS[key], [businessId, id]));
-  return loadAccount(db, businessId, selector, fieldSet);
+  const [account] = await lockAccountsByKeys(db, key, [[businessId, id]]);
+  return account;
 }
 
 export function loadAccounts(db, businessId, customerIds, fieldSet = 'all') {

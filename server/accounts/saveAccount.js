@@ -1,21 +1,25 @@
 import { replayAccount } from '@qistwar/core/account.js';
 import { getPaidPart } from '@qistwar/core/schedule.js';
-import { prepareStatement } from '../database/query.js';
+import { prepareUpdate } from '../database/rowWrites.js';
 import { getAccountFigures, getInstallmentFigures, getPlanFigures } from './accountRows.js';
 
-const UPDATE_ACCOUNT = prepareStatement(`
-  UPDATE accounts SET balance = $3, arrears = $4, risk_score = $5, next_due_date = $6,
-                      review_on = $7, last_paid_on = $8
-  WHERE business_id = $1 AND customer_id = $2`);
+const UPDATE_ACCOUNT = prepareUpdate(
+  'accounts',
+  ['business_id', 'customer_id'],
+  ['balance', 'arrears', 'risk_score', 'next_due_date', 'review_on', 'last_paid_on'],
+);
 
-const UPDATE_PLAN = prepareStatement(`
-  UPDATE plans SET status = $3, paid_amount = $4, balance = $5, forgiven_amount = $6,
-                   closure_kind = $7, closed_on = $8
-  WHERE business_id = $1 AND id = $2`);
+const UPDATE_PLAN = prepareUpdate(
+  'plans',
+  ['business_id', 'id'],
+  ['status', 'paid_amount', 'balance', 'forgiven_amount', 'closure_kind', 'closed_on'],
+);
 
-const UPDATE_INSTALLMENT = prepareStatement(`
-  UPDATE installments SET paid = $4, outstanding = $5, collected = $6, forgiven = $7
-  WHERE business_id = $1 AND plan_id = $2 AND seq = $3`);
+const UPDATE_INSTALLMENT = prepareUpdate(
+  'installments',
+  ['business_id', 'plan_id', 'seq'],
+  ['paid', 'outstanding', 'collected', 'forgiven'],
+);
 
 const hasChanged = (stored, figures) =>
   Object.keys(figures).some((key) => stored[key] !== figures[key]);
@@ -26,6 +30,7 @@ function listChangedInstallments(plan) {
   return plan.installments.filter((installment) => {
     const { seq, amount } = installment;
     const paid = getPaidPart(storedPlan, seq, amount);
+    if (paid === installment.paid && !storedPlan.closureKind && !plan.closure) return false;
     const stored = { seq, amount, paid, outstanding: storedPlan.closureKind ? 0 : amount - paid };
     return hasChanged(
       getInstallmentFigures(storedPlan, stored),

@@ -1,14 +1,24 @@
 import { randomUUID } from 'node:crypto';
-import { prepareStatement, queryRow } from '../database/query.js';
+import { queryRow } from '../database/query.js';
+import { prepareInsert } from '../database/rowWrites.js';
 
-const INSERT_ENTRY = prepareStatement(`
-  INSERT INTO cash_entries (business_id, id, member_id, kind, method, amount, is_owed, entered_on,
-                            date, plan_id, reference, awaits_verification, created_at)
-  VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13)`);
+const INSERT_ENTRY = prepareInsert('cash_entries', [
+  'business_id',
+  'id',
+  'member_id',
+  'kind',
+  'method',
+  'amount',
+  'is_owed',
+  'entered_on',
+  'date',
+  'plan_id',
+  'reference',
+  'awaits_verification',
+  'created_at',
+]);
 
-const INSERT_CASH_DELTA = prepareStatement(
-  'INSERT INTO cash_days (business_id, member_id, day, amount) VALUES ($1, $2, $3, $4)',
-);
+const INSERT_CASH_DELTA = prepareInsert('cash_days', ['business_id', 'member_id', 'day', 'amount']);
 
 const SELECT_PAYMENT_ENTRY = `
   SELECT amount, plan_id FROM cash_entries WHERE business_id = $1 AND id = $2`;

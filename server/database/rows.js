@@ -1,34 +1,32 @@
 import memoize from 'lodash/memoize.js';
 import snakeCase from 'lodash/snakeCase.js';
-import { prepareStatement } from './query.js';
+import { prepareInsert } from './rowWrites.js';
 
 // Table names and keys become SQL text, so they come from code or a schema, never from a request.
 const convertToSnakeCase = memoize(snakeCase);
 const listColumns = (row) => Object.keys(row).map((key) => convertToSnakeCase(key));
 
+const getInsertStatement = memoize(
+  (table, row) => prepareInsert(table, listColumns(row)),
+  (table, row) => `${table} ${Object.keys(row)}`,
+);
+
 /** Inserts one row whose camelCase keys name the columns. */
 export function insertRow(db, table, row) {
-  const columns = listColumns(row);
-  const placeholders = columns.map((_, index) => `$${index + 1}`);
-  const statement = prepareStatement(`INSERT INTO ${table} (${columns}) VALUES (${placeholders})`);
-  return db.query(statement, Object.values(row));
+  return db.query(getInsertStatement(table, row), Object.values(row));
 }
 
 /** Inserts rows in one statement. The first row's keys name the columns. */
 export async function insertRows(db, table, rows) {
   if (rows.length === 0) return;
   const keys = Object.keys(rows[0]);
-  const columns = listColumns(rows[0]);
+  const { columns, bulkStatement } = getInsertStatement(table, rows[0]);
   const records = rows.map((row) => {
     const record = {};
     for (let index = 0; index < keys.length; index += 1) record[columns[index]] = row[keys[index]];
     return record;
   });
-  const statement = prepareStatement(
-    `INSERT INTO ${table} (${columns})
-     SELECT ${columns} FROM json_populate_recordset(NULL::${table}, $1)`,
-  );
-  await db.query(statement, [JSON.stringify(records)]);
+  await db.query(bulkStatement, [JSON.stringify(records)]);
 }
 
 /** Sets the columns that `changes` names on the row with this `businessId` and `id`. */

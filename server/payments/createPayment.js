@@ -5,7 +5,6 @@ import { v7 as createOrderedUuid } from 'uuid';
 import { findPlan, loadAccount } from '../accounts/loadAccount.js';
 import { saveAccount } from '../accounts/saveAccount.js';
 import { addPaymentEntry } from '../cash/cashLedger.js';
-import { combineWrites } from '../database/combineWrites.js';
 import { insertRow } from '../database/rows.js';
 import { createClientIdConflictError } from '../http/errors.js';
 import { presentPayment } from './presentPayment.js';
@@ -44,12 +43,13 @@ export function findRepeatedPayment(account, planId, { clientId, amount }) {
 }
 
 export function createPayment(context) {
-  const { body, member, runBatchedWrite } = context;
+  const { body, member, runPaymentWrite } = context;
   const { planId, clientId } = body;
-  return runBatchedWrite(context, {
+  return runPaymentWrite(context, {
     action: 'payment.create',
     lock: { planId },
     fieldSet: 'replay',
+    isCombined: true,
     clientId,
     repeatActions: ['payment.create', 'plan.close'],
     async repeat({ db }) {
@@ -57,12 +57,9 @@ export function createPayment(context) {
       return describePayment(db, context, account, findRepeatedPayment(account, planId, body).id);
     },
     apply({ db, account }) {
-      const state = combineWrites(db, (batch) => {
-        addPayment(batch, context, findPlan(account, planId), body);
-        addPaymentEntry(batch, context, 'payment', body);
-        return saveAccount(batch, context, account);
-      });
-      const plan = findPlan(state, planId);
+      addPayment(db, context, findPlan(account, planId), body);
+      addPaymentEntry(db, context, 'payment', body);
+      const plan = findPlan(saveAccount(db, context, account), planId);
       return {
         record: presentPayment(plan.payments.at(-1), plan, { [member.id]: member }),
         summary: `Received ${formatRupees(body.amount)} from ${account.customer.name}`,

@@ -14,10 +14,10 @@ const OPENING_STATEMENTS = [
 ];
 
 /**
- * Returns `runBatchedWrite(context, write)`, which has the outcome of runWrite. Writes that arrive in
- * one turn of the event loop share a transaction. If any of them fails, it is rolled back and each
- * runs alone. A batched write must therefore have no effect outside its transaction, and read
- * nothing that a write to another account changes.
+ * Returns a runWrite for the writes of one action. Those that arrive in one turn of the event loop
+ * share a transaction. If any of them fails, it is rolled back and each runs alone. A batched write
+ * must therefore have no effect outside its transaction, and read nothing that a write to another
+ * account changes.
  */
 export function createWriteBatcher({ pool, changeFeed }) {
   const runSeparately = (requests) =>

@@ -1,11 +1,10 @@
 import sortBy from 'lodash/sortBy.js';
-import { lockAccount } from '../accounts/loadAccount.js';
-import { prepareStatement } from '../database/query.js';
+import { lockAccountsByKeys } from '../accounts/loadAccount.js';
+import { combineWrites } from '../database/combineWrites.js';
 import { runTransaction } from '../database/runTransaction.js';
 import { createClientIdConflictError, requireRecord } from '../http/errors.js';
-import { appendEntry, findEntryByClientId } from './activityLog.js';
+import { appendEntry, lockClientIds } from './activityLog.js';
 
-const LOCK_CLIENT_ID = prepareStatement('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))');
 const RECORD_NAME_BY_LOCK_KEY = { customerId: 'customer', planId: 'plan', paymentId: 'payment' };
 
 /** What runWrite returns. The router sends `record`, with status 200 if `isRepeat`. */
@@ -16,19 +15,33 @@ export class WriteOutcome {
   }
 }
 
-/** Waits for any other request with this clientId, so that a retry sees the first one's result. */
-function findEarlierWrite(db, businessId, clientId) {
-  db.defer(db.query(LOCK_CLIENT_ID, [clientId]));
-  return findEntryByClientId(db, businessId, clientId);
-}
-
-async function lockWrite(db, { context, write }) {
-  const { lock, fieldSet, clientId } = write;
-  const [earlierWrite, account] = await Promise.all([
-    clientId && findEarlierWrite(db, context.businessId, clientId),
-    lock && lockAccount(db, context.businessId, lock, fieldSet),
+/** Adds `earlierWrite` and `account` to each request. */
+async function lockWrites(db, requests) {
+  const { lock = {}, fieldSet, clientId } = requests[0].write;
+  const [lockKey] = Object.keys(lock);
+  const listKeys = (getId) =>
+    requests.map(({ context, write }) => [context.businessId, getId(write)]);
+  const [earlierWrites, accounts] = await Promise.all([
+    clientId
+      ? lockClientIds(
+          db,
+          listKeys((write) => write.clientId),
+        )
+      : [],
+    lockKey
+      ? lockAccountsByKeys(
+          db,
+          lockKey,
+          listKeys((write) => write.lock[lockKey]),
+          fieldSet,
+        )
+      : [],
   ]);
-  return { context, write, earlierWrite, account };
+  return requests.map((request, index) => ({
+    earlierWrite: earlierWrites[index],
+    account: accounts[index],
+    ...request,
+  }));
 }
 
 /** A transaction does not wait for its own lock, so both writes would start from the same state. */
@@ -55,16 +68,31 @@ async function applyWrite(db, { context, write, earlierWrite, account }) {
   return { context, outcome: new WriteOutcome(record, false), entry };
 }
 
-/** Runs `requests` of `{ context, write }` (see runWrite) in one transaction. Returns their outcomes. */
+/** Returns a promise of each write's result. */
+function applyWrites(db, lockedWrites) {
+  if (!lockedWrites[0].write.isCombined)
+    return lockedWrites.map((locked) => applyWrite(db, locked));
+  // A repeat reads, which a combined statement cannot.
+  return combineWrites(db, (batch) =>
+    lockedWrites.map((locked) => applyWrite(locked.earlierWrite ? db : batch, locked)),
+  );
+}
+
+/**
+ * Runs `requests` of `{ context, write }` (see runWrite) in one transaction, and returns their
+ * outcomes. All must have the same action.
+ */
 export async function runWrites({ pool, changeFeed }, requests, openingStatements) {
   async function applyAndLogWrites(db) {
-    const lockedWrites = await Promise.all(requests.map((request) => lockWrite(db, request)));
+    const lockedWrites = await lockWrites(db, requests);
     requireDistinctAccounts(lockedWrites);
-    const results = await Promise.all(lockedWrites.map((locked) => applyWrite(db, locked)));
+    const results = await Promise.all(applyWrites(db, lockedWrites));
     // Each entry locks its business's log, and a fixed order cannot deadlock.
-    for (const { context, entry } of sortBy(results, (result) => result.context.businessId)) {
-      if (entry) db.defer(appendEntry(db, context, entry));
-    }
+    combineWrites(db, (batch) => {
+      for (const { context, entry } of sortBy(results, (result) => result.context.businessId)) {
+        if (entry) batch.defer(appendEntry(batch, context, entry));
+      }
+    });
     return results;
   }
 
@@ -89,6 +117,7 @@ export async function runWrites({ pool, changeFeed }, requests, openingStatement
  * @param write.apply `({ db, account })` returns `{ record, summary }` and optionally `recordId`
  *   (default `record.id`), `customerIds` (the accounts to sync; default the locked one) and
  *   `rebuildsBook`. Without a `summary`, nothing changed and nothing is logged.
+ * @param write.isCombined Optional. If true, `apply` is synchronous and runs inside combineWrites.
  */
 export async function runWrite(context, write) {
   const [outcome] = await runWrites(context, [{ context, write }]);

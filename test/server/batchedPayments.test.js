@@ -199,7 +199,7 @@ test("a batch's lock_timeout does not stay on its connection", async () => {
 test('a batch that cannot reach the database is not run again', async (t) => {
   const error = Object.assign(new Error('connect ECONNREFUSED'), { code: 'ECONNREFUSED' });
   const pool = { connect: t.mock.fn(() => Promise.reject(error)) };
-  const dependencies = { pool, runBatchedWrite: createWriteBatcher({ pool }) };
+  const dependencies = { pool, runPaymentWrite: createWriteBatcher({ pool }) };
   const payments = (await addPlans(2)).map((plan) => sendPayment(plan, {}, dependencies));
   assert.deepEqual(await listOutcomeCodes(payments), ['ECONNREFUSED', 'ECONNREFUSED']);
   assert.equal(pool.connect.mock.callCount(), 1);
