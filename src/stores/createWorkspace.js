@@ -87,7 +87,8 @@ export function createWorkspace(dependencies) {
     if (isOnline === previous.isOnline) return;
     if (isOnline) {
       queryCache.invalidateAll();
-      reconnect();
+      liveUpdates.restart();
+      opening.then(outbox.resumeSending).catch(noop);
     } else {
       liveUpdates.restart(FIRST_RECONNECT_DELAY_MS);
     }

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import { loseResponse, respondWith } from '../support/testNetwork.js';
+import { loseRequest, loseResponse, respondWith } from '../support/testNetwork.js';
 import { startTestServer } from '../support/testServer.js';
 import { waitUntil } from '../support/waitUntil.js';
 import { ACCESS_TOKEN_EXPIRY_MS, createLocalPhoto, createScenario } from './support.js';
@@ -71,6 +71,27 @@ test('each failure is counted and lengthens the wait', async () => {
   const [{ attempts, lastError }] = device.getOutboxItems();
   assert.deepEqual([attempts, lastError], [2, 'No connection. Check your internet and try again.']);
   assert.ok(device.listTimerDelays()[0] > firstDelayMs);
+});
+
+test('a payment is sent as soon as another request finds the server', async () => {
+  const { device, savePayment, listServerAmounts } = await createScenario(server);
+  device.network.planFault('POST /payments', loseRequest);
+  await savePayment(1000);
+
+  await device.pullChanges();
+
+  await waitUntil(async () => (await listServerAmounts()).length > 0);
+  assert.deepEqual(await listServerAmounts(), [1000]);
+});
+
+test('a payment that keeps failing while other requests succeed waits for its backoff', async () => {
+  const { device, savePayment } = await createScenario(server);
+  device.network.chooseFault = (request) => request === 'POST /payments' && loseRequest;
+  await savePayment(1000);
+
+  for (let count = 0; count < 5; count += 1) await device.pullChanges();
+
+  assert.equal(device.network.countRequests('POST /payments'), 2);
 });
 
 test('a form does not wait for an unresponsive server', async () => {

@@ -138,6 +138,7 @@ export function createOutbox(options) {
     open,
     close,
     sendAll,
+    resumeSending: () => queue.reloadItems().then(sender.resumeSending),
     retryItem,
     submitChange,
     discardItem: (id) => removeItems((item) => item.id === id && canDiscard(item, businessId)),

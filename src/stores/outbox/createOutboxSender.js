@@ -4,6 +4,8 @@ import { uploadLocalPhotos } from '../../services/photoUploads.js';
 import { OPERATIONS } from './operations/index.js';
 import { isSendable } from './outboxItem.js';
 
+const MIN_RESUME_INTERVAL_MS = 10_000;
+
 /**
  * Sends the items of `queue` in order. A refusal stops only its item. Any other failure stops the
  * run, which is repeated with backoff. `submissions` is told the outcomes that forms wait for.
@@ -11,6 +13,7 @@ import { isSendable } from './outboxItem.js';
 export function createOutboxSender({ queue, submissions, request, uploadPhoto, clock, onSaved }) {
   let activeRun = null;
   let failureCount = 0;
+  let resumedAt = null;
   let cancelRetry = null;
   let isStopped = false;
 
@@ -56,6 +59,7 @@ export function createOutboxSender({ queue, submissions, request, uploadPhoto, c
     try {
       await (item.status === 'holding' ? sendItemForReview(item) : sendQueuedItem(item));
       failureCount = 0;
+      resumedAt = null;
       return true;
     } catch (error) {
       await queue.updateItem(item.id, { lastError: error.message });
@@ -82,10 +86,20 @@ export function createOutboxSender({ queue, submissions, request, uploadPhoto, c
     await activeRun;
   }
 
+  /**
+   * sendItems, for a connection that has returned. It returns after each attempt while only this
+   * request fails, so without the interval there would be no backoff.
+   */
+  async function resumeSending() {
+    if (resumedAt && clock.now() - resumedAt < MIN_RESUME_INTERVAL_MS) return;
+    if (failureCount > 0) resumedAt = clock.now();
+    await sendItems();
+  }
+
   function stop() {
     isStopped = true;
     cancelRetry?.();
   }
 
-  return { sendItems, stop };
+  return { sendItems, resumeSending, stop };
 }
