@@ -2,12 +2,16 @@ import memoize from 'lodash/memoize.js';
 import unzip from 'lodash/unzip.js';
 import { prepareStatement, queryRow, queryRows } from './query.js';
 
+const replaceParametersWithKeys = (text) =>
+  text.replace(/\$(\d+)/g, (_, number) => `key_${number}`);
+
 // The subqueries hide the arrays' length, or PostgreSQL would plan the statement on every call.
+// LIMIT keeps the planner from turning the lookups into a join.
 const prepareRepeatedLookup = memoize((statement) =>
   prepareStatement(`
     SELECT key_number, found.*
     FROM unnest((SELECT $1::uuid[]), (SELECT $2::uuid[])) WITH ORDINALITY keys (key_1, key_2, key_number),
-      LATERAL (${statement.text.replaceAll('$', 'key_')} LIMIT 1) found`),
+      LATERAL (${replaceParametersWithKeys(statement.text)} LIMIT 1) found`),
 );
 
 /**

@@ -19,23 +19,14 @@ export class WriteOutcome {
 async function lockWrites(db, requests) {
   const { lock = {}, fieldSet, clientId } = requests[0].write;
   const [lockKey] = Object.keys(lock);
-  const listKeys = (getId) =>
-    requests.map(({ context, write }) => [context.businessId, getId(write)]);
+  const clientIdKeys = requests.map(({ context, write }) => [context.businessId, write.clientId]);
+  const accountKeys = requests.map(({ context, write }) => [
+    context.businessId,
+    write.lock?.[lockKey],
+  ]);
   const [earlierWrites, accounts] = await Promise.all([
-    clientId
-      ? lockClientIds(
-          db,
-          listKeys((write) => write.clientId),
-        )
-      : [],
-    lockKey
-      ? lockAccountsByKeys(
-          db,
-          lockKey,
-          listKeys((write) => write.lock[lockKey]),
-          fieldSet,
-        )
-      : [],
+    clientId ? lockClientIds(db, clientIdKeys) : [],
+    lockKey ? lockAccountsByKeys(db, lockKey, accountKeys, fieldSet) : [],
   ]);
   return requests.map((request, index) => ({
     earlierWrite: earlierWrites[index],

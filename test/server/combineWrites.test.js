@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { after, beforeEach, test } from 'node:test';
 import times from 'lodash/times.js';
 import { combineWrites } from '../../server/database/combineWrites.js';
@@ -12,12 +13,14 @@ const CHECK_VIOLATION = '23514';
 
 const { pool, stop } = await startTestServer();
 after(stop);
-await pool.query('CREATE TABLE items (amount integer CHECK (amount >= 0), note text, tags text[])');
+await pool.query(`
+  CREATE TABLE items (amount integer CHECK (amount >= 0), note text DEFAULT 'none', tags text[],
+                      ids uuid[], created_at timestamptz)`);
 beforeEach(() => pool.query('DELETE FROM items'));
 
 const buildItems = (count) =>
   times(count, (index) => ({ amount: index, note: `$${index}`, tags: ['a', `b${index}`] }));
-const loadItems = () => queryRows(pool, 'SELECT * FROM items ORDER BY amount');
+const loadItems = () => queryRows(pool, 'SELECT amount, note, tags FROM items ORDER BY amount');
 
 function insertItems(items) {
   return runTransaction(pool, (db) =>
@@ -51,6 +54,24 @@ for (const count of [1, 2]) {
       (await loadItems()).map(({ note }) => note),
       [...notes, `$${count}`],
     );
+  });
+}
+
+for (const [description, row] of Object.entries({
+  'a time with milliseconds': { createdAt: new Date('2026-03-01T19:00:00.123Z') },
+  'Urdu, emoji, quotes and backslashes': { note: `قسط 🧾 "a" 'b' \\n \\u0041 \n` },
+  'an empty string': { note: '' },
+  null: { note: null },
+  undefined: { note: undefined },
+  'an empty array': { ids: [] },
+  'an array of UUIDs': { ids: [randomUUID(), randomUUID()] },
+})) {
+  test(`the bulk form stores ${description} as the single form does`, async () => {
+    await insertRow(pool, 'items', row);
+    await insertItems([row, row]);
+
+    const [singleRow, ...bulkRows] = await queryRows(pool, 'SELECT * FROM items');
+    assert.deepEqual(bulkRows, [singleRow, singleRow]);
   });
 }
 
