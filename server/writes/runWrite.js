@@ -17,8 +17,8 @@ export class WriteOutcome {
 
 /** Adds `earlierWrite` and `account` to each request. */
 async function lockWrites(db, requests) {
-  const { lock = {}, fieldSet, clientId } = requests[0].write;
-  const [lockKey] = Object.keys(lock);
+  const { lock, fieldSet, clientId } = requests[0].write;
+  const [lockKey] = Object.keys(lock ?? {});
   const clientIdKeys = requests.map(({ context, write }) => [context.businessId, write.clientId]);
   const accountKeys = requests.map(({ context, write }) => [
     context.businessId,
