@@ -137,14 +137,16 @@ test('parses an attribute value that is split after a ">"', async () => {
   assert.deepEqual(formatCodes, ['[>=100000]0']);
 });
 
-test('reads a date in the 1904 date system', async () => {
-  const workbook = await editPartXml(
-    await buildFormattedWorkbook('d/m/yy'),
-    'workbook.xml',
-    (xml) => xml.replace('<workbookPr', '$& date1904="1"'),
-  );
-  assert.deepEqual(await readCells(workbook), [['2030-03-06']]);
-});
+for (const flag of ['1', 'true']) {
+  test(`reads a date in the 1904 date system with date1904="${flag}"`, async () => {
+    const workbook = await editPartXml(
+      await buildFormattedWorkbook('d/m/yy'),
+      'workbook.xml',
+      (xml) => xml.replace('<workbookPr', `$& date1904="${flag}"`),
+    );
+    assert.deepEqual(await readCells(workbook), [['2030-03-06']]);
+  });
+}
 
 test('reads Urdu shared strings across the chunks of a long workbook', async () => {
   const names = range(3000).map((index) => `محمد عمران یوسف ${index % 2000}`);
