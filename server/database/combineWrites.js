@@ -3,6 +3,7 @@ import groupBy from 'lodash/groupBy.js';
 import memoize from 'lodash/memoize.js';
 import noop from 'lodash/noop.js';
 import { prepareStatement } from './query.js';
+import { buildBulkWrite } from './rowWrites.js';
 
 function shiftPlaceholders(text, offset) {
   return text.replace(/\$(\d+)/g, (_, number) => `$${Number(number) + offset}`);
@@ -23,18 +24,11 @@ const getCombinedStatement = memoize(buildCombinedStatement, (writes) =>
   writes.map(({ statement }) => statement.name).join(),
 );
 
-function buildRow(columns, values) {
-  const row = {};
-  for (let index = 0; index < columns.length; index += 1) row[columns[index]] = values[index];
-  return row;
-}
-
 /** Returns one write for all of `writes`, which have the same statement. */
 function mergeWrites(writes) {
   if (writes.length === 1) return writes[0];
-  const { columns, bulkStatement } = writes[0].statement;
-  const rows = writes.map(({ values }) => buildRow(columns, values));
-  return { statement: bulkStatement, values: [JSON.stringify(rows)] };
+  const valueLists = writes.map(({ values }) => values);
+  return buildBulkWrite(writes[0].statement, valueLists);
 }
 
 /**

@@ -27,3 +27,13 @@ export function prepareUpdate(table, keyColumns, changedColumns) {
     columns,
   );
 }
+
+/** Returns the `{ statement, values }` that does the work of `statement` for each of `valueLists`. */
+export function buildBulkWrite({ columns, bulkStatement }, valueLists) {
+  const rows = valueLists.map((values) => {
+    const row = {};
+    for (let index = 0; index < columns.length; index += 1) row[columns[index]] = values[index];
+    return row;
+  });
+  return { statement: bulkStatement, values: [JSON.stringify(rows)] };
+}

@@ -1,6 +1,6 @@
 import memoize from 'lodash/memoize.js';
 import snakeCase from 'lodash/snakeCase.js';
-import { prepareInsert } from './rowWrites.js';
+import { buildBulkWrite, prepareInsert } from './rowWrites.js';
 
 // Table names and keys become SQL text, so they come from code or a schema, never from a request.
 const convertToSnakeCase = memoize(snakeCase);
@@ -20,13 +20,9 @@ export function insertRow(db, table, row) {
 export async function insertRows(db, table, rows) {
   if (rows.length === 0) return;
   const keys = Object.keys(rows[0]);
-  const { columns, bulkStatement } = getInsertStatement(table, rows[0]);
-  const records = rows.map((row) => {
-    const record = {};
-    for (let index = 0; index < keys.length; index += 1) record[columns[index]] = row[keys[index]];
-    return record;
-  });
-  await db.query(bulkStatement, [JSON.stringify(records)]);
+  const valueLists = rows.map((row) => keys.map((key) => row[key]));
+  const { statement, values } = buildBulkWrite(getInsertStatement(table, rows[0]), valueLists);
+  await db.query(statement, values);
 }
 
 /** Sets the columns that `changes` names on the row with this `businessId` and `id`. */
