@@ -1,3 +1,4 @@
+import { NIL as NIL_UUID } from 'uuid';
 import { NAME_RANGES, quoteBoundary } from './nameRanges.js';
 
 // Up to this many candidates in a range of names are always sorted.
@@ -8,7 +9,6 @@ export const MAX_SORTED_CANDIDATES = 1500;
 const FEW_SAMPLE_MATCHES = 2;
 const SAMPLE_SIZE = 200;
 
-const MIN_UUID = '00000000-0000-0000-0000-000000000000';
 // The conditions of the two partial name indexes, of which the first includes search_text.
 const HAS_SHORT_TEXT = 'octet_length(search_text) <= 1500';
 const HAS_LONG_TEXT = 'octet_length(search_text) > 1500';
@@ -32,7 +32,7 @@ const selectStartName = (rank, start) => `greatest(
 
 // With two plain bounds, the planner expects one row and sees no gain in an index-only scan.
 const buildStartCondition = (rank, start) => `business_id = search.business_id
-  AND (sort_name, id) >= (${selectStartName(rank, start)}, '${MIN_UUID}')`;
+  AND (sort_name, id) >= (${selectStartName(rank, start)}, '${NIL_UUID}')`;
 
 /**
  * Returns SQL for the first matches of `rank` after the cursor. `start` and `scope` are SQL for the
