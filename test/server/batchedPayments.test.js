@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import { getBusinessDay } from '@qistwar/core/days.js';
 import fc from 'fast-check';
 import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
@@ -9,10 +8,9 @@ import times from 'lodash/times.js';
 import { lockAccount } from '../../server/accounts/loadAccount.js';
 import { queryRow, queryRows } from '../../server/database/query.js';
 import { runTransaction } from '../../server/database/runTransaction.js';
-import { createPayment } from '../../server/payments/createPayment.js';
 import { verifyBooks } from '../../server/verify/verifyBooks.js';
 import { createWriteBatcher, MAX_BATCH_SIZE } from '../../server/writes/createWriteBatcher.js';
-import { buildPaymentInput } from '../support/inputs.js';
+import { callPaymentHandler } from '../support/paymentHandler.js';
 import { startTestServer } from '../support/testServer.js';
 import { createShop } from '../support/testShop.js';
 
@@ -29,17 +27,7 @@ const addPlans = (count) => Promise.all(times(count, () => addPlan()));
 
 /** Calls the route's handler, because HTTP requests may arrive in different turns of the event loop. */
 function sendPayment(plan, fields, dependencies) {
-  const now = server.clock.now();
-  const today = getBusinessDay(now);
-  return createPayment({
-    ...server.dependencies,
-    ...dependencies,
-    businessId: plan.shop.business.id,
-    member: plan.shop.owner.member,
-    now,
-    today,
-    body: buildPaymentInput({ planId: plan.id, amount: 1000, date: today, ...fields }),
-  });
+  return callPaymentHandler(server, plan, fields, dependencies);
 }
 
 /** Returns 'created', 'repeat' or the error code of each payment. */

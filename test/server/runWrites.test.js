@@ -1,15 +1,13 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { getBusinessDay } from '@qistwar/core/days.js';
 import sortBy from 'lodash/sortBy.js';
 import times from 'lodash/times.js';
 import { queryRow } from '../../server/database/query.js';
 import { runTransaction } from '../../server/database/runTransaction.js';
-import { createPayment } from '../../server/payments/createPayment.js';
 import { verifyBooks } from '../../server/verify/verifyBooks.js';
 import { runWrite, runWrites } from '../../server/writes/runWrite.js';
 import { hasBlockedSession } from '../support/hasBlockedSession.js';
-import { buildPaymentInput } from '../support/inputs.js';
+import { callPaymentHandler } from '../support/paymentHandler.js';
 import { startTestServer } from '../support/testServer.js';
 import { createShop } from '../support/testShop.js';
 import { waitUntil } from '../support/waitUntil.js';
@@ -25,17 +23,8 @@ const addPlans = (count) => Promise.all(times(count, () => addPlan()));
 
 /** Returns the `{ context, write }` that the route hands to the batcher. */
 function buildRequest(plan, fields, member = plan.shop.owner.member) {
-  const now = server.clock.now();
-  const today = getBusinessDay(now);
-  return createPayment({
-    ...server.dependencies,
-    runPaymentWrite: (context, write) => ({ context, write }),
-    businessId: plan.shop.business.id,
-    member,
-    now,
-    today,
-    body: buildPaymentInput({ planId: plan.id, amount: 1000, date: today, ...fields }),
-  });
+  const runPaymentWrite = (context, write) => ({ context, write });
+  return callPaymentHandler(server, plan, fields, { member, runPaymentWrite });
 }
 
 /** Unlike the batcher, it has no lock timeout and no fallback that could hide a failure. */
