@@ -7,9 +7,10 @@ import { prepareStatement, queryRow } from '../database/query.js';
 export const MAX_CUSTOMERS_FOR_LOOKUPS = 4000;
 
 const COUNT_CUSTOMERS = prepareStatement(`
-  SELECT coalesce(sum(count), 0) AS count FROM area_totals
-  WHERE business_id = $1 AND ($2::uuid IS NULL OR member_id = $2)
-    AND ($3::text IS NULL OR get_area_key(area) = get_area_key($3))`);
+  SELECT coalesce(sum(count), 0) AS shop_count, coalesce(sum(count) FILTER (
+    WHERE ($2::uuid IS NULL OR member_id = $2)
+      AND ($3::text IS NULL OR get_area_key(area) = get_area_key($3))), 0) AS selected_count
+  FROM area_totals WHERE business_id = $1`);
 
 export const hasFilter = ({ area, memberId }) => Boolean(area || memberId);
 
@@ -25,6 +26,19 @@ export function buildCustomerCondition({ area, memberId }, bind) {
 /** Returns SQL for the ids of the customers that `query` selects. */
 export const buildCustomerIdSelect = (query, bind) =>
   `SELECT c.id FROM customers c WHERE ${buildCustomerCondition(query, bind)}`;
+
+// No index can serve IS DISTINCT FROM.
+const buildDistinctTest = (column, value) =>
+  `${column} < ${value} OR ${column} > ${value} OR ${column} IS NULL`;
+
+/** Returns SQL for the ids of the customers that a query's filter excludes. */
+export function buildExcludedIdSelect({ area, memberId }, bind) {
+  const conditions = [];
+  if (area) conditions.push(buildDistinctTest('area_key', `get_area_key(${bind(area)})`));
+  if (memberId === UNASSIGNED) conditions.push('assigned_member_id IS NOT NULL');
+  else if (memberId) conditions.push(buildDistinctTest('assigned_member_id', bind(memberId)));
+  return `SELECT id FROM customers WHERE business_id = $1 AND (${conditions.join(' OR ')})`;
+}
 
 /**
  * Returns SQL for the ids of those customers of `query` who owe something by `lastDueDate`. A join
@@ -45,10 +59,15 @@ export function buildDebtorIdSelect(query, lastDueDate, bind) {
     WHERE business_id = $1 AND ${isDue} AND (customer_id IN (${customerIds})) IS TRUE`;
 }
 
-/** True if `query` has a filter, and it selects few enough customers to look up each one's rows. */
-export async function selectsFewCustomers(db, { businessId, query }) {
-  if (!hasFilter(query)) return false;
+/** Returns `{ shopCount, selectedCount }`: all the customers, and those that `query` selects. */
+export function countCustomers(db, { businessId, query }) {
   const memberId = query.memberId === UNASSIGNED ? NIL_UUID : query.memberId;
-  const { count } = await queryRow(db, COUNT_CUSTOMERS, [businessId, memberId, query.area]);
-  return count <= MAX_CUSTOMERS_FOR_LOOKUPS;
+  return queryRow(db, COUNT_CUSTOMERS, [businessId, memberId, query.area]);
+}
+
+/** True if the query has a filter, and it selects few enough customers to look up each one's rows. */
+export async function selectsFewCustomers(db, context) {
+  if (!hasFilter(context.query)) return false;
+  const { selectedCount } = await countCustomers(db, context);
+  return selectedCount <= MAX_CUSTOMERS_FOR_LOOKUPS;
 }
