@@ -3,6 +3,8 @@ import { logError } from '../createLogger.js';
 import { isConnectionError } from '../database/isConnectionError.js';
 import { createClientIdConflictError, createNotFoundError, HttpError } from './errors.js';
 
+const UNTRANSLATABLE_CHARACTER = '22P05';
+
 function createKnownCnicError(personKind) {
   const message = `A ${personKind} with this CNIC already exists.`;
   return new HttpError(409, 'cnic_exists', message, { cnic: message });
@@ -24,6 +26,11 @@ export function convertToHttpError(error) {
     return ERROR_FACTORY_BY_CONSTRAINT[error.constraint]();
   }
   if (error.constraint?.endsWith('_file_id_fkey')) return createNotFoundError('photo');
+  // Only a database whose encoding is not UTF8 raises it.
+  if (error.code === UNTRANSLATABLE_CHARACTER) {
+    const message = 'This server is not set up to keep Urdu letters or emoji. Use English letters.';
+    return new HttpError(422, 'unsupported_characters', message);
+  }
   if (isConnectionError(error)) {
     const message = 'The server cannot reach its records just now. Try again in a moment.';
     return new HttpError(503, 'database_unavailable', message);

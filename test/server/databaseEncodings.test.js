@@ -22,3 +22,17 @@ for (const encoding of ['WIN1252', 'LATIN1']) {
     );
   });
 }
+
+test('Urdu text is refused with its cause by a database that cannot store it', async (t) => {
+  const database = await createTestDatabase({ encoding: 'WIN1252' });
+  const server = await startTestServer({ database });
+  t.after(server.stop);
+  const shop = await createShop(server);
+  const customer = await shop.addCustomer();
+
+  const path = `/customers/${customer.id}`;
+  const { status, body } = await shop.owner.request('patch', path, { name: 'محمد عمران' });
+
+  assert.equal(status, 422);
+  assert.equal(body.error.code, 'unsupported_characters');
+});
