@@ -3,6 +3,7 @@ import { INDEXED_DUE_DATE } from '../accounts/accountQuery.js';
 import { createParameters } from '../database/query.js';
 import { LATEST_PROMISE, PROMISE_VISIT_DAY } from '../recovery/followUps.js';
 import { buildCustomerCondition } from '../recovery/recoveryFilter.js';
+import { buildPaidSinceSelect } from './paidPromises.js';
 
 // Core decides who is on the round, and where. These queries list everyone who may be, each no
 // later than core could rank them, so that their reader can stop once the round is full.
@@ -15,7 +16,7 @@ const IS_DUE = `${INDEXED_DUE_DATE} <= $2`;
 const HAS_PAID_TODAY = 'a.last_paid_on = $2';
 const IS_VISITED_TODAY = buildRowTest('visits', 'visited_at >= $3');
 const IS_PAID_OR_VISITED = `(${HAS_PAID_TODAY} OR ${IS_VISITED_TODAY}) IS TRUE`;
-const HAS_PAST_PROMISE = buildRowTest('visits', 'promised_date < $2');
+const MAY_OWE_PAST_PROMISE = buildRowTest('visits', 'promised_date < $2 AND NOT is_marked_paid');
 const HAS_PROMISE_FOR_TODAY = buildRowTest('visits', 'promised_date = $2');
 const HAS_LATER_PROMISE = buildRowTest('visits', 'promised_date > $2');
 
@@ -23,11 +24,7 @@ const HAS_LATER_PROMISE = buildRowTest('visits', 'promised_date > $2');
 const HAS_DUE_ACCOUNT = `EXISTS (
   SELECT FROM accounts a WHERE business_id = $1 AND customer_id = c.id AND ${IS_DUE}) IS TRUE`;
 
-// Payments on the day of the visit are left to core, which knows whether they count.
-const PAID_SINCE_PROMISE = `
-  SELECT coalesce(sum(amount) FILTER (WHERE date > ${PROMISE_VISIT_DAY}), 0) FROM payments
-  WHERE business_id = $1 AND deleted_at IS NULL
-    AND plan_id = ANY(ARRAY(SELECT id FROM plans WHERE business_id = $1 AND customer_id = c.id))`;
+const PAID_SINCE_PROMISE = buildPaidSinceSelect('c.id', PROMISE_VISIT_DAY);
 
 const MAY_HAVE_BROKEN_PROMISE = `${IS_DUE} AND EXISTS (
   SELECT FROM (${LATEST_PROMISE}) promise
@@ -59,7 +56,7 @@ const listStatementsForFew = (customers) => [
 const listStatementsForMany = (customers) => [
   selectCandidates({
     customers,
-    condition: `${HAS_PAST_PROMISE} AND ${MAY_HAVE_BROKEN_PROMISE}`,
+    condition: `${MAY_OWE_PAST_PROMISE} AND ${MAY_HAVE_BROKEN_PROMISE}`,
     mayHaveBrokenPromise: 'true',
   }),
   selectCandidates({

@@ -5,6 +5,7 @@ import { MAX_ROUND_ACCOUNTS } from '@qistwar/core/rounds/round.js';
 import times from 'lodash/times.js';
 import { queryRows } from '../../server/database/query.js';
 import { MINUTE_MS } from '../../server/durations.js';
+import { markPaidPromises } from '../../server/rounds/paidPromises.js';
 import { addAccount, buildPromiseInput, buildVisitInput } from '../support/recoveryInputs.js';
 import { buildRegisterCsv, importRegister } from '../support/registers.js';
 import { signInDevice } from '../support/testDevice.js';
@@ -66,6 +67,21 @@ test('an old broken promise in the last area heads a truncated round', async () 
   const plan = await addAccount(shop, '2026-10-10', { area: 'Township' });
   await addPromise(plan, '2026-11-05');
   clock.setDay(TODAY);
+
+  for (const filter of FILTERS) {
+    const { items } = await readRound(filter);
+    assert.deepEqual([items[0].id, items[0].reason], [plan.customerId, 'broken_promise']);
+  }
+});
+
+test('a promise that was marked paid heads a truncated round once its payment is deleted', async () => {
+  const plan = await addAccount(shop, '2026-10-10', { area: 'Township' });
+  await addPromise(plan, '2026-11-05');
+  clock.setDay(TODAY);
+  const payment = await shop.addPayment(plan, 5000);
+  await markPaidPromises(server);
+
+  await shop.owner.delete(`/payments/${payment.id}`, { reason: 'Entered twice' });
 
   for (const filter of FILTERS) {
     const { items } = await readRound(filter);

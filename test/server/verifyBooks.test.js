@@ -5,6 +5,7 @@ import { addDays, addMonths, getBusinessDay } from '@qistwar/core/days.js';
 import uniq from 'lodash/uniq.js';
 import { verifyBooks } from '../../server/verify/verifyBooks.js';
 import { buildPaymentInput } from '../support/inputs.js';
+import { buildPromiseInput } from '../support/recoveryInputs.js';
 import { buildRegisterCsv, importRegister } from '../support/registers.js';
 import { runVerifyBooks } from '../support/runVerifyBooks.js';
 import { createTestClock } from '../support/testClock.js';
@@ -47,6 +48,7 @@ before(async () => {
   await owner.post(`/plans/${cancelledPlan.id}/cancel`, { reason: 'Returned', refund: 8000 });
   await shop.addPlan({ firstDueDate: addMonths(today, -1), openingAmount: 20_000 });
   await importRegister(shop, buildRegisterCsv({}));
+  await owner.post('/visits', buildPromiseInput(overduePlan, addDays(today, 1), 1000));
 });
 
 async function listDifferences(options) {
@@ -150,6 +152,7 @@ describe('it notices', () => {
     ['collection_totals markup', 'UPDATE collection_totals SET markup = 0'],
     ['area_totals count', 'DELETE FROM area_totals'],
     ['record_counts count', 'DELETE FROM record_counts'],
+    ['paid_promises promised_amount', 'UPDATE visits SET is_marked_paid = true'],
   ];
 
   for (const [expectedFigure, statement] of CORRUPTIONS) {
