@@ -8,11 +8,17 @@ import { presentBookCustomer } from './customerList.js';
 
 const OMITTED_PLAN_FIELDS = { events: [], agreement: null };
 
+// The plan of each pending payment is looked up again whenever the Outbox changes. An entry is
+// checked against the book before it is used, so it needs no invalidation.
+const customerIdByPlanId = new Map();
+
 export function findAccountOfPlan(book, planId) {
-  for (const account of book.accounts.values()) {
-    if (account.plans.some((plan) => plan.id === planId)) return account;
-  }
-  return undefined;
+  const hasPlan = (account) => account.plans.some((plan) => plan.id === planId);
+  const knownAccount = book.accounts.get(customerIdByPlanId.get(planId));
+  if (knownAccount && hasPlan(knownAccount)) return knownAccount;
+  const account = [...book.accounts.values()].find(hasPlan);
+  if (account) customerIdByPlanId.set(planId, account.customer.id);
+  return account;
 }
 
 /** Returns an open plan with the figures that follow from its terms and `paidAmount`. */

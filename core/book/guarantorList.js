@@ -29,7 +29,10 @@ export function listBookGuarantors(book, { q, limit }) {
 export function readBookGuarantor(book, guarantorId) {
   const findGuarantor = (guarantors) => guarantors.find(({ id }) => id === guarantorId);
   const findLink = (account) => findGuarantor(listAccountGuarantors(account));
-  const accounts = [...book.accounts.values()].filter(findLink);
+  const hasGuarantor = ({ guarantors }) => Boolean(findGuarantor(guarantors));
+  const accounts = [...book.accounts.values()].filter(
+    (account) => hasGuarantor(account) || account.plans.some(hasGuarantor),
+  );
   if (accounts.length === 0) return undefined;
 
   const customers = accounts.map((account) => {

@@ -1,14 +1,34 @@
-import sortBy from 'lodash/sortBy.js';
+import groupBy from 'lodash/groupBy.js';
+import partition from 'lodash/partition.js';
 import { summarizeAccount } from './figures.js';
+
+const NO_DUE_DATE = '9999-12-31';
+
+// A full book is ranked again after each change to an account that it lacks. Accounts are never
+// modified, and their next due date does not depend on `today`.
+const nextDueDateByAccount = new WeakMap();
+
+function getNextDueDate(account, today) {
+  if (!nextDueDateByAccount.has(account)) {
+    nextDueDateByAccount.set(account, summarizeAccount(account, today).nextDueDate ?? NO_DUE_DATE);
+  }
+  return nextDueDateByAccount.get(account);
+}
+
+/** A stable bucket sort, because thousands of accounts share a few hundred dates. */
+function sortByNextDueDate(accounts, today) {
+  const accountsByDate = groupBy(accounts, (account) => getNextDueDate(account, today));
+  return Object.keys(accountsByDate)
+    .sort()
+    .flatMap((date) => accountsByDate[date]);
+}
 
 /** Returns the ids of the accounts to drop, keeping the member's own and then the soonest due. */
 function selectExcessIds(accounts, { memberId, maxAccounts, today }) {
   if (accounts.size <= maxAccounts) return [];
-  const ranked = sortBy(
-    [...accounts.values()],
-    (account) => account.customer.assignedMemberId !== memberId,
-    // sortBy puts null, which means nothing is owed, last.
-    (account) => summarizeAccount(account, today).nextDueDate,
+  const isOwn = (account) => account.customer.assignedMemberId === memberId;
+  const ranked = partition([...accounts.values()], isOwn).flatMap((group) =>
+    sortByNextDueDate(group, today),
   );
   return ranked.slice(maxAccounts).map((account) => account.customer.id);
 }

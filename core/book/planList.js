@@ -15,14 +15,18 @@ const REPORT_FILTERS = [
   'memberId',
 ];
 
-function createPlanFilter({ customerId, status, category, from, to }) {
+function createPlanFilter({ status, category, from, to }) {
   return (plan) =>
     getPlanBalance(plan) > 0 &&
-    (!customerId || plan.customerId === customerId) &&
     (!status || plan.status === status) &&
     (!category || plan.category === category) &&
     (!from || plan.saleDate >= from) &&
     (!to || plan.saleDate <= to);
+}
+
+function selectPlans(book, customerId) {
+  if (customerId) return book.accounts.get(customerId)?.plans ?? [];
+  return [...book.accounts.values()].flatMap((account) => account.plans);
 }
 
 /** The open plans of GET /plans, newest sale first. Undefined if `query` asks only for others. */
@@ -31,7 +35,7 @@ export function listBookPlans(book, query) {
   if (query.open === false || (query.status && !OPEN_STATUSES.includes(query.status))) {
     return undefined;
   }
-  const plans = [...book.accounts.values()].flatMap((account) => account.plans);
+  const plans = selectPlans(book, query.customerId);
   const sorted = orderBy(plans.filter(createPlanFilter(query)), 'saleDate', 'desc');
   return takePage(sorted, query.limit, (plan) => ({
     ...omit(plan, 'guarantors', 'agreementNumber', 'localPayments'),
