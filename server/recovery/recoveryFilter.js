@@ -27,17 +27,21 @@ export function buildCustomerCondition({ area, memberId }, bind) {
 export const buildCustomerIdSelect = (query, bind) =>
   `SELECT c.id FROM customers c WHERE ${buildCustomerCondition(query, bind)}`;
 
-// No index can serve IS DISTINCT FROM.
-const buildDistinctTest = (column, value) =>
-  `${column} < ${value} OR ${column} > ${value} OR ${column} IS NULL`;
+// Each is one range of an index. Given IS DISTINCT FROM or OR, the planner scans the whole shop.
+const listOtherRanges = (column, value) => [
+  `${column} < ${value}`,
+  `${column} > ${value}`,
+  `${column} IS NULL`,
+];
 
 /** Returns SQL for the ids of the customers that a query's filter excludes. */
 export function buildExcludedIdSelect({ area, memberId }, bind) {
-  const conditions = [];
-  if (area) conditions.push(buildDistinctTest('area_key', `get_area_key(${bind(area)})`));
+  const conditions = area ? listOtherRanges('area_key', `get_area_key(${bind(area)})`) : [];
   if (memberId === UNASSIGNED) conditions.push('assigned_member_id IS NOT NULL');
-  else if (memberId) conditions.push(buildDistinctTest('assigned_member_id', bind(memberId)));
-  return `SELECT id FROM customers WHERE business_id = $1 AND (${conditions.join(' OR ')})`;
+  else if (memberId) conditions.push(...listOtherRanges('assigned_member_id', bind(memberId)));
+  return conditions
+    .map((condition) => `SELECT id FROM customers WHERE business_id = $1 AND ${condition}`)
+    .join(' UNION ');
 }
 
 /**
