@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useEffect, useImperativeHandle, useRef } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { twMerge } from 'tailwind-merge';
@@ -6,11 +5,7 @@ import { colors } from '../styles/theme.js';
 import { COLUMN_CLASSES } from '../styles/widths.js';
 import { QueryView } from './QueryView.js';
 import { View } from './View';
-
-// FlashList anchors the first visible row by default, which hides a row added at the top.
-const SCROLL_ANCHORING = { disabled: true };
-// FlashList's default on Android. On web it is twice that, which doubles the rows to paint.
-const DRAW_DISTANCE = 250;
+import { VirtualList } from './VirtualList';
 
 const getItemId = (item) => item.id;
 
@@ -28,7 +23,6 @@ export function PagedList({
   width = 'content',
   resetKey,
   ref,
-  ...listProps
 }) {
   const columnClasses = twMerge('px-5', COLUMN_CLASSES[width]);
   const listRef = useRef(null);
@@ -38,22 +32,21 @@ export function PagedList({
   }, [resetKey]);
 
   return (
-    <FlashList
+    <VirtualList
       ref={listRef}
-      data={query.items}
+      items={query.items}
       keyExtractor={keyExtractor}
-      renderItem={({ item, index }) => (
-        <View className={twMerge('pb-3', columnClasses)}>{renderItem(item, index)}</View>
-      )}
-      ListHeaderComponent={
+      renderItem={renderItem}
+      columnClassName={columnClasses}
+      header={
         <View className={twMerge('gap-3 pt-5', header && 'pb-3', columnClasses)}>{header}</View>
       }
-      ListEmptyComponent={
+      empty={
         <View className={columnClasses}>
           <QueryView query={query}>{() => empty}</QueryView>
         </View>
       }
-      ListFooterComponent={
+      footer={
         <View className="pb-2">
           {query.hasMore && (
             <View className="h-5">
@@ -66,13 +59,8 @@ export function PagedList({
         </View>
       }
       onEndReached={query.hasMore ? query.loadMore : undefined}
-      drawDistance={DRAW_DISTANCE}
-      onEndReachedThreshold={1}
       onRefresh={query.refresh}
-      refreshing={query.isRefreshing}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
-      {...listProps}
+      isRefreshing={query.isRefreshing}
     />
   );
 }
