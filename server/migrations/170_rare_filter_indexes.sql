@@ -5,6 +5,6 @@ CREATE INDEX payments_by_transfer_method ON payments (business_id, method, date,
 
 CREATE INDEX plans_by_category ON plans (business_id, category, sale_date, entry_number);
 
-DROP INDEX plans_by_rare_status;
-CREATE INDEX plans_by_inactive_status ON plans (business_id, status, sale_date, entry_number)
-  WHERE status IN ('completed', 'defaulted', 'cancelled');
+-- Replacing plans_by_rare_status would lock out readers, and deadlock with a running server's payments.
+CREATE INDEX plans_completed ON plans (business_id, sale_date, entry_number)
+  WHERE status = 'completed';

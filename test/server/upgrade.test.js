@@ -21,6 +21,7 @@ const RELEASE = {
     'WyI1OWU0MWRmOS04Yjc3LTQ4N2YtODU2OS00MTE4ZDEwNzNiMTAiLCJvd25lciIsMTUsMTQ2MTczMTAzMl0',
   importedPlanId: '840f8f11-75da-4728-9e19-81a5d027d18f',
 };
+const MIGRATION_COUNT_OF_1_3_0 = 26;
 const UNUSED_SMTP_URL = 'smtp://127.0.0.1:1';
 
 const SET_OWNER_PASSWORD = `
@@ -104,4 +105,19 @@ test('new positions follow that of a write which commits during the migration', 
 
   const { nextval } = await queryRow(database.pool, "SELECT nextval('activity_positions')");
   assert.equal(nextval, 101);
+});
+
+// A payment reads plans and then waits for the migration's lock on payments, so a wait would deadlock.
+test('the upgrade from 1.3.0 does not wait for a transaction that has read plans', async (t) => {
+  const database = await createTestDatabase({ migrationCount: MIGRATION_COUNT_OF_1_3_0 });
+  t.after(database.drop);
+  let isMigrated = false;
+
+  await runTransaction(database.pool, async (db) => {
+    await db.query('SELECT FROM plans');
+    migrateDatabase(database.pool).then(() => (isMigrated = true));
+    await waitUntil(() => isMigrated || hasBlockedSession(database.pool));
+
+    assert.equal(isMigrated, true);
+  });
 });
