@@ -72,3 +72,21 @@ test('a payment whose deletion commits after the job does not mark the promise',
 
   assert.equal(await isMarkedPaid(), false);
 });
+
+test('a payment that is deleted after the job selects the promise does not mark it', async (t) => {
+  const payment = await shop.addPayment(plan, PROMISED_AMOUNT);
+  const client = await server.pool.connect();
+  t.after(() => client.release());
+  // The deletion shares the job's connection, because by then another would wait for its lock.
+  async function query(statement, values) {
+    const result = await client.query(statement, values);
+    if (result.rows.flat().includes(visit.id)) {
+      await client.query('UPDATE payments SET deleted_at = now() WHERE id = $1', [payment.id]);
+    }
+    return result;
+  }
+
+  await markPaidPromises({ pool: { query, connect: () => ({ query, release() {} }) } });
+
+  assert.equal(await isMarkedPaid(), false);
+});
