@@ -11,9 +11,9 @@ import { presentCustomer } from './presentCustomer.js';
 
 // A short khata number also occurs inside many phones and CNICs, so its holder is listed first.
 const SEARCH_COLUMNS = `
-  ARRAY(SELECT DISTINCT customer_id FROM plans WHERE business_id = $1 AND khata_key = $9
+  ARRAY(SELECT DISTINCT customer_id FROM plans WHERE business_id = $1 AND khata_key = $10
         ORDER BY customer_id LIMIT 20) AS first_ids,
-  $10::smallint AS min_risk_score, $11::smallint AS max_risk_score`;
+  $11::smallint AS min_risk_score, $12::smallint AS max_risk_score`;
 
 // LIMIT 1 makes the blacklist's join a lookup by key. As a plain join, it reads the whole list.
 const SELECT_CUSTOMER = `

@@ -12,7 +12,9 @@ const SAMPLE_SIZE = 200;
 // The conditions of the two partial name indexes, of which the first includes search_text.
 const HAS_SHORT_TEXT = 'octet_length(search_text) <= 1500';
 const HAS_LONG_TEXT = 'octet_length(search_text) > 1500';
-const HAS_ALL_TERMS = 'search_text LIKE ALL (search.patterns)';
+// strpos rejects a row in about half the time of LIKE.
+const HAS_ALL_TERMS = `strpos(search_text, search.longest_term) > 0
+  AND search_text LIKE ALL (search.patterns)`;
 
 const RANGE_START = 'name_range.start_name';
 const RANGE_END = 'coalesce(name_range.end_name, search.after_all_names) COLLATE "C"';

@@ -10,7 +10,7 @@ import { listIndexedTerms, listSearchValues, SEARCH_COLUMNS } from './searchPara
  *
  * @param table `customers` or `guarantors`.
  * @param selectPerson Selects the fields of the person `page.id`.
- * @param searchColumns Further columns of `search`, from $9 on. One must be `first_ids`.
+ * @param searchColumns Further columns of `search`, from $10 on. One must be `first_ids`.
  * @param subset The definition of a small WITH query, which is scanned in place of `table`.
  * @param filter A further condition on `person.id`.
  */
