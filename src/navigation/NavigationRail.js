@@ -65,7 +65,9 @@ export function NavigationRail({ routes, stackState, navigation }) {
   // the browser's first history entry, and Back would leave the portal and sign the user out.
   useEffect(() => {
     if (!requestedTab) return undefined;
-    const timer = setTimeout(() => navigation.navigate('Tabs', { screen: requestedTab }));
+    // `merge` keeps the tab's params, such as Recovery's view, and so its list's scroll position.
+    const params = { screen: requestedTab, merge: true };
+    const timer = setTimeout(() => navigation.navigate('Tabs', params));
     return () => clearTimeout(timer);
   }, [navigation, requestedTab]);
 
