@@ -3,11 +3,33 @@ import { ActivityIndicator } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { colors } from '../styles/theme.js';
 import { COLUMN_CLASSES } from '../styles/widths.js';
+import { Button } from './Button.js';
+import { Notice } from './Notice.js';
 import { QueryView } from './QueryView.js';
 import { View } from './View';
 import { VirtualList } from './VirtualList';
 
 const getItemId = (item) => item.id;
+
+function NextPageStatus({ query, className }) {
+  if (query.error && query.data?.nextCursor) {
+    return (
+      <View className={twMerge('pb-3', className)}>
+        <Notice tone="warning" title="Could not load the rest of this list">
+          <Button variant="secondary" size="small" title="Retry" onPress={query.refresh} />
+        </Notice>
+      </View>
+    );
+  }
+  if (!query.hasMore) return null;
+  return (
+    <View className="h-5">
+      {query.isLoadingMore && (
+        <ActivityIndicator aria-label="Loading more" color={colors.primary.DEFAULT} />
+      )}
+    </View>
+  );
+}
 
 /**
  * A virtualized list of a `usePagedQuery` result, with its loading, error and empty states.
@@ -48,13 +70,7 @@ export function PagedList({
       }
       footer={
         <View className="pb-2">
-          {query.hasMore && (
-            <View className="h-5">
-              {query.isLoadingMore && (
-                <ActivityIndicator aria-label="Loading more" color={colors.primary.DEFAULT} />
-              )}
-            </View>
-          )}
+          <NextPageStatus query={query} className={columnClasses} />
           {footer ? <View className={twMerge('gap-3 py-3', columnClasses)}>{footer}</View> : null}
         </View>
       }
