@@ -8,7 +8,8 @@ import { DayStepper, useSelectedDay } from './DayStepper.js';
 
 export function CashEntriesScreen({ route }) {
   const memberId = route.params?.memberId;
-  const query = usePagedQuery('/cash/entries', { memberId, date: useSelectedDay() });
+  const date = useSelectedDay();
+  const query = usePagedQuery('/cash/entries', { memberId, date });
   return (
     <Screen
       title="Money taken"
@@ -19,6 +20,7 @@ export function CashEntriesScreen({ route }) {
     >
       <PagedList
         query={query}
+        resetKey={date}
         width="form"
         empty={
           <EmptyState

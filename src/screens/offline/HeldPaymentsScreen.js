@@ -35,6 +35,7 @@ export function HeldPaymentsScreen() {
     >
       <PagedList
         query={query}
+        resetKey={status}
         width="form"
         empty={
           <EmptyState

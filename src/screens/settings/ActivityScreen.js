@@ -77,6 +77,7 @@ export function ActivityScreen({ navigation }) {
     >
       <PagedList
         query={query}
+        resetKey={memberId}
         renderItem={(entry) => <ActivityCard entry={entry} onOpenCustomer={openCustomer} />}
         empty={
           <EmptyState
