@@ -1,7 +1,8 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
+import { isEscapeInside, listTabStops } from './domKeyboard.js';
 import { useRowVirtualizer } from './useRowVirtualizer.js';
 import { View } from './View';
-import { listTabStops, VirtualRow } from './VirtualRow.js';
+import { VirtualRow } from './VirtualRow.js';
 
 // The virtualizer corrects the scroll offset when a row resizes, so the browser must not anchor it.
 const SCROLL_CLASSES =
@@ -56,6 +57,7 @@ export function VirtualList({
 }) {
   const scrollRef = useRef(null);
   const headerRef = useRef(null);
+  const endRef = useRef(null);
   // Kept after a blur, so that a dialog can return the focus to the row that opened it.
   const [focusedKey, setFocusedKey] = useState(null);
   const virtualizer = useRowVirtualizer({ items, keyExtractor, focusedKey, scrollRef, headerRef });
@@ -71,6 +73,12 @@ export function VirtualList({
     getWindowSize: () => virtualizer.scrollRect,
   }));
 
+  function handleKeyDown(event) {
+    // Escape skips the remaining rows: the next Tab goes to whatever follows the list.
+    if (isEscapeInside(event)) endRef.current.focus({ preventScroll: true });
+    if (onEndReached) preventTabPastEnd(event);
+  }
+
   return (
     <View ref={scrollRef} className={SCROLL_CLASSES}>
       <View ref={headerRef}>{header}</View>
@@ -81,7 +89,7 @@ export function VirtualList({
           role="list"
           className={`pb-3 ${columnClassName}`}
           style={{ marginBottom }}
-          onKeyDown={onEndReached && preventTabPastEnd}
+          onKeyDown={handleKeyDown}
         >
           {rows.map(({ key, index, marginTop }) => (
             <VirtualRow
@@ -98,6 +106,7 @@ export function VirtualList({
           ))}
         </View>
       )}
+      <View ref={endRef} tabIndex={-1} />
       {footer}
     </View>
   );

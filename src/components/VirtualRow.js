@@ -1,12 +1,9 @@
 import { useCallback, useLayoutEffect, useMemo, useRef } from 'react';
+import { listTabStops } from './domKeyboard.js';
 import { View } from './View';
 
-const TAB_STOP_SELECTOR = ':is(:enabled, a[href], [tabindex]):not([tabindex="-1"])';
-
-export const listTabStops = (element) => [...element.querySelectorAll(TAB_STOP_SELECTOR)];
-
 /**
- * A row of the portal's VirtualList. A row without controls is itself a tab stop, or else Tab would
+ * Web only: a row of VirtualList. A row without controls is itself a tab stop, or else Tab would
  * jump from the row before it over the unmounted rows that follow.
  */
 export function VirtualRow({ item, renderItem, measureElement, ...viewProps }) {

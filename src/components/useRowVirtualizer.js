@@ -57,7 +57,7 @@ function useElementHeight(elementRef) {
   return height;
 }
 
-/** Returns the TanStack virtualizer of the portal's VirtualList, whose rows follow `headerRef`. */
+/** Web only: returns the TanStack virtualizer of VirtualList, whose rows follow `headerRef`. */
 export function useRowVirtualizer({ items, keyExtractor, focusedKey, scrollRef, headerRef }) {
   const keys = useMemo(() => items.map(keyExtractor), [items, keyExtractor]);
   const pinnedIndexes = usePinnedIndexes(keys, focusedKey);

@@ -17,7 +17,6 @@ import { MemberDayCard } from './MemberDayCard.js';
 import { PendingHandovers } from './PendingHandovers.js';
 import { UnverifiedEntriesCard } from './UnverifiedEntriesCard.js';
 
-/** Not a PagedList, whose recycled rows are out of order for the Tab key and screen readers. */
 function MemberDayCards({ members, date }) {
   // The totals and one member's card fill the screen.
   const shownMembers = useDeferredItems(members, 1);

@@ -35,21 +35,25 @@ export function CustomersScreen({ navigation, route }) {
   const isWide = useIsWide();
   const canEdit = usePermission('editAccounts');
   const listRef = useRef(null);
-  const paneRef = useRef(null);
+  const splitViewRef = useRef(null);
   const [filter, setFilter] = useState('all');
   const customerCount = useQuery('/customers/count').data?.count;
   const selectedId = isWide ? route.params?.customerId : undefined;
+  const selectCustomer = (customer) => navigation.setParams({ customerId: customer.id });
 
   function openCustomer(customer) {
-    if (isWide) navigation.setParams({ customerId: customer.id });
-    else navigation.navigate('CustomerDetail', { customerId: customer.id });
+    if (isWide) {
+      selectCustomer(customer);
+      splitViewRef.current.focusSecondary();
+    } else {
+      navigation.navigate('CustomerDetail', { customerId: customer.id });
+    }
   }
 
   function openMatch(matches) {
     const hasMatchToOpen = isWide ? matches.length > 0 : matches.length === 1;
     if (!hasMatchToOpen) return;
     openCustomer(matches.find(({ id }) => id === selectedId) ?? matches[0]);
-    paneRef.current?.focus();
   }
 
   const { query, searchTerm, fieldProps, clearSearch } = usePersonSearch({
@@ -61,7 +65,7 @@ export function CustomersScreen({ navigation, route }) {
     listRef,
     items: query.items,
     selectedId,
-    onSelect: openCustomer,
+    onSelect: selectCustomer,
     onEscape: clearSearch,
   });
   const isFiltered = searchTerm !== '' || filter !== 'all';
@@ -115,6 +119,7 @@ export function CustomersScreen({ navigation, route }) {
       }
     >
       <SplitView
+        ref={splitViewRef}
         fixed="primary"
         primary={
           <PagedList
@@ -135,8 +140,6 @@ export function CustomersScreen({ navigation, route }) {
         secondary={
           !hasNoCustomers && (
             <CustomerPane
-              ref={paneRef}
-              onEscape={() => keyboardProps.ref.current.focus()}
               customerId={selectedId}
               onDeleted={() => navigation.setParams({ customerId: undefined })}
             />

@@ -2,6 +2,7 @@ import { formatDay } from '@qistwar/core/days.js';
 import { CATEGORY_LABELS, CLOSURE_KIND_LABELS, PLAN_STATUS_LABELS } from '@qistwar/core/labels.js';
 import { formatRupees } from '@qistwar/core/money.js';
 import pick from 'lodash/pick.js';
+import { useRef } from 'react';
 import { AddButton } from '../../components/AddButton.js';
 import { joinDetails } from '../../components/bidiText.js';
 import { Button } from '../../components/Button.js';
@@ -63,6 +64,7 @@ function describeContribution(plan, { cancelled, hasAdvance, closureKind }) {
 export function PlansScreen({ navigation, route }) {
   const isWide = useIsWide();
   const canSell = usePermission('editAccounts');
+  const splitViewRef = useRef(null);
   const filters = pick(route.params, FILTER_NAMES);
   const query = usePagedQuery('/plans', filters);
   const linkFilterText = describeLinkFilters(filters);
@@ -71,8 +73,12 @@ export function PlansScreen({ navigation, route }) {
   const startSale = () => navigation.navigate('NewPlan');
 
   function openPlan(planId) {
-    if (isWide) navigation.setParams({ planId });
-    else navigation.navigate('PlanDetail', { planId });
+    if (isWide) {
+      navigation.setParams({ planId });
+      splitViewRef.current.focusSecondary();
+    } else {
+      navigation.navigate('PlanDetail', { planId });
+    }
   }
 
   const clearFilterButton = linkFilterText !== '' && (
@@ -123,6 +129,7 @@ export function PlansScreen({ navigation, route }) {
       }
     >
       <SplitView
+        ref={splitViewRef}
         fixed="primary"
         primary={
           <PagedList

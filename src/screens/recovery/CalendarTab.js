@@ -17,7 +17,7 @@ import { MonthGrid } from './MonthGrid.js';
 // A typical card, down to its buttons.
 const FIRST_CARD_HEIGHT = 220;
 
-/** Scrolls the FlashList `list` past as little of the month above it as shows its first card. */
+/** Scrolls the PagedList `list` past as little of the month above it as shows its first card. */
 function revealFirstCard(list) {
   const offset = list.getFirstItemOffset() + FIRST_CARD_HEIGHT - list.getWindowSize().height;
   if (offset > 0) list.scrollToOffset({ offset, animated: true });
@@ -35,10 +35,12 @@ export function CalendarTab({ filter, emptyAction, today, selectedDay, onSelectD
   const query = usePagedQuery('/installments', { dueDate: selectedDay, ...filter });
   const dayTotals = calendar?.days.find(({ date }) => date === selectedDay);
   const listRef = useRef(null);
+  const splitViewRef = useRef(null);
   const openDay = useCallback(
     (day) => {
       onSelectDay(day);
       revealFirstCard(listRef.current);
+      splitViewRef.current?.focusSecondary();
     },
     [onSelectDay],
   );
@@ -56,6 +58,8 @@ export function CalendarTab({ filter, emptyAction, today, selectedDay, onSelectD
     <PagedList
       ref={listRef}
       query={query}
+      // In a narrow window the month is part of the list, and `revealFirstCard` scrolls it.
+      resetKey={isWide ? selectedDay : undefined}
       header={
         <>
           {!isWide && monthGrid}
@@ -80,6 +84,10 @@ export function CalendarTab({ filter, emptyAction, today, selectedDay, onSelectD
 
   if (!isWide) return dayList;
   return (
-    <SplitView primary={<ScrollBody width="wide">{monthGrid}</ScrollBody>} secondary={dayList} />
+    <SplitView
+      ref={splitViewRef}
+      primary={<ScrollBody width="wide">{monthGrid}</ScrollBody>}
+      secondary={dayList}
+    />
   );
 }
