@@ -2,7 +2,7 @@ import { NIL as NIL_UUID } from 'uuid';
 import { NAME_RANGES, quoteBoundary } from './nameRanges.js';
 
 // Up to this many candidates in a range of names are always sorted.
-const FEW_CANDIDATES = 200;
+const FEW_CANDIDATES = 300;
 // Sorting more than this takes longer than reading the whole range from the name index.
 export const MAX_SORTED_CANDIDATES = 1500;
 // More matches than this among a range's first names suggest that a scan will soon fill the page.
