@@ -65,9 +65,7 @@ export function NavigationRail({ routes, stackState, navigation }) {
   // the browser's first history entry, and Back would leave the portal and sign the user out.
   useEffect(() => {
     if (!requestedTab) return undefined;
-    // `merge` keeps the tab's params, such as Recovery's view, and so its list's scroll position.
-    const params = { screen: requestedTab, merge: true };
-    const timer = setTimeout(() => navigation.navigate('Tabs', params));
+    const timer = setTimeout(() => navigation.navigate('Tabs', { screen: requestedTab }));
     return () => clearTimeout(timer);
   }, [navigation, requestedTab]);
 

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { createContext, useContext, useEffect, useRef, useState } from 'react';
+import { createContext, useContext, useState } from 'react';
 import { createPortal } from 'react-dom';
 import { View } from '../components/View';
 
@@ -29,34 +29,13 @@ export function SceneHost({ children }) {
 }
 
 /**
- * Returns a click handler for a screen. When the screen is shown again, the button that was last
- * pressed with the keyboard gets the focus back, so that Tab continues from its row.
- */
-function useFocusRestoration(isFocused) {
-  const openerRef = useRef(null);
-  useEffect(() => {
-    if (isFocused && document.activeElement === document.body) {
-      openerRef.current?.focus({ preventScroll: true });
-    }
-  }, [isFocused]);
-  return function handleClick({ detail: clickCount, target }) {
-    openerRef.current = clickCount === 0 ? target : null;
-  };
-}
-
-/**
  * Keeps the keyboard and screen readers out of a hidden screen, and lets the browser skip it.
  * With `display: none`, lists would measure their rows as 0 high and mount more on each return.
  */
 function Scene({ children }) {
   const isFocused = useIsFocused();
-  const handleClick = useFocusRestoration(isFocused);
   return createPortal(
-    <View
-      aria-hidden={!isFocused}
-      className={isFocused ? SCENE_CLASSES : HIDDEN_SCENE_CLASSES}
-      onClickCapture={handleClick}
-    >
+    <View aria-hidden={!isFocused} className={isFocused ? SCENE_CLASSES : HIDDEN_SCENE_CLASSES}>
       {children}
     </View>,
     useContext(HostElementContext),

@@ -1,6 +1,6 @@
 import times from 'lodash/times.js';
 import { addAccount } from '../support/recoveryInputs.js';
-import { expectAccessible, getButton, getField, signIn } from './support/actions.js';
+import { expectAccessible, getButton, getField, openTab, signIn } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
 
 const DESKTOP = { tag: '@desktop' };
@@ -105,3 +105,39 @@ test('Escape and Tab skip from a list to the tab bar', async ({ page, shop }) =>
   await expect(page.locator(':focus')).toHaveRole('tab');
   await expect(getRow(page, 0)).toBeInViewport();
 });
+
+// The form is prefilled, so from that button two stray presses of Enter would save another payment.
+test(
+  'Record payment does not regain the focus after a payment',
+  DESKTOP,
+  async ({ page, shop }) => {
+    const plan = await shop.addPlan();
+    await signIn(page, shop.owner, `/plans/${plan.id}`);
+    await getButton(page, 'Record payment').press('Enter');
+    await getField(page, 'Amount').press('Enter');
+
+    await getButton(page, 'Done').press('Enter');
+
+    await expect(page).toHaveTitle('Plan · Qistwar');
+    await expect(getButton(page, 'Record payment')).not.toBeFocused();
+  },
+);
+
+test(
+  'a search after a visit to another tab opens its top match',
+  DESKTOP,
+  async ({ page, shop }) => {
+    const heading = page.getByRole('heading', { name: /Customer \d/ });
+    await signIn(page, shop.owner, '/customers');
+    await getRow(page, 2).click();
+    await expect(heading).toHaveText('Customer 102');
+    await openTab(page, 'Home');
+    await expect(heading).toBeHidden();
+    await openTab(page, 'Customers');
+
+    await getField(page, 'Search customers').fill('Customer 10');
+    await page.keyboard.press('Enter');
+
+    await expect(heading).toHaveText('Customer 100');
+  },
+);
