@@ -21,8 +21,11 @@ const selectLastVisit = (fields, condition) => `
 /** The latest promise of the customer `c`. */
 export const LATEST_PROMISE = selectLastVisit(PROMISE_FIELDS, "v.outcome = 'promised'");
 
+/** Returns SQL for the day in Pakistan of the SQL timestamp `visitedAt`. */
+export const buildVisitDay = (visitedAt) => `(${visitedAt} AT TIME ZONE 'Asia/Karachi')::date`;
+
 /** The day on which `promise`, a row of LATEST_PROMISE, was made. */
-export const PROMISE_VISIT_DAY = `(promise."visitedAt" AT TIME ZONE 'Asia/Karachi')::date`;
+export const PROMISE_VISIT_DAY = buildVisitDay('promise."visitedAt"');
 
 // Today, for a customer without a promise.
 const RECENT_FROM_DAY = `least($3::date, ${PROMISE_VISIT_DAY})`;

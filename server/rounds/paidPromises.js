@@ -1,5 +1,6 @@
 import { queryRows } from '../database/query.js';
 import { runTransaction } from '../database/runTransaction.js';
+import { buildVisitDay } from '../recovery/followUps.js';
 
 /**
  * Returns SQL for what a customer of business $1 paid after the day of a visit. Payments on that day
@@ -10,10 +11,7 @@ export const buildPaidSinceSelect = (customerId, visitDay) => `
   WHERE business_id = $1 AND deleted_at IS NULL AND plan_id = ANY(ARRAY(
     SELECT id FROM plans WHERE business_id = $1 AND customer_id = ${customerId}))`;
 
-const PAID_SINCE_VISIT = buildPaidSinceSelect(
-  'v.customer_id',
-  "(v.visited_at AT TIME ZONE 'Asia/Karachi')::date",
-);
+const PAID_SINCE_VISIT = buildPaidSinceSelect('v.customer_id', buildVisitDay('v.visited_at'));
 const IS_PAID = `promised_amount <= (${PAID_SINCE_VISIT})`;
 
 const LOCK_NEWLY_PAID = `
