@@ -7,6 +7,7 @@ import { SCHEDULE_FIELDS } from '../accounts/accountFields.js';
 import { createParameters, queryRows } from '../database/query.js';
 import { selectFields } from '../database/rows.js';
 import { readSnapshot } from '../database/runTransaction.js';
+import { CUSTOMER_LOOKUP } from './installmentLookups.js';
 import {
   buildCustomerCondition,
   buildCustomerIdSelect,
@@ -27,11 +28,6 @@ const SELECT_SHOP_DAYS = `
 
 const CUSTOMER_JOIN = `
   JOIN plans p ON p.business_id = $1 AND p.id = i.plan_id JOIN customers c ON c.id = p.customer_id`;
-
-// LIMIT keeps each a key lookup: given a join, the planner scans the whole shop instead.
-const CUSTOMER_LOOKUP = `
-  CROSS JOIN LATERAL (SELECT * FROM plans WHERE business_id = $1 AND id = i.plan_id LIMIT 1) p
-  CROSS JOIN LATERAL (SELECT * FROM customers WHERE business_id = $1 AND id = p.customer_id LIMIT 1) c`;
 
 const loadShopDays = (db, { businessId }, { from, to }) =>
   queryRows(db, SELECT_SHOP_DAYS, [businessId, from, to]);

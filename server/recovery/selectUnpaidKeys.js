@@ -1,6 +1,7 @@
 import { INDEXED_DUE_DATE } from '../accounts/accountQuery.js';
 import { decodeCursor } from '../database/paging.js';
 import { createParameters, prepareStatement, queryRows } from '../database/query.js';
+import { CUSTOMER_LOOKUP, PLAN_LOOKUP } from './installmentLookups.js';
 import {
   buildCustomerCondition,
   buildDebtorIdSelect,
@@ -12,10 +13,6 @@ export const CURSOR_KEY_TYPES = ['day', 'uuid'];
 
 const KEY_COLUMNS = 'i.due_date, i.plan_id, p.customer_id';
 const KEY_ORDER = 'ORDER BY i.due_date, i.plan_id';
-
-// LIMIT keeps it a key lookup: given a join, the planner may scan the whole shop instead.
-const INSTALLMENTS_WITH_PLANS = `
-  installments i, LATERAL (SELECT * FROM plans WHERE business_id = $1 AND id = i.plan_id LIMIT 1) p`;
 
 /** Returns the SQL condition on `installments i` of `plans p` for all of `query` but its filter. */
 function buildInstallmentCondition({ query, today }, bind) {
@@ -36,7 +33,7 @@ function buildInstallmentCondition({ query, today }, bind) {
 /** With the limit in a subquery, a custom plan is no cheaper, so PostgreSQL stops replanning. */
 function buildShopStatement(context, bind) {
   return prepareStatement(`
-    SELECT ${KEY_COLUMNS} FROM ${INSTALLMENTS_WITH_PLANS}
+    SELECT ${KEY_COLUMNS} FROM installments i ${PLAN_LOOKUP}
     WHERE ${buildInstallmentCondition(context, bind)}
     ${KEY_ORDER} LIMIT (SELECT $2::integer)`);
 }
@@ -44,8 +41,7 @@ function buildShopStatement(context, bind) {
 /** Reads the shop's installments in order until the page is full. */
 function buildStatementForMany(context, bind) {
   return `
-    SELECT ${KEY_COLUMNS} FROM ${INSTALLMENTS_WITH_PLANS},
-      LATERAL (SELECT * FROM customers WHERE business_id = $1 AND id = p.customer_id LIMIT 1) c
+    SELECT ${KEY_COLUMNS} FROM installments i ${CUSTOMER_LOOKUP}
     WHERE ${buildInstallmentCondition(context, bind)}
       AND ${buildCustomerCondition(context.query, bind)}
     ${KEY_ORDER} LIMIT $2`;
